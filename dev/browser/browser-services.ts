@@ -1,0 +1,20 @@
+import { createIdGenerator } from '@/services/id-generator';
+import type { Services } from '@/services/services';
+
+import { browserControls } from './browser-controls';
+import { browserFileService } from './browser-file-service';
+import { indexedDbStore } from './indexed-db-store';
+
+export function createBrowserServices(): Services {
+  return {
+    keyValueStore: indexedDbStore,
+    createId: createIdGenerator((buffer) => crypto.getRandomValues(buffer)),
+    haptics: { playSelection: () => {}, playSuccess: () => {} },
+    files: browserFileService,
+    runtime: {
+      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+      reloadApp: async () => location.reload(),
+    },
+    controls: browserControls,
+  };
+}

@@ -1,0 +1,21 @@
+import type { FileService } from './file-service';
+import type { Haptics } from './haptics';
+import type { IdGenerator } from './id-generator';
+import type { KeyValueStore } from './key-value-store';
+import type { PlatformControls } from './platform-controls';
+import type { Runtime } from './runtime';
+
+/**
+ * Every platform dependency of the app. To add one:
+ * 1. declare its interface in a file of this directory, and add a field here;
+ * 2. implement it in `device/`, and add it to `device/device-services.ts`;
+ * 3. write its browser stand-in, and add it to `dev/browser/browser-services.ts`.
+ */
+export interface Services {
+  keyValueStore: KeyValueStore;
+  createId: IdGenerator;
+  haptics: Haptics;
+  files: FileService;
+  runtime: Runtime;
+  controls: PlatformControls;
+}
