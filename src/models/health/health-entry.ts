@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { idSchema, localDateSchema, nonNegativeAmountSchema, noteSchema } from '../field-schemas';
+
+export const HEALTH_KINDS = [
+  'weight',
+  'water',
+  'sleep',
+  'mood',
+  'workout',
+  'sideEffect',
+  'nutrition',
+] as const;
+export type HealthKind = (typeof HEALTH_KINDS)[number];
+
+export const healthEntrySchema = z.object({
+  id: idSchema,
+  date: localDateSchema,
+  kind: z.enum(HEALTH_KINDS),
+  /** In `HEALTH_KINDS` order: kg, mL, hours, 1 to 5, minutes, severity 1 to 3, kcal. */
+  value: nonNegativeAmountSchema,
+  /** Grams of protein, for nutrition. */
+  value2: nonNegativeAmountSchema.nullable().default(null),
+  /** The workout type or the side effect. */
+  text: noteSchema.nullable().default(null),
+});
+export type HealthEntry = z.infer<typeof healthEntrySchema>;
