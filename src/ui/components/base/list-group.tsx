@@ -1,0 +1,45 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '@/ui/theme';
+import { radii } from '@/ui/tokens';
+
+import { Card } from './card';
+import { Divider } from './divider';
+
+/** A card of rows with a divider between its direct children. */
+export function ListGroup({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card padded={false}>
+      <View style={[styles.item, styles.first, styles.last]}>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider inset />}
+            {row}
+          </Fragment>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+type ListGroupItemProps = { index: number; count: number; children: ReactNode };
+
+/** Wraps one row of a virtualised list, so that `count` adjacent rows look like a ListGroup. */
+export function ListGroupItem({ index, count, children }: ListGroupItemProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.item, index === 0 && styles.first, index === count - 1 && styles.last]}>
+      {index > 0 && <Divider inset />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  item: { overflow: 'hidden', backgroundColor: colors.surface },
+  first: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
+  last: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
+}));

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/ui/icons';
+import { iconSizes, spacing } from '@/ui/tokens';
+
+import { interactionStyles } from './interaction-styles';
+import { RowContent, useRowStyles, type RowContentProps } from './row-content';
+
+type ListRowProps = RowContentProps & {
+  onPress?: () => void;
+  /** Non-interactive content inside the press target, such as a Badge. */
+  trailing?: ReactNode;
+  /** Controls beside the press target, which screen readers reach separately. */
+  actions?: ReactNode;
+  /** Defaults to true for a pressable row without `actions`. */
+  showChevron?: boolean;
+  disabled?: boolean;
+  'aria-label'?: string;
+};
+
+export function ListRow({
+  onPress,
+  trailing,
+  actions,
+  showChevron,
+  disabled = false,
+  'aria-label': accessibleName,
+  ...contentProps
+}: ListRowProps): ReactElement {
+  const rowStyles = useRowStyles();
+  const hasChevron = showChevron ?? (onPress !== undefined && !actions);
+  const content = (
+    <>
+      <RowContent {...contentProps} />
+      {trailing ? <View>{trailing}</View> : null}
+      {hasChevron && <Icon name="forward" size={iconSizes.small} color="borderStrong" />}
+    </>
+  );
+  return (
+    <View style={styles.container}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={accessibleName}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={({ pressed }) => [
+            rowStyles.row,
+            styles.content,
+            pressed && rowStyles.pressed,
+            disabled && interactionStyles.disabled,
+          ]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View style={[rowStyles.row, styles.content]}>{content}</View>
+      )}
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+});

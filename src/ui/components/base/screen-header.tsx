@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COMPACT_FONT_SCALE_LIMIT, controlHeights, spacing } from '@/ui/tokens';
+
+import { AppText } from './app-text';
+import { Button, type ButtonAction } from './button';
+import { IconButton } from './icon-button';
+
+export type ScreenHeaderProps = {
+  title?: string;
+  subtitle?: string;
+  /** Selects the compact header of a stack page. Without it the title is large. */
+  onBack?: () => void;
+  /** The page's primary action, such as Save. */
+  headerAction?: ButtonAction;
+  /** Icon buttons at the trailing edge. */
+  actions?: ReactNode;
+};
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  headerAction,
+  actions,
+}: ScreenHeaderProps): ReactElement {
+  return (
+    <View style={[styles.header, !onBack && styles.largeHeader]}>
+      {onBack && <IconButton icon="back" label="Back" variant="surface" onPress={onBack} />}
+      <View style={styles.titles}>
+        {title ? (
+          <AppText
+            role="heading"
+            variant={onBack ? 'heading' : 'title'}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
+            {title}
+          </AppText>
+        ) : null}
+        {subtitle ? (
+          <AppText
+            variant={onBack ? 'caption' : 'label'}
+            color="textMuted"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      <View style={styles.actions}>
+        {actions}
+        {headerAction && <Button size="small" {...headerAction} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.sm,
+  },
+  largeHeader: { minHeight: controlHeights.small + spacing.xl, paddingTop: spacing.lg },
+  titles: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

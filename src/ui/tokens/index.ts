@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './compound-colors';
+export * from './illustration-colors';
+export * from './layout';
+export * from './typography';
