@@ -8,6 +8,8 @@ export * from './chip-group';
 export * from './chip';
 export * from './compound-mark';
 export * from './divider';
+export * from './empty-state';
+export * from './error-state';
 export * from './icon-button';
 export * from './icon-mark';
 export * from './interaction-styles';

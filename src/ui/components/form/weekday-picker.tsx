@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { formatWeekday } from '@/models/time/format-date';
+import { AppText, Button, interactionStyles, toggleValue } from '@/ui/components/base';
+import { createStyles } from '@/ui/theme';
+import { COMPACT_FONT_SCALE_LIMIT, controlHeights, radii, spacing } from '@/ui/tokens';
+
+import { Field, type FieldProps } from './field';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+const PRESETS = [
+  { label: 'Mon–Fri', weekdays: [1, 2, 3, 4, 5] },
+  { label: 'Weekends', weekdays: [6, 7] },
+  { label: 'All days', weekdays: WEEKDAYS },
+];
+
+type WeekdayPickerProps = FieldProps & {
+  /** ISO weekdays: 1 is Monday and 7 is Sunday. */
+  value: readonly number[];
+  /** Receives the weekdays in ascending order. */
+  onChange: (weekdays: number[]) => void;
+};
+
+export function WeekdayPicker({
+  value,
+  onChange,
+  ...fieldProps
+}: WeekdayPickerProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Field {...fieldProps}>
+      <View role="group" aria-label={fieldProps.label} style={styles.days}>
+        {WEEKDAYS.map((weekday) => {
+          const isSelected = value.includes(weekday);
+          return (
+            <Pressable
+              key={weekday}
+              role="checkbox"
+              aria-label={formatWeekday(weekday, 'long')}
+              aria-checked={isSelected}
+              onPress={() => onChange(toggleValue(value, weekday).sort((a, b) => a - b))}
+              style={({ pressed }) => [styles.target, pressed && interactionStyles.pressed]}
+            >
+              <View style={[styles.day, isSelected && styles.selectedDay]}>
+                <AppText
+                  variant="label"
+                  weight="semibold"
+                  color={isSelected ? 'onAccent' : 'text'}
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                >
+                  {formatWeekday(weekday, 'narrow')}
+                </AppText>
+              </View>
+            </Pressable>
+          );
+        })}
+      </View>
+      <View style={styles.presets}>
+        {PRESETS.map(({ label, weekdays }) => (
+          <Button
+            key={label}
+            label={label}
+            variant="quiet"
+            size="small"
+            style={styles.preset}
+            onPress={() => onChange([...weekdays])}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  days: { flexDirection: 'row', marginHorizontal: -spacing.xxs },
+  target: {
+    flex: 1,
+    minHeight: controlHeights.small,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xxs,
+  },
+  day: {
+    width: '100%',
+    maxWidth: controlHeights.small,
+    maxHeight: controlHeights.small,
+    aspectRatio: 1,
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceMuted,
+  },
+  selectedDay: { backgroundColor: colors.accent },
+  presets: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+    margin: -spacing.sm,
+    marginTop: -spacing.xs,
+  },
+  preset: { paddingHorizontal: spacing.sm },
+}));

@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, Button, type ButtonAction, type ButtonVariant } from '@/ui/components/base';
+import { createStyles } from '@/ui/theme';
+import { radii, spacing } from '@/ui/tokens';
+
+export type DialogAction = ButtonAction & { variant?: ButtonVariant };
+
+type DialogProps = {
+  isOpen: boolean;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+  /** Stacked in order. Without a `variant`, the first is primary and the others are quiet. */
+  actions: readonly DialogAction[];
+  /** Called for Android's back button and the screen reader's escape gesture. */
+  onClose: () => void;
+};
+
+/** A native Modal has its own window, so the dialog is drawn above an open Sheet. */
+export function Dialog({
+  isOpen,
+  title,
+  message,
+  children,
+  actions,
+  onClose,
+}: DialogProps): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!isOpen) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.scrollContent,
+            { paddingTop: insets.top, paddingBottom: insets.bottom },
+          ]}
+        >
+          <View
+            role="alertdialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={styles.dialog}
+          >
+            <View style={styles.group}>
+              <AppText role="heading" aria-level={2} variant="heading">
+                {title}
+              </AppText>
+              {message ? <AppText color="textMuted">{message}</AppText> : null}
+            </View>
+            {children}
+            <View style={styles.group}>
+              {actions.map((action, index) => (
+                <Button
+                  key={action.label}
+                  {...action}
+                  variant={action.variant ?? (index === 0 ? 'primary' : 'quiet')}
+                />
+              ))}
+            </View>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  scrollContent: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    gap: spacing.page,
+    marginVertical: spacing.xl,
+    padding: spacing.xl,
+    paddingBottom: spacing.page,
+    borderRadius: radii.xl,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  group: { gap: spacing.sm },
+}));

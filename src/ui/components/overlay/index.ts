@@ -1,0 +1,3 @@
+export * from './dialog';
+export * from './sheet';
+export * from './toast';

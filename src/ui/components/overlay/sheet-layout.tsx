@@ -1,0 +1,135 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, IconButton } from '@/ui/components/base';
+import { createStyles } from '@/ui/theme';
+import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/ui/tokens';
+
+import { SheetContext } from './sheet-context';
+
+export type SheetContentProps = {
+  title: string;
+  subtitle?: string;
+  /** Drawn before the title, for example a CompoundMark. */
+  leading?: ReactNode;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  /** A request to close. The owner may keep the sheet open, for example to protect a draft. */
+  onClose: () => void;
+  children: ReactNode;
+};
+
+type SheetLayoutProps = SheetContentProps & {
+  /** Receives the height at which nothing needs to scroll. */
+  onHeightChange: (height: number) => void;
+};
+
+export function SheetLayout({
+  title,
+  subtitle,
+  leading,
+  footer,
+  onClose,
+  onHeightChange,
+  children,
+}: SheetLayoutProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  useEffect(() => {
+    if (headerHeight > 0 && contentHeight > 0 && footerHeight > 0) {
+      onHeightChange(Math.ceil(headerHeight + contentHeight + footerHeight));
+    }
+  }, [headerHeight, contentHeight, footerHeight, onHeightChange]);
+
+  return (
+    <SheetContext value>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={styles.fill}
+      >
+        <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            {leading}
+            <View style={styles.fill}>
+              <AppText
+                role="heading"
+                aria-level={2}
+                variant="heading"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              >
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText
+                  variant="caption"
+                  color="textMuted"
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                >
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+            <IconButton icon="close" label="Close" variant="surface" onPress={onClose} />
+          </View>
+        </View>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView}>
+          <View
+            style={styles.content}
+            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+        <View
+          style={[Boolean(footer) && styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {footer}
+        </View>
+      </View>
+    </SheetContext>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: spacing.xs,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.md,
+  },
+  scrollView: { flex: 1, overflow: 'scroll' },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.divider,
+  },
+}));
