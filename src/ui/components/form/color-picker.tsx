@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import type { CompoundColor } from '@/models/protocol/compound';
+import { COMPOUND_COLORS, type CompoundColor } from '@/models/protocol/compound';
 import { interactionStyles } from '@/ui/components/base';
 import { Icon } from '@/ui/icons';
 import { useTheme } from '@/ui/theme';
@@ -22,8 +22,6 @@ const COLOR_LABELS: Record<CompoundColor, string> = {
   olive: 'Olive',
 };
 
-const COLORS = Object.keys(COLOR_LABELS) as CompoundColor[];
-
 type ColorPickerProps = FieldProps & {
   value: CompoundColor;
   onChange: (color: CompoundColor) => void;
@@ -34,7 +32,7 @@ export function ColorPicker({ value, onChange, ...fieldProps }: ColorPickerProps
   return (
     <Field {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label} style={styles.grid}>
-        {COLORS.map((color) => {
+        {COMPOUND_COLORS.map((color) => {
           const isSelected = color === value;
           const { strong } = compoundColors[color];
           return (
