@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import { getEarlierDate, getLaterDate, type DateRange } from '@/models/time/local-date';
+
+import { createChunkKey } from './keys';
+import { TABLES, type TableName, type TableRecords } from './tables';
+
+// A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays under 1 MB.
+// Android cannot read back a value over about 2 MB.
+const MAX_CHUNK_LENGTH = 300_000;
+
+/** A manifest entry. It describes the records of one partition without holding them. */
+const partitionSchema = z.object({
+  name: z.string(),
+  /** The revision that wrote the chunks. */
+  revision: z.number().int(),
+  chunkCount: z.number().int().positive(),
+  recordCount: z.number().int().positive(),
+  dateRange: z.object({ from: z.string(), to: z.string() }).nullable(),
+});
+export type Partition = z.infer<typeof partitionSchema>;
+
+/** A table's partitions, sorted by name. */
+export const manifestSchema = z.array(partitionSchema);
+
+export type EncodedPartition = { partition: Partition; entries: [string, string][] };
+
+function encodeChunks(records: readonly unknown[]): string[] {
+  const text = JSON.stringify(records);
+  if (text.length <= MAX_CHUNK_LENGTH || records.length === 1) return [text];
+  const middleIndex = Math.floor(records.length / 2);
+  return [
+    ...encodeChunks(records.slice(0, middleIndex)),
+    ...encodeChunks(records.slice(middleIndex)),
+  ];
+}
+
+function getDateRange<Name extends TableName>(
+  tableName: Name,
+  records: readonly TableRecords[Name][],
+): DateRange | null {
+  const { getDates } = TABLES[tableName];
+  if (!getDates) return null;
+  const dates = records.flatMap(getDates);
+  return { from: dates.reduce(getEarlierDate), to: dates.reduce(getLaterDate) };
+}
+
+/** Serializes a non-empty list of records into key-value entries and their manifest entry. */
+export function encodePartition<Name extends TableName>(
+  tableName: Name,
+  name: string,
+  records: readonly TableRecords[Name][],
+  revision: number,
+): EncodedPartition {
+  const chunks = encodeChunks(records);
+  return {
+    partition: {
+      name,
+      revision,
+      chunkCount: chunks.length,
+      recordCount: records.length,
+      dateRange: getDateRange(tableName, records),
+    },
+    entries: chunks.map((chunk, index) => [
+      createChunkKey(revision, tableName, name, index),
+      chunk,
+    ]),
+  };
+}
+
+export function listChunkKeys(tableName: TableName, partition: Partition): string[] {
+  return Array.from({ length: partition.chunkCount }, (_, index) =>
+    createChunkKey(partition.revision, tableName, partition.name, index),
+  );
+}
