@@ -1,0 +1,3 @@
+export { expectAccessible } from './expect-accessible';
+export { expect, test } from './fixtures';
+export { DEFAULT_NOW, openApp } from './open-app';
