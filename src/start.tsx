@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { ServicesContext } from '@/hooks/use-services';
@@ -15,5 +16,7 @@ export function startApp(services: Services): void {
     );
   }
 
+  // AppearanceProvider hides the splash screen once there is a screen to show.
+  void preventAutoHideAsync();
   registerRootComponent(App);
 }

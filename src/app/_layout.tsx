@@ -1,6 +1,31 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useSettings } from '@/hooks/use-settings';
+import { isFirstLaunchComplete } from '@/models/settings/settings';
+import { RootProviders } from '@/providers/root-providers';
+import { useStackOptions } from '@/ui/use-stack-options';
+
+/** Every route of the app is inside `(main)`, so no link bypasses the disclaimer. */
+function RootNavigator(): ReactElement {
+  const isComplete = isFirstLaunchComplete(useSettings());
+  return (
+    <Stack screenOptions={useStackOptions()}>
+      <Stack.Screen name="index" />
+      <Stack.Protected guard={!isComplete}>
+        <Stack.Screen name="(onboarding)/welcome" />
+      </Stack.Protected>
+      <Stack.Protected guard={isComplete}>
+        <Stack.Screen name="(main)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
 export default function RootLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <RootProviders>
+      <RootNavigator />
+    </RootProviders>
+  );
 }

@@ -1,6 +1,9 @@
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+
+import { useSettings } from '@/hooks/use-settings';
+import { isFirstLaunchComplete } from '@/models/settings/settings';
 
 export default function IndexRoute(): ReactElement {
-  return <Text role="heading">Ebbline</Text>;
+  return <Redirect href={isFirstLaunchComplete(useSettings()) ? '/today' : '/welcome'} />;
 }

@@ -32,3 +32,7 @@ export const INITIAL_SETTINGS: Settings = settingsSchema.parse({
   disclaimerAccepted: false,
   unitsChosen: false,
 });
+
+export function isFirstLaunchComplete({ disclaimerAccepted, unitsChosen }: Settings): boolean {
+  return disclaimerAccepted && unitsChosen;
+}

@@ -1,3 +1,4 @@
+import type { Settings } from '@/models/settings/settings';
 import type { KeyValueStore } from '@/services/key-value-store';
 
 import { StorageReadError } from './errors';
@@ -60,6 +61,10 @@ export class Database {
       roots,
       Math.max(roots.valid[0]?.root.revision ?? 0, ...partRevisions),
     );
+  }
+
+  get settings(): Settings {
+    return this.root.settings;
   }
 
   /** Runs `query` on the current root. Commits made meanwhile do not affect it. */

@@ -1,0 +1,15 @@
+/** Every commit, and every return to the foreground, invalidates the keys under this prefix. */
+const STORE = 'store';
+
+export const QUERY_KEYS = {
+  database: ['database'],
+  store: [STORE],
+  protocol: [STORE, 'protocol'],
+  today: [STORE, 'today'],
+  nearestOpenDose: (compoundId: string, takenAt: string) => [
+    STORE,
+    'nearestOpenDose',
+    compoundId,
+    takenAt,
+  ],
+} as const;

@@ -1,0 +1,11 @@
+import { useContext, type Context } from 'react';
+
+/** Returns the value of a context whose default is `null`. `contextName` is for the error message. */
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  contextName: string,
+): Value {
+  const value = useContext(context);
+  if (value === null) throw new Error(`${contextName} has no provider above this component.`);
+  return value;
+}

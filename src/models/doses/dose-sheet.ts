@@ -1,0 +1,32 @@
+import type { Compound } from '../protocol/compound';
+import type { DueDose } from '../protocol/due-doses';
+import type { SiteId } from '../sites/site';
+import type { LastLogBySite } from '../sites/site-rotation';
+import type { LocalDate } from '../time/local-date';
+import type { Vial } from '../vials/vial';
+import type { DoseLog } from './dose-log';
+import type { DoseSkip } from './dose-skip';
+
+/** `backDate` prefills a past date; without it, or with a later date, the time is now. */
+export type DoseSheetRequest =
+  | { kind: 'due'; dose: DueDose; backDate?: LocalDate }
+  | { kind: 'extra'; compoundId: string; backDate?: LocalDate }
+  | { kind: 'edit'; log: DoseLog };
+
+/** Everything the dose sheet shows, read from the store when it opens. */
+export type DoseSheetData = {
+  compound: Compound;
+  dueDose: DueDose | null;
+  /** The log being edited. A due dose that is already logged opens its log. */
+  log: DoseLog | null;
+  skip: DoseSkip | null;
+  initialAmount: number | null;
+  initialTakenAt: string;
+  /** The compound's latest log. */
+  lastLog: DoseLog | null;
+  /** The vials to choose from: the one in use, the spares, and the one that `log` drew from. */
+  vials: Vial[];
+  lastLogBySite: LastLogBySite;
+  disabledSiteIds: SiteId[];
+  suggestedSiteId: SiteId | null;
+};

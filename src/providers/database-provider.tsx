@@ -1,0 +1,49 @@
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+
+import { QUERY_KEYS } from '@/hooks/query-keys';
+import { DatabaseContext } from '@/hooks/use-database';
+import { ProtocolContext } from '@/hooks/use-protocol';
+import { useServices } from '@/hooks/use-services';
+import { Database } from '@/storage/engine/database';
+import { readProtocol } from '@/storage/protocol-repository';
+
+import { LaunchFailure } from './launch-failure';
+
+/** Opens the database and loads the protocol. The splash screen covers the wait. */
+export function DatabaseProvider({ children }: PropsWithChildren): ReactElement | null {
+  const { keyValueStore } = useServices();
+  const queryClient = useQueryClient();
+  const { data: database, error: openError } = useQuery({
+    queryKey: QUERY_KEYS.database,
+    queryFn: () => Database.open(keyValueStore),
+  });
+  const { data: protocol, error: protocolError } = useQuery({
+    queryKey: QUERY_KEYS.protocol,
+    queryFn: database ? () => database.read(readProtocol) : skipToken,
+  });
+
+  useEffect(
+    () =>
+      database?.subscribe(() => {
+        // Invalidation does not restart a query's first fetch, which may predate the commit.
+        void queryClient.cancelQueries({ queryKey: QUERY_KEYS.store });
+        void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.store });
+      }),
+    [database, queryClient],
+  );
+
+  function reopenDatabase(): void {
+    queryClient.removeQueries({ queryKey: QUERY_KEYS.store });
+    void queryClient.resetQueries({ queryKey: QUERY_KEYS.database });
+  }
+
+  const error = openError ?? protocolError;
+  if (error) return <LaunchFailure error={error} onRetry={reopenDatabase} />;
+  if (!database || !protocol) return null;
+  return (
+    <DatabaseContext value={database}>
+      <ProtocolContext value={protocol}>{children}</ProtocolContext>
+    </DatabaseContext>
+  );
+}

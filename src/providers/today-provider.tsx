@@ -1,0 +1,35 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+
+import { getMsUntilNextMinute, readClock } from '@/hooks/clock';
+import { QUERY_KEYS } from '@/hooks/query-keys';
+import { useAppStateChange } from '@/hooks/use-app-state-change';
+import { TodayContext } from '@/hooks/use-today';
+
+/** Keeps the date current, and rereads the store's queries when it changes or the app returns. */
+export function TodayProvider({ children }: PropsWithChildren): ReactElement {
+  const queryClient = useQueryClient();
+  const [today, setToday] = useState(() => readClock().today);
+
+  useAppStateChange('active', () => {
+    setToday(readClock().today);
+    void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.store });
+  });
+
+  // Polling each minute also catches a change of the system clock, which a midnight timer would not.
+  useEffect(() => {
+    function checkDate(): void {
+      const currentDate = readClock().today;
+      if (currentDate === today) {
+        timer = setTimeout(checkDate, getMsUntilNextMinute());
+        return;
+      }
+      setToday(currentDate);
+      void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.store });
+    }
+    let timer = setTimeout(checkDate, getMsUntilNextMinute());
+    return () => clearTimeout(timer);
+  }, [today, queryClient]);
+
+  return <TodayContext value={today}>{children}</TodayContext>;
+}
