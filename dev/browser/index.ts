@@ -3,5 +3,8 @@ import '@expo/metro-runtime';
 import { startApp } from '@/start';
 
 import { createBrowserServices } from './browser-services';
+import { seedFromUrl, showSeedError } from './seed-from-url';
 
-startApp(createBrowserServices());
+const services = createBrowserServices();
+
+seedFromUrl(services.keyValueStore).then(() => startApp(services), showSeedError);

@@ -2,8 +2,7 @@ import { createStore, delMany, getMany, keys as listKeys, setMany } from 'idb-ke
 
 import type { KeyValueStore } from '@/services/key-value-store';
 
-export const DATABASE_NAME = 'ebbline';
-export const OBJECT_STORE_NAME = 'entries';
+import { DATABASE_NAME, OBJECT_STORE_NAME } from './indexed-db-names';
 
 const store = createStore(DATABASE_NAME, OBJECT_STORE_NAME);
 
