@@ -13,5 +13,5 @@ module.exports = {
   orientation: appConfig.orientation,
   userInterfaceStyle: appConfig.userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/brand/favicon.png' },
+  web: { output: 'single', favicon: path.resolve(__dirname, '../assets/brand/favicon.png') },
 };
