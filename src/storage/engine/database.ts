@@ -1,7 +1,7 @@
 import type { Settings } from '@/models/settings/settings';
 import type { KeyValueStore } from '@/services/key-value-store';
 
-import { StorageReadError } from './errors';
+import { IncompleteDeletionError, StorageReadError } from './errors';
 import { removeUnreferencedParts } from './garbage-collection';
 import { getPartRevision, hasStoredData, isPartKey, listStoredKeys, ROOT_KEYS } from './keys';
 import { PartLoader } from './part-loader';
@@ -31,6 +31,8 @@ export class Database {
     private readonly store: KeyValueStore,
     { valid, unreadable }: StoredRoots,
     private lastRevision: number,
+    /** While true, the store may hold salvageable parts that no readable root refers to. */
+    private isAwaitingReplacement = false,
   ) {
     this.root = valid[0]?.root ?? createEmptyRoot(0);
     this.rootKey = valid[0]?.key ?? null;
@@ -56,11 +58,8 @@ export class Database {
   static async openForReplacement(store: KeyValueStore): Promise<Database> {
     const roots = await readRoots(store);
     const partRevisions = (await listStoredKeys(store)).filter(isPartKey).map(getPartRevision);
-    return new Database(
-      store,
-      roots,
-      Math.max(roots.valid[0]?.root.revision ?? 0, ...partRevisions),
-    );
+    const lastRevision = Math.max(roots.valid[0]?.root.revision ?? 0, ...partRevisions);
+    return new Database(store, roots, lastRevision, true);
   }
 
   get settings(): Settings {
@@ -89,7 +88,7 @@ export class Database {
       const nextRoot = transaction.buildRoot();
       if (nextRoot) {
         // Parts without a root mean damage, so the first commit stores an empty root before them.
-        const isFirstCommit = this.rootKey === null && this.unreadableRootKeys.length === 0;
+        const isFirstCommit = this.rootKey === null && !this.isAwaitingReplacement;
         if (isFirstCommit) await this.writeRoot(this.root);
         await writeEntries(this.store, transaction.collectParts(), onProgress);
         await this.writeRoot(nextRoot);
@@ -104,12 +103,14 @@ export class Database {
     return this.enqueueWrite(async () => {
       const emptyRootKey = await this.writeRoot(createEmptyRoot(this.allocateRevision()));
       this.parts = new PartLoader(this.store);
+      this.retainedRoots = [];
       try {
         const otherKeys = (await listStoredKeys(this.store)).filter((key) => key !== emptyRootKey);
         if (otherKeys.length > 0) await this.store.multiRemove(otherKeys);
-        this.retainedRoots = [];
-        await this.store.multiRemove([emptyRootKey]);
         this.rootKey = null;
+        await this.store.multiRemove([emptyRootKey]);
+      } catch (error) {
+        throw new IncompleteDeletionError(error);
       } finally {
         this.notifyListeners();
       }
@@ -135,14 +136,16 @@ export class Database {
 
   private enqueueWrite<Result>(runWrite: () => Promise<Result>): Promise<Result> {
     const result = this.queue.then(runWrite);
-    const collectGarbage = (): Promise<void> =>
-      removeUnreferencedParts(this.store, this.parts, [
-        ...this.retainedRoots,
-        ...this.rootsBeingRead.values(),
-      ]);
+    const collectGarbage = (): Promise<void> => this.collectGarbage();
     // A failed collection only leaves unreferenced keys, which the next one removes.
     this.queue = result.then(collectGarbage, collectGarbage).catch(() => undefined);
     return result;
+  }
+
+  private async collectGarbage(): Promise<void> {
+    if (this.isAwaitingReplacement) return;
+    const roots = [...this.retainedRoots, ...this.rootsBeingRead.values()];
+    await removeUnreferencedParts(this.store, this.parts, roots);
   }
 
   /** Makes `nextRoot` current and returns its key. */
@@ -159,6 +162,7 @@ export class Database {
     this.root = nextRoot;
     this.rootKey = nextKey;
     this.unreadableRootKeys = [];
+    this.isAwaitingReplacement = false;
     return nextKey;
   }
 

@@ -17,6 +17,15 @@ export class StorageWriteError extends UserFacingError {
   }
 }
 
+/** The empty root is committed, but some of the old keys are still stored. */
+export class IncompleteDeletionError extends UserFacingError {
+  constructor(cause: unknown) {
+    super('Ebbline was reset, but some old data couldn’t be erased. Delete all data again.', {
+      cause,
+    });
+  }
+}
+
 export class NewerStoreError extends UserFacingError {
   constructor() {
     super('Your data was saved by a newer version of Ebbline. Update the app to open it.');
