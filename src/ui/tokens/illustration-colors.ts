@@ -1,7 +1,7 @@
 import type { ColorScheme } from './colors';
 
 const lightColors = {
-  sky: '#E6F2EF',
+  sky: '#DCEEEB',
   seaLight: '#A9DAD4',
   sea: '#5DB5B0',
   seaDark: '#12787A',
@@ -22,7 +22,7 @@ export const illustrationPalettes: Record<ColorScheme, IllustrationColors> = {
     sky: '#1E3B40',
     seaLight: '#33706F',
     sea: '#3F9A96',
-    seaDark: '#17686B',
+    seaDark: '#1F8586',
     sand: '#A8936B',
     sandDark: '#85724F',
     sun: '#F0C274',

@@ -9,8 +9,6 @@ import { RowContent, useRowStyles, type RowContentProps } from './row-content';
 
 type ListRowProps = RowContentProps & {
   onPress?: () => void;
-  /** Non-interactive content inside the press target, such as a Badge. */
-  trailing?: ReactNode;
   /** Controls beside the press target, which screen readers reach separately. */
   actions?: ReactNode;
   /** Defaults to true for a pressable row without `actions`. */
@@ -21,7 +19,6 @@ type ListRowProps = RowContentProps & {
 
 export function ListRow({
   onPress,
-  trailing,
   actions,
   showChevron,
   disabled = false,
@@ -33,7 +30,6 @@ export function ListRow({
   const content = (
     <>
       <RowContent {...contentProps} />
-      {trailing ? <View>{trailing}</View> : null}
       {hasChevron && <Icon name="forward" size={iconSizes.small} color="borderStrong" />}
     </>
   );

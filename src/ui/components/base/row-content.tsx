@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/ui/icons';
 import { createStyles } from '@/ui/theme';
@@ -15,25 +15,31 @@ export type RowContentProps = {
   /** Replaces `icon`, for example with a CompoundMark. */
   leading?: ReactNode;
   value?: string;
+  /** Non-interactive content after `value`, such as a Badge. */
+  trailing?: ReactNode;
   destructive?: boolean;
 };
 
-/** The leading mark and texts of a row. `value` wraps below the title when both do not fit. */
+const MIN_TITLE_WIDTH = 128;
+
+/** The mark and texts of a row. `value` and `trailing` wrap below the title in a narrow row. */
 export function RowContent({
   title,
   subtitle,
   icon,
   leading,
   value,
+  trailing,
   destructive = false,
 }: RowContentProps): ReactElement {
   const styles = useRowStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <>
       {leading ??
         (icon && <IconMark icon={icon} size="small" tone={destructive ? 'danger' : 'accent'} />)}
       <View style={styles.texts}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <AppText weight="medium" color={destructive ? 'danger' : 'text'}>
             {title}
           </AppText>
@@ -48,6 +54,7 @@ export function RowContent({
             {value}
           </AppText>
         ) : null}
+        {trailing ? <View style={styles.value}>{trailing}</View> : null}
       </View>
     </>
   );
@@ -69,7 +76,8 @@ export const useRowStyles = createStyles(({ colors }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', gap: spacing.xxs },
+  titles: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
   value: { flexShrink: 1 },
 }));

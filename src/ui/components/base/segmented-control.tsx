@@ -61,8 +61,19 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  track: { flexDirection: 'row', borderRadius: radii.xl, backgroundColor: colors.surfaceMuted },
-  target: { flex: 1, minHeight: controlHeights.small, padding: spacing.xs },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.xl,
+    backgroundColor: colors.surfaceMuted,
+  },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: controlHeights.small,
+    minHeight: controlHeights.small,
+    padding: spacing.xs,
+  },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.lg },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.card },
 }));

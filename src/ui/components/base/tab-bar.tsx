@@ -10,7 +10,7 @@ import { fontFamilies, radii, spacing } from '@/ui/tokens';
 type TabName = 'today' | 'calendar' | 'levels' | 'sites' | 'compounds';
 
 /** The height of the tab bar, without the bottom inset. */
-export const TAB_BAR_HEIGHT = 62;
+export const TAB_BAR_HEIGHT = 64;
 
 /** Returns the `screenOptions` for expo-router's `Tabs`. */
 export function useTabBarOptions(): BottomTabNavigationOptions {
@@ -54,7 +54,7 @@ export function getTabOptions(name: TabName, title: string): BottomTabNavigation
 
 const useStyles = createStyles(({ colors }) => ({
   scene: { backgroundColor: colors.background },
-  bar: { paddingTop: spacing.xxs, borderTopColor: colors.divider, backgroundColor: colors.surface },
+  bar: { paddingTop: spacing.xs, borderColor: colors.divider, backgroundColor: colors.surface },
   // The label extends into the item's padding so that "Compounds" fits at 320 points.
   label: {
     marginTop: spacing.xxs,

@@ -21,6 +21,7 @@ import { motion, radii, spacing } from '@/ui/tokens';
 
 import { SheetBackdrop } from './sheet-backdrop';
 import { SheetLayout, type SheetContentProps } from './sheet-layout';
+import { usePortalContent } from './use-portal-content';
 
 type SheetProps = SheetContentProps & { isOpen: boolean };
 
@@ -95,6 +96,11 @@ function SheetModal({ isOpen, onClose, ...contentProps }: SheetProps): ReactElem
     [requestClose],
   );
 
+  const content = usePortalContent(
+    <SheetLayout {...contentProps} onClose={requestClose} onHeightChange={setHeight} />,
+    isOpen,
+  );
+
   // The library's dynamic sizing needs a footer that overlaps the content, where it would cover a
   // focused input. Edge-to-edge Android does not resize the window, which `adjustPan` describes.
   return (
@@ -105,6 +111,8 @@ function SheetModal({ isOpen, onClose, ...contentProps }: SheetProps): ReactElem
       accessibilityLabel={null}
       stackBehavior="push"
       enableDynamicSizing={false}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       snapPoints={snapPoints}
       topInset={topInset}
       animationConfigs={ANIMATION_CONFIG}
@@ -118,7 +126,7 @@ function SheetModal({ isOpen, onClose, ...contentProps }: SheetProps): ReactElem
       backdropComponent={renderBackdrop}
       onDismiss={handleDismiss}
     >
-      <SheetLayout {...contentProps} onClose={requestClose} onHeightChange={setHeight} />
+      {content}
     </BottomSheetModal>
   );
 }
