@@ -1,7 +1,7 @@
 import { sortBy } from '@/models/collections';
-import type { DoseHistory } from '@/models/doses/dose-answers';
+import { indexAnswers, type DoseAnswers, type DoseHistory } from '@/models/doses/dose-answers';
 import type { DoseLog } from '@/models/doses/dose-log';
-import type { DateRange, LocalMonth } from '@/models/time/local-date';
+import type { DateRange, LocalDate, LocalMonth } from '@/models/time/local-date';
 
 import type { StoreReader } from './engine/store-reader';
 
@@ -25,6 +25,10 @@ export async function readDoseHistory(reader: StoreReader, range: DateRange): Pr
     reader.readRange('doseSkips', range),
   ]);
   return { logs: sortBy(logs, (log) => log.takenAt), skips };
+}
+
+export async function readAnswersOn(reader: StoreReader, dueDate: LocalDate): Promise<DoseAnswers> {
+  return indexAnswers(await readDoseHistory(reader, { from: dueDate, to: dueDate }));
 }
 
 /** Reads whole months, latest first, until `minimumCount` logs match. */

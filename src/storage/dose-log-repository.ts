@@ -1,15 +1,15 @@
 import type { ChangeContext } from '@/models/change-context';
-import { createDueLink, indexAnswers, type DoseAnswers } from '@/models/doses/dose-answers';
+import { createDueLink } from '@/models/doses/dose-answers';
 import type { DoseLog } from '@/models/doses/dose-log';
 import type { DoseSkip } from '@/models/doses/dose-skip';
 import { UserFacingError } from '@/models/errors';
 import type { DueDose } from '@/models/protocol/due-doses';
-import { toLocalDate, type LocalDate } from '@/models/time/local-date';
+import { toLocalDate } from '@/models/time/local-date';
 import { OverdrawError } from '@/models/vials/overdraw-error';
 import { getVialNoun, isOpenedBy } from '@/models/vials/vial';
 import { drawFromVial, refundDraw } from '@/models/vials/vial-draw';
 
-import { readDoseHistory } from './dose-history-repository';
+import { readAnswersOn } from './dose-history-repository';
 import type { StoreReader } from './engine/store-reader';
 import type { RecordChanges, Transaction } from './engine/transaction';
 import { updateLogSummaries } from './log-summary-repository';
@@ -43,10 +43,6 @@ export async function changeDoseLogs(
 ): Promise<void> {
   await transaction.changeRecords('doseLogs', changes);
   await updateLogSummaries(transaction, changes);
-}
-
-async function readAnswersOn(reader: StoreReader, dueDate: LocalDate): Promise<DoseAnswers> {
-  return indexAnswers(await readDoseHistory(reader, { from: dueDate, to: dueDate }));
 }
 
 async function readStoredLog(reader: StoreReader, { id, localDate }: DoseLog): Promise<DoseLog> {

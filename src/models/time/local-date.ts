@@ -109,3 +109,8 @@ export function toTimeOfDay(instant: Date): TimeOfDay {
 export function toInstant(date: LocalDate, time: TimeOfDay): Date {
   return parseISO(`${date}T${time}`);
 }
+
+/** Returns the range of `from` and every later date. */
+export function getRangeFrom(from: LocalDate): DateRange {
+  return { from, to: '9999-12-31' };
+}

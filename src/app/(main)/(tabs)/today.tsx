@@ -1,11 +1,88 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { EmptyState, Screen } from '@/ui/components/base';
+import { useDoseSheet } from '@/hooks/use-dose-sheet';
+import { useProtocol } from '@/hooks/use-protocol';
+import { useToday } from '@/hooks/use-today';
+import { useTodayView } from '@/hooks/use-today-view';
+import { listActiveCompounds } from '@/models/protocol/compound-status';
+import { formatLongDay } from '@/models/time/format-date';
+import type { TodayView } from '@/models/today/today-view';
+import { QueryBoundary } from '@/providers/query-boundary';
+import { EmptyState, IconButton, Screen } from '@/ui/components/base';
+import { ExtraDoseButton } from '@/ui/components/doses/extra-dose-button';
+import { EmptyVialPrompt } from '@/ui/components/today/empty-vial-prompt';
+import { TodayLists } from '@/ui/components/today/today-lists';
+import { WeekCard } from '@/ui/components/today/week-card';
+
+function TodayContent({ view }: { view: TodayView }): ReactElement {
+  const protocol = useProtocol();
+  const { openDoseSheet } = useDoseSheet();
+  const activeCompounds = listActiveCompounds(protocol, view.date);
+  const emptyVials = view.vialSummaries.filter(({ vial }) => vial.status === 'empty');
+  return (
+    <>
+      <WeekCard view={view} onDayPress={(date) => router.push(`/day/${date}`)} />
+      {emptyVials.map((summary) => {
+        const params = { id: summary.compound.id };
+        return (
+          <EmptyVialPrompt
+            key={summary.vial.id}
+            summary={summary}
+            onAddVial={() => router.push({ pathname: '/compound/[id]/vial', params })}
+            onChooseSpare={() => router.push({ pathname: '/compound/[id]', params })}
+          />
+        );
+      })}
+      {view.groups.length === 0 && (
+        <EmptyState compact illustration="restDay" message="No doses are scheduled for today." />
+      )}
+      <TodayLists
+        view={view}
+        hasRoutines={protocol.routines.length > 0}
+        onOpenDose={openDoseSheet}
+      />
+      {activeCompounds.length > 0 && (
+        <ExtraDoseButton
+          compounds={activeCompounds}
+          onSelect={(compoundId) => openDoseSheet({ kind: 'extra', compoundId })}
+        />
+      )}
+    </>
+  );
+}
 
 export default function TodayRoute(): ReactElement {
+  const today = useToday();
+  const query = useTodayView();
+  const hasCompounds = useProtocol().compounds.some((compound) => compound.deletedAt === null);
   return (
-    <Screen title="Today">
-      <EmptyState illustration="emptyToday" message="Add a compound to see it here." />
+    <Screen
+      title="Today"
+      subtitle={formatLongDay(today)}
+      actions={
+        <IconButton
+          icon="settings"
+          label="Settings"
+          variant="surface"
+          onPress={() => router.push('/settings')}
+        />
+      }
+    >
+      {hasCompounds ? (
+        <QueryBoundary query={query}>{(view) => <TodayContent view={view} />}</QueryBoundary>
+      ) : (
+        <EmptyState
+          illustration="emptyToday"
+          title="Nothing here yet"
+          message="Add what you take, and it shows up here on the days it’s due."
+          action={{
+            label: 'Add compound',
+            icon: 'add',
+            onPress: () => router.push('/compound/new'),
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,96 @@
+import { useRef, useState } from 'react';
+
+import { formatQuantity } from '@/models/amounts/dose-unit';
+import type { DoseFormResult } from '@/models/doses/dose-form';
+import type { DoseSheetData } from '@/models/doses/dose-sheet';
+import { getUserMessage } from '@/models/errors';
+import type { DueDose } from '@/models/protocol/due-doses';
+import {
+  deleteDoseLog,
+  editDoseLog,
+  logDose,
+  removeSkip,
+  skipDose,
+} from '@/storage/dose-log-repository';
+
+import { useOverdrawConfirmation } from './use-overdraw-confirmation';
+import { useStoreMutation } from './use-store-mutation';
+
+export type DoseSheetActions = {
+  saveDose: (details: DoseFormResult, dueDose: DueDose | null) => Promise<void>;
+  /** Deletes the log, removes the skip or skips the due dose, whichever applies. */
+  secondaryAction: { label: string; onPress: () => void } | null;
+  errorMessage: string | null;
+};
+
+export function useDoseSheetActions(data: DoseSheetData, onDone: () => void): DoseSheetActions {
+  const { compound, dueDose, log, skip } = data;
+  const saveWithConfirmation = useOverdrawConfirmation();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  // Stays set after success, so a second tap during the closing animation does nothing.
+  const isLocked = useRef(false);
+
+  const logMutation = useStoreMutation(logDose, {
+    errorDisplay: 'caller',
+    getSuccessMessage: ({ amount }) => `Logged ${formatQuantity(amount, compound.doseUnit)}`,
+  });
+  const editMutation = useStoreMutation(editDoseLog, {
+    errorDisplay: 'caller',
+    getSuccessMessage: () => 'Log updated',
+  });
+  const deleteMutation = useStoreMutation(deleteDoseLog, {
+    errorDisplay: 'caller',
+    getSuccessMessage: () => 'Log deleted',
+  });
+  const skipMutation = useStoreMutation(skipDose, {
+    errorDisplay: 'caller',
+    getSuccessMessage: () => 'Dose skipped',
+  });
+  const removeSkipMutation = useStoreMutation(removeSkip, {
+    errorDisplay: 'caller',
+    getSuccessMessage: () => 'Skip removed',
+  });
+
+  /** `commitChange` resolves to false when the user cancels it. */
+  async function runOnce(commitChange: () => Promise<boolean | void>): Promise<void> {
+    if (isLocked.current) return;
+    isLocked.current = true;
+    setErrorMessage(null);
+    try {
+      if ((await commitChange()) !== false) return onDone();
+    } catch (error) {
+      setErrorMessage(getUserMessage(error));
+    }
+    isLocked.current = false;
+  }
+
+  function saveDose(details: DoseFormResult, answeredDose: DueDose | null): Promise<void> {
+    return runOnce(() =>
+      saveWithConfirmation((allowOverdraw) =>
+        log
+          ? editMutation.mutateAsync({ ...details, log, allowOverdraw })
+          : logMutation.mutateAsync({
+              ...details,
+              compoundId: compound.id,
+              dueDose: answeredDose,
+              allowOverdraw,
+            }),
+      ),
+    );
+  }
+
+  function getSecondaryAction(): DoseSheetActions['secondaryAction'] {
+    if (log)
+      return { label: 'Delete', onPress: () => runOnce(() => deleteMutation.mutateAsync(log)) };
+    if (skip)
+      return {
+        label: 'Unskip',
+        onPress: () => runOnce(() => removeSkipMutation.mutateAsync(skip)),
+      };
+    if (dueDose)
+      return { label: 'Skip', onPress: () => runOnce(() => skipMutation.mutateAsync(dueDose)) };
+    return null;
+  }
+
+  return { saveDose, secondaryAction: getSecondaryAction(), errorMessage };
+}

@@ -1,0 +1,11 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { TodayView } from '@/models/today/today-view';
+import { readTodayView } from '@/storage/today-repository';
+
+import { QUERY_KEYS } from './query-keys';
+import { useStoreQuery } from './use-store-query';
+
+export function useTodayView(): UseQueryResult<TodayView> {
+  return useStoreQuery(QUERY_KEYS.today, readTodayView, { refetchEveryMinute: true });
+}

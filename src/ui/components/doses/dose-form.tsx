@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+
+import { formatQuantity, formatUnit } from '@/models/amounts/dose-unit';
+import { parseNumber } from '@/models/amounts/parse-number';
+import { findSelectedVial, listEligibleVials, type DoseFormValues } from '@/models/doses/dose-form';
+import type { DoseSheetData } from '@/models/doses/dose-sheet';
+import { formatDueTime } from '@/models/doses/format-dose';
+import type { DueDose } from '@/models/protocol/due-doses';
+import type { LocalDate } from '@/models/time/local-date';
+import { formatDoseVolume } from '@/models/vials/dose-volume';
+import { ListGroup, SwitchRow } from '@/ui/components/base';
+import { DateField, FieldRow, NumberField, TextField, TimeField } from '@/ui/components/form';
+
+import { DoseSiteRow } from './dose-site-row';
+import { DoseVialRow } from './dose-vial-row';
+
+export type DoseFormState = {
+  values: DoseFormValues;
+  initialValues: DoseFormValues;
+  /** The open dose that a log made off the schedule can answer. */
+  nearestOpenDose: DueDose | null;
+  getError: (name: keyof DoseFormValues) => string | undefined;
+  setValue: <Name extends keyof DoseFormValues>(name: Name, value: DoseFormValues[Name]) => void;
+};
+
+export type DoseFormProps = { data: DoseSheetData; form: DoseFormState; today: LocalDate };
+
+function formatVolumeHint({ data, form }: DoseFormProps): string | undefined {
+  const amount = parseNumber(form.values.amount, form.initialValues.amount);
+  if (amount.status !== 'valid' || amount.value === 0) return undefined;
+  const vial = findSelectedVial(data, form.values);
+  // A new dose does not come from an empty vial, and its replacement may be mixed differently.
+  const isSource = vial && (vial.status === 'active' || vial.id === data.log?.vialId);
+  return (
+    formatDoseVolume(amount.value, data.compound, isSource ? vial.concentrationPerMl : null) ??
+    undefined
+  );
+}
+
+export function DoseForm(props: DoseFormProps): ReactElement {
+  const { data, form, today } = props;
+  const { values, nearestOpenDose, getError, setValue } = form;
+  const { compound } = data;
+  const hasSite = compound.route === 'injection';
+  const hasVials = data.vials.length > 0;
+  return (
+    <>
+      <NumberField
+        label="Amount"
+        unit={formatUnit(compound.doseUnit)}
+        value={values.amount}
+        prefilledText={form.initialValues.amount}
+        hint={formatVolumeHint(props)}
+        error={getError('amount')}
+        onChange={(amount) => setValue('amount', amount)}
+      />
+      <FieldRow>
+        <DateField
+          label="Date"
+          value={values.date}
+          maximumDate={today}
+          error={getError('date')}
+          onChange={(date) => setValue('date', date)}
+        />
+        <TimeField
+          label="Time"
+          value={values.time}
+          error={getError('time')}
+          onChange={(time) => setValue('time', time)}
+        />
+      </FieldRow>
+      {(nearestOpenDose || hasSite || hasVials) && (
+        <ListGroup>
+          {nearestOpenDose && (
+            <SwitchRow
+              title="Count as the scheduled dose"
+              subtitle={`${formatQuantity(nearestOpenDose.schedule.doseAmount, compound.doseUnit)} due ${formatDueTime(nearestOpenDose, today)}. Otherwise this is an extra dose.`}
+              value={values.answeredKey === nearestOpenDose.key}
+              onChange={(isOn) => setValue('answeredKey', isOn ? nearestOpenDose.key : null)}
+            />
+          )}
+          {hasSite && (
+            <DoseSiteRow
+              data={data}
+              today={today}
+              value={values.siteId}
+              onChange={(siteId) => setValue('siteId', siteId)}
+            />
+          )}
+          {hasVials && (
+            <DoseVialRow
+              compound={compound}
+              vials={listEligibleVials(data, values.date)}
+              selectedVial={findSelectedVial(data, values)}
+              today={today}
+              onChange={(vialId) => setValue('vialId', vialId)}
+            />
+          )}
+        </ListGroup>
+      )}
+      <TextField
+        label="Note"
+        placeholder="Optional"
+        value={values.note}
+        error={getError('note')}
+        onChange={(note) => setValue('note', note)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { DoseSheetData } from '@/models/doses/dose-sheet';
+import { formatDueTime, formatLogTime } from '@/models/doses/format-dose';
+import type { LocalDate } from '@/models/time/local-date';
+import { Banner, Button, CompoundMark, type ButtonAction } from '@/ui/components/base';
+import { Sheet } from '@/ui/components/overlay';
+import { spacing } from '@/ui/tokens';
+
+import { DoseForm, type DoseFormProps } from './dose-form';
+
+type DoseSheetProps = DoseFormProps & {
+  isOpen: boolean;
+  errorMessage: string | null;
+  secondaryAction: ButtonAction | null;
+  onSubmit: () => void;
+  onClose: () => void;
+};
+
+function formatSubtitle({ log, skip, dueDose, lastLog }: DoseSheetData, today: LocalDate): string {
+  if (log) return `Logged ${formatLogTime(log, today)}`;
+  const lastLogText = lastLog ? `Last logged ${formatLogTime(lastLog, today)}` : 'No earlier doses';
+  if (!dueDose) return lastLogText;
+  return `${skip ? 'Skipped, was due' : 'Due'} ${formatDueTime(dueDose, today)}\n${lastLogText}`;
+}
+
+export function DoseSheet({
+  isOpen,
+  errorMessage,
+  secondaryAction,
+  onSubmit,
+  onClose,
+  ...formProps
+}: DoseSheetProps): ReactElement {
+  const { data, today } = formProps;
+  const { compound, log } = data;
+  const footer = (
+    <View style={styles.footer}>
+      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <View style={styles.actions}>
+        {secondaryAction && (
+          <Button size="large" variant={log ? 'danger' : 'secondary'} {...secondaryAction} />
+        )}
+        <Button
+          size="large"
+          label={log ? 'Save' : 'Log'}
+          onPress={onSubmit}
+          style={styles.primaryAction}
+        />
+      </View>
+    </View>
+  );
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title={compound.name}
+      subtitle={formatSubtitle(data, today)}
+      leading={<CompoundMark color={compound.color} route={compound.route} />}
+      footer={footer}
+      onClose={onClose}
+    >
+      <DoseForm {...formProps} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  primaryAction: { flexGrow: 1 },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+
+import { formatQuantity } from '@/models/amounts/dose-unit';
+import type { Compound } from '@/models/protocol/compound';
+import { capitalizeText, joinDetails } from '@/models/text';
+import { formatDay } from '@/models/time/format-date';
+import type { LocalDate } from '@/models/time/local-date';
+import { formatConcentration } from '@/models/vials/dose-volume';
+import { getVialNoun, type Vial } from '@/models/vials/vial';
+import { RadioRow } from '@/ui/components/base';
+
+import { ExpandableRow } from './expandable-row';
+
+type DoseVialRowProps = {
+  compound: Compound;
+  /** The vials that were opened by the dose's date. */
+  vials: Vial[];
+  selectedVial: Vial | undefined;
+  today: LocalDate;
+  onChange: (vialId: string | null) => void;
+};
+
+export function DoseVialRow({
+  compound,
+  vials,
+  selectedVial,
+  today,
+  onChange,
+}: DoseVialRowProps): ReactElement {
+  const { doseUnit, route } = compound;
+  const noun = getVialNoun(route);
+
+  function describeVial(vial: Vial | undefined): { title: string; subtitle: string } {
+    if (!vial) {
+      const subtitle =
+        vials.length > 0 ? 'Nothing is counted down' : 'None was opened by this date';
+      return { title: `No ${noun}`, subtitle };
+    }
+    return {
+      title: vial.label ?? `${capitalizeText(noun)} opened ${formatDay(vial.openedAt, today)}`,
+      subtitle: joinDetails(
+        `${formatQuantity(vial.remainingAmount, doseUnit)} left`,
+        vial.concentrationPerMl !== null && formatConcentration(vial.concentrationPerMl, doseUnit),
+      ),
+    };
+  }
+
+  return (
+    <ExpandableRow
+      icon="vial"
+      label={capitalizeText(noun)}
+      {...describeVial(selectedVial)}
+      renderOptions={(collapseRow) =>
+        [...vials, undefined].map((vial) => (
+          <RadioRow
+            key={vial?.id ?? 'none'}
+            {...describeVial(vial)}
+            selected={vial === selectedVial}
+            onSelect={() => {
+              onChange(vial?.id ?? null);
+              collapseRow();
+            }}
+          />
+        ))
+      }
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+
+import { formatQuantity } from '@/models/amounts/dose-unit';
+import type { AgendaDose } from '@/models/doses/agenda';
+import type { DoseSheetRequest } from '@/models/doses/dose-sheet';
+import { NO_ROUTINE_NAME } from '@/models/protocol/routine';
+import { formatCount, joinDetails } from '@/models/text';
+import { formatDay, formatShortDay } from '@/models/time/format-date';
+import type { NotDueCompound, TodayView } from '@/models/today/today-view';
+import { CompoundMark, ListGroup, ListRow, Section } from '@/ui/components/base';
+import { DoseRow } from '@/ui/components/doses/dose-row';
+import { LogRow } from '@/ui/components/doses/log-row';
+
+type TodayListsProps = {
+  view: TodayView;
+  hasRoutines: boolean;
+  onOpenDose: (request: DoseSheetRequest) => void;
+};
+
+/** "9.75 mg left · 39 doses, until Feb 15" */
+function formatVialCaption(view: TodayView, compoundId: string): string | null {
+  const summary = view.vialSummaries.find(({ compound }) => compound.id === compoundId);
+  if (!summary) return null;
+  const { compound, vial, forecast } = summary;
+  return joinDetails(
+    `${formatQuantity(vial.remainingAmount, compound.doseUnit)} left`,
+    forecast?.lastDoseDate &&
+      !forecast.outlastsSchedule &&
+      `${formatCount(forecast.doseCount, 'dose')}, until ${formatDay(forecast.lastDoseDate, view.date)}`,
+  );
+}
+
+function formatNextDose({ compound, nextDose }: NotDueCompound): string {
+  if (!nextDose) return 'As needed';
+  const amount = formatQuantity(nextDose.schedule.doseAmount, compound.doseUnit);
+  return joinDetails(amount, `Next ${formatShortDay(nextDose.dueDate)}`);
+}
+
+export function TodayLists({ view, hasRoutines, onOpenDose }: TodayListsProps): ReactElement {
+  function renderDose(dose: AgendaDose): ReactElement {
+    return (
+      <DoseRow
+        key={dose.key}
+        dose={dose}
+        today={view.date}
+        showDay={dose.dueDate !== view.date}
+        caption={dose.dueDate === view.date ? formatVialCaption(view, dose.compound.id) : null}
+        onPress={() => onOpenDose({ kind: 'due', dose })}
+      />
+    );
+  }
+
+  function renderNotDueCompound(item: NotDueCompound): ReactElement {
+    const { id, name, color, route } = item.compound;
+    return (
+      <ListRow
+        key={id}
+        leading={<CompoundMark color={color} route={route} />}
+        title={name}
+        subtitle={[formatNextDose(item), formatVialCaption(view, id)].filter(Boolean).join('\n')}
+        onPress={() => onOpenDose({ kind: 'extra', compoundId: id })}
+      />
+    );
+  }
+
+  return (
+    <>
+      {view.groups.map(({ routine, doses }) => (
+        <Section
+          key={routine?.id ?? NO_ROUTINE_NAME}
+          title={routine?.name ?? (hasRoutines ? NO_ROUTINE_NAME : 'Due today')}
+        >
+          <ListGroup>{doses.map(renderDose)}</ListGroup>
+        </Section>
+      ))}
+      {view.earlierDoses.length > 0 && (
+        <Section title="Still open from earlier">
+          <ListGroup>{view.earlierDoses.map(renderDose)}</ListGroup>
+        </Section>
+      )}
+      {view.otherLogs.length > 0 && (
+        <Section title="Also logged today">
+          <ListGroup>
+            {view.otherLogs.map(({ log, compound }) => (
+              <LogRow
+                key={log.id}
+                log={log}
+                compound={compound}
+                today={view.date}
+                showCompound
+                onPress={() => onOpenDose({ kind: 'edit', log })}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+      {view.notDueCompounds.length > 0 && (
+        <Section title="Not due today">
+          <ListGroup>{view.notDueCompounds.map(renderNotDueCompound)}</ListGroup>
+        </Section>
+      )}
+    </>
+  );
+}
