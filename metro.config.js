@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// An export inlines EXPO_PUBLIC_* values, but Metro's cache key omits them. Without this, a build
+// would reuse the values of an earlier build from any checkout on the machine.
+config.cacheVersion += Object.entries(process.env)
+  .filter(([name]) => name.startsWith('EXPO_PUBLIC_') && name !== 'EXPO_PUBLIC_PROJECT_ROOT')
+  .sort()
+  .join();
+
+module.exports = config;
