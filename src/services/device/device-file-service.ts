@@ -11,6 +11,8 @@ const EXPORT_DIRECTORY_NAME = 'Exports';
 /** The other two are where expo-document-picker and expo-print write on both platforms. */
 const TEMPORARY_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
 const RETENTION_MS = 60 * 60 * 1000;
+/** In points. Android ignores this option and uses the document's `@page` rule. */
+const IOS_PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 
 function listTemporaryEntries(): (Directory | File)[] {
   return TEMPORARY_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name))
@@ -63,7 +65,7 @@ function shareTextFile({ fileName, mimeType, text }: TextFile): Promise<void> {
 
 function sharePdf({ fileName, html }: PdfDocument): Promise<void> {
   return shareFile(fileName, 'application/pdf', async (file) => {
-    const { uri } = await printToFileAsync({ html });
+    const { uri } = await printToFileAsync({ html, margins: IOS_PAGE_MARGINS });
     await new File(uri).move(file);
   });
 }
