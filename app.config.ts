@@ -36,7 +36,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

@@ -3,8 +3,12 @@ import type { ReactElement } from 'react';
 
 import { useSettings } from '@/hooks/use-settings';
 import { isFirstLaunchComplete } from '@/models/settings/settings';
+import { RootErrorBoundary, ScreenErrorBoundary } from '@/providers/error-boundaries';
 import { RootProviders } from '@/providers/root-providers';
 import { useStackOptions } from '@/ui/use-stack-options';
+
+export const ErrorBoundary = RootErrorBoundary;
+export const unstable_settings = { screenErrorBoundary: ScreenErrorBoundary };
 
 /** Every route of the app is inside `(main)`, so no link bypasses the disclaimer. */
 function RootNavigator(): ReactElement {

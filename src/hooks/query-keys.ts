@@ -5,6 +5,7 @@ export const QUERY_KEYS = {
   database: ['database'],
   store: [STORE],
   protocol: [STORE, 'protocol'],
+  undoPoint: [STORE, 'undoPoint'],
   today: [STORE, 'today'],
   nearestOpenDose: (compoundId: string, takenAt: string) => [
     STORE,

@@ -1,10 +1,10 @@
-import { createContext } from 'react';
+import { createContext, type ReactNode } from 'react';
 
 import type { ButtonVariant } from '@/ui/components/base';
 
 import { useRequiredContext } from './use-required-context';
 
-type DialogText = { title: string; message?: string; cancelLabel?: string };
+type DialogText = { title: string; message?: string; children?: ReactNode; cancelLabel?: string };
 export type Choice<Value> = { value: Value; label: string; variant?: ButtonVariant };
 export type ChoiceRequest<Value> = DialogText & { choices: readonly Choice<Value>[] };
 export type ConfirmationRequest = DialogText & { confirmLabel: string; isDestructive?: boolean };

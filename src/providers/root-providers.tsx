@@ -1,11 +1,9 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
+import { useAppFonts } from '@/hooks/use-app-fonts';
 import { useSettings } from '@/hooks/use-settings';
-import { iconFonts } from '@/ui/icons';
-import { fonts } from '@/ui/tokens/fonts';
 
 import { AppearanceProvider } from './appearance-provider';
 import { DatabaseProvider } from './database-provider';
@@ -30,9 +28,7 @@ function SessionProviders({ children }: PropsWithChildren): ReactElement {
 
 export function RootProviders({ children }: PropsWithChildren): ReactElement {
   const [queryClient] = useState(createQueryClient);
-  const [areFontsLoaded, fontError] = useFonts({ ...fonts, ...iconFonts });
-  // If a font fails to load, the system font is used.
-  const canRender = areFontsLoaded || fontError !== null;
+  const canRender = useAppFonts();
   return (
     <QueryClientProvider client={queryClient}>
       <DatabaseProvider>

@@ -1,9 +1,7 @@
-import { indexById } from '@/models/collections';
-import type { DoseLog } from '@/models/doses/dose-log';
+import { detachMissingSchedules } from '@/models/snapshot/repair-lists';
 import {
-  SNAPSHOT_FORMAT,
+  createSnapshot,
   SNAPSHOT_LIST_NAMES,
-  SNAPSHOT_VERSION,
   type Snapshot,
   type SnapshotListName,
   type SnapshotLists,
@@ -14,16 +12,6 @@ import type { StoreReader } from './engine/store-reader';
 import type { Transaction } from './engine/transaction';
 import type { ProgressListener } from './engine/write-entries';
 import { rebuildLogSummaries } from './log-summary-repository';
-
-/** Deleting a schedule row does not rewrite its logs, so their `scheduleId` is cleared here. */
-function detachDeletedSchedules({ doseLogs, schedules }: SnapshotLists): DoseLog[] {
-  const schedulesById = indexById(schedules);
-  return doseLogs.map((log) =>
-    log.scheduleId === null || schedulesById.has(log.scheduleId)
-      ? log
-      : { ...log, scheduleId: null },
-  );
-}
 
 /** Reads one partition at a time, so that the UI thread runs between them. */
 async function readLists(
@@ -52,14 +40,9 @@ export async function readSnapshot(
   onProgress?: ProgressListener,
 ): Promise<Snapshot> {
   const lists = await readLists(reader, onProgress);
-  return {
-    format: SNAPSHOT_FORMAT,
-    version: SNAPSHOT_VERSION,
-    exportedAt: exportedAt.toISOString(),
-    ...lists,
-    doseLogs: detachDeletedSchedules(lists),
-    settings: reader.settings,
-  };
+  // Deleting a schedule row does not rewrite its logs.
+  const doseLogs = detachMissingSchedules(lists);
+  return createSnapshot({ ...lists, doseLogs }, reader.settings, exportedAt);
 }
 
 /**
@@ -77,9 +60,13 @@ export async function restoreSnapshot(transaction: Transaction, snapshot: Snapsh
 }
 
 /** Replaces all data without an undo point, for a store whose old data is absent or damaged. */
-export function replaceWithSnapshot(database: Database, snapshot: Snapshot): Promise<void> {
+export function replaceWithSnapshot(
+  database: Database,
+  snapshot: Snapshot,
+  onProgress?: ProgressListener,
+): Promise<void> {
   return database.write(async (transaction) => {
     await restoreSnapshot(transaction, snapshot);
     transaction.undoKind = null;
-  });
+  }, onProgress);
 }

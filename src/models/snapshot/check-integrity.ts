@@ -19,7 +19,7 @@ function checkRecords<Name extends SnapshotListName>(
 }
 
 /** Returns a predicate that is true the first time it receives each key. */
-function createUniquenessCheck(): (key: string) => boolean {
+export function createUniquenessCheck(): (key: string) => boolean {
   const seenKeys = new Set<string>();
   return (key) => {
     const isFirst = !seenKeys.has(key);

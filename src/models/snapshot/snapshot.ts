@@ -52,3 +52,17 @@ export type Snapshot = SnapshotLists & {
   exportedAt: string;
   settings: Settings;
 };
+
+export function createSnapshot(
+  lists: SnapshotLists,
+  settings: Settings,
+  exportedAt: Date,
+): Snapshot {
+  return {
+    format: SNAPSHOT_FORMAT,
+    version: SNAPSHOT_VERSION,
+    exportedAt: exportedAt.toISOString(),
+    ...lists,
+    settings,
+  };
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { navigateBack } from '@/hooks/navigation';
+import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
+import { UndoReplacementBanner } from '@/providers/undo-replacement-banner';
+import { Screen, Section } from '@/ui/components/base';
+import {
+  DisclaimerCard,
+  ThemeSection,
+  UnitsSection,
+} from '@/ui/components/settings/preference-sections';
+
+export default function SettingsRoute(): ReactElement {
+  const settings = useSettings();
+  const updateSettings = useUpdateSettings();
+  return (
+    <Screen title="Settings" onBack={() => navigateBack()}>
+      <UndoReplacementBanner />
+      <UnitsSection value={settings.units} onChange={(units) => updateSettings({ units })} />
+      <ThemeSection value={settings.theme} onChange={(theme) => updateSettings({ theme })} />
+      <Section title="About">
+        <DisclaimerCard />
+      </Section>
+    </Screen>
+  );
+}
