@@ -79,18 +79,17 @@ export function useDoseSheetActions(data: DoseSheetData, onDone: () => void): Do
     );
   }
 
-  function getSecondaryAction(): DoseSheetActions['secondaryAction'] {
-    if (log)
-      return { label: 'Delete', onPress: () => runOnce(() => deleteMutation.mutateAsync(log)) };
-    if (skip)
-      return {
-        label: 'Unskip',
-        onPress: () => runOnce(() => removeSkipMutation.mutateAsync(skip)),
-      };
-    if (dueDose)
-      return { label: 'Skip', onPress: () => runOnce(() => skipMutation.mutateAsync(dueDose)) };
+  function getSecondaryChange(): { label: string; commitChange: () => Promise<void> } | null {
+    if (log) return { label: 'Delete', commitChange: () => deleteMutation.mutateAsync(log) };
+    if (skip) return { label: 'Unskip', commitChange: () => removeSkipMutation.mutateAsync(skip) };
+    if (dueDose) return { label: 'Skip', commitChange: () => skipMutation.mutateAsync(dueDose) };
     return null;
   }
 
-  return { saveDose, secondaryAction: getSecondaryAction(), errorMessage };
+  const change = getSecondaryChange();
+  const secondaryAction = change && {
+    label: change.label,
+    onPress: () => runOnce(change.commitChange),
+  };
+  return { saveDose, secondaryAction, errorMessage };
 }

@@ -1,0 +1,73 @@
+import { SITE_IDS } from '@/models/sites/site';
+
+import { makeDoseLog, makeSchedule, makeVial } from '../support/builders';
+import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
+import { expect, openApp, readStoredSnapshot, test } from './support';
+import { getDoseRow, openDoseSheet, pressButton } from './support/dose-sheet';
+
+test('1. a fresh install shows the disclaimer, then units, then an empty Today', async ({
+  page,
+}) => {
+  await openApp(page);
+  await expect(page.getByText(/gives no medical advice/)).toBeVisible();
+  await pressButton(page, 'I understand and accept');
+  await page.getByRole('radio', { name: 'Imperial' }).click();
+  await pressButton(page, 'Continue');
+
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add compound' })).toBeVisible();
+  expect((await readStoredSnapshot(page)).settings.units).toBe('imperial');
+});
+
+test('2. two taps log a dose and count the vial down', async ({ page }) => {
+  await openApp(page, { snapshot: makeDailyDoseSnapshot() });
+  const tapCounter = await page.evaluateHandle(() => {
+    const counter = { tapCount: 0 };
+    document.addEventListener('pointerdown', () => (counter.tapCount += 1), true);
+    return counter;
+  });
+
+  await openDoseSheet(page);
+  await pressButton(page, 'Log');
+
+  await expect(getDoseRow(page)).toContainText('9.75 mg');
+  expect(await tapCounter.jsonValue()).toEqual({ tapCount: 2 });
+  expect((await readStoredSnapshot(page)).doseLogs).toMatchObject([
+    { compoundId: 'compound-a', vialId: 'vial-a', scheduleId: 'schedule-a', amount: 0.25 },
+  ]);
+});
+
+test('4. the only unused site is suggested', async ({ page }) => {
+  const doseLogs = SITE_IDS.filter((id) => id !== 'thigh-left').map((siteId) =>
+    makeDoseLog({ siteId }),
+  );
+  await openApp(page, { snapshot: makeDailyDoseSnapshot({ doseLogs }) });
+
+  const sheet = await openDoseSheet(page);
+
+  await expect(sheet.getByRole('button', { name: /^Site: Left thigh, Suggested/ })).toBeVisible();
+});
+
+test('6. an off-phase compound is hidden from Today', async ({ page }) => {
+  const schedule = makeSchedule({ startDate: '2026-12-08', cycleOnWeeks: 4, cycleOffWeeks: 2 });
+  await openApp(page, { snapshot: makeDailyDoseSnapshot({ schedules: [schedule] }) });
+
+  await expect(page.getByText('No doses are scheduled for today.')).toBeVisible();
+  await expect(page.getByText('Compound A')).toHaveCount(0);
+});
+
+test('10. an overdraw asks first, empties the vial and prompts for a new one', async ({ page }) => {
+  await openApp(page, {
+    snapshot: makeDailyDoseSnapshot({ vials: [makeVial({ remainingAmount: 0.2 })] }),
+  });
+
+  await openDoseSheet(page);
+  await pressButton(page, 'Log');
+  await expect(page.getByRole('alertdialog')).toContainText('0.2 mg left');
+  await pressButton(page, 'Log anyway');
+
+  await expect(page.getByRole('button', { name: 'Add new vial' })).toBeVisible();
+  expect((await readStoredSnapshot(page)).vials).toMatchObject([
+    { remainingAmount: 0, status: 'empty' },
+  ]);
+});
