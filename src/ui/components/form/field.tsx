@@ -11,6 +11,8 @@ import { AppText, useAnnouncement } from '@/ui/components/base';
 import { Icon } from '@/ui/icons';
 import { spacing } from '@/ui/tokens';
 
+import { useInvalidFieldRef } from './invalid-fields';
+
 export type FieldProps = {
   label: string;
   hint?: string;
@@ -28,8 +30,9 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   useAnnouncement(error);
+  const viewRef = useInvalidFieldRef(Boolean(error));
   return (
-    <View style={[styles.field, style]}>
+    <View ref={viewRef} style={[styles.field, style]}>
       <AppText variant="label" color="textMuted">
         {label}
       </AppText>

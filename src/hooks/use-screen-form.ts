@@ -1,0 +1,35 @@
+import { useRef } from 'react';
+
+import { useDiscardGuard } from './use-discard-guard';
+import { useSchemaForm, type SchemaForm, type SchemaFormOptions } from './use-schema-form';
+
+type ScreenFormOptions<Values, Output, Result> = Omit<
+  SchemaFormOptions<Values, Output>,
+  'onSubmit'
+> & {
+  onSave: (output: Output) => Promise<Result>;
+  /** Must navigate away: the form saves only once. */
+  onSaved: (result: Result) => void;
+};
+
+/** The state of a FormScreen. It saves once, and asks before unsaved changes are lost. */
+export function useScreenForm<Values extends object, Output, Result>({
+  onSave,
+  onSaved,
+  ...options
+}: ScreenFormOptions<Values, Output, Result>): SchemaForm<Values> {
+  // Save can still be pressed during the transition that follows a successful write.
+  const isSavedRef = useRef(false);
+  const form = useSchemaForm({ ...options, onSubmit: saveOutput });
+  const { allowNavigation } = useDiscardGuard(form.hasChanges);
+
+  async function saveOutput(output: Output): Promise<void> {
+    if (isSavedRef.current) return;
+    const result = await onSave(output);
+    isSavedRef.current = true;
+    allowNavigation();
+    onSaved(result);
+  }
+
+  return form;
+}
