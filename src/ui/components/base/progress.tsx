@@ -76,7 +76,7 @@ export function ProgressRing({
     <View {...getAccessibilityProps(fraction, label)} style={{ width: size, height: size }}>
       <View style={styles.ring}>
         <Svg width={size} height={size}>
-          <Circle {...circleProps} stroke={colors.surfaceMuted} />
+          <Circle {...circleProps} stroke={colors.borderStrong} strokeOpacity={0.22} />
           {fraction > 0 && (
             <Circle
               {...circleProps}

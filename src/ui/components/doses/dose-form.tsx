@@ -25,7 +25,7 @@ export type DoseFormState = {
 
 export type DoseFormProps = { data: DoseSheetData; form: DoseFormState; today: LocalDate };
 
-function formatVolumeHint({ data, form }: DoseFormProps): string | undefined {
+function formatVolume({ data, form }: DoseFormProps): string | undefined {
   const amount = parseNumber(form.values.amount, form.initialValues.amount);
   if (amount.status !== 'valid' || amount.value === 0) return undefined;
   const vial = findSelectedVial(data, form.values);
@@ -42,6 +42,7 @@ export function DoseForm(props: DoseFormProps): ReactElement {
   const { values, nearestOpenDose, getError, setValue } = form;
   const { compound } = data;
   const hasSite = compound.route === 'injection';
+  const volumeText = formatVolume(props);
   const hasVials = data.vials.length > 0;
   return (
     <>
@@ -50,10 +51,11 @@ export function DoseForm(props: DoseFormProps): ReactElement {
         unit={formatUnit(compound.doseUnit)}
         value={values.amount}
         prefilledText={form.initialValues.amount}
-        hint={formatVolumeHint(props)}
+        isProminent
         error={getError('amount')}
         onChange={(amount) => setValue('amount', amount)}
       />
+      {volumeText && <Banner icon={compound.route} message={volumeText} />}
       <FieldRow>
         <DateField
           label="Date"

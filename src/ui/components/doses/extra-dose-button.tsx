@@ -17,7 +17,7 @@ export function ExtraDoseButton({ compounds, onSelect }: ExtraDoseButtonProps): 
       <Button
         variant="secondary"
         icon="add"
-        label="Add another dose"
+        label="Record another dose"
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title="Which compound?" onClose={() => setIsOpen(false)}>

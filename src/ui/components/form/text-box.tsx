@@ -17,6 +17,8 @@ export type TextBoxProps = Omit<
   onChange: (text: string) => void;
   onBlur?: () => void;
   disabled?: boolean;
+  /** Draws the text at title size, for the main value of a form. */
+  isProminent?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 };
@@ -44,6 +46,7 @@ export function TextBox({
   onChange,
   onBlur,
   disabled = false,
+  isProminent = false,
   hasError,
   leading,
   trailing,
@@ -73,7 +76,11 @@ export function TextBox({
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          isProminent && styles.prominent,
+          inputProps.multiline && styles.multiline,
+        ]}
       />
       {trailing}
     </InputBox>
@@ -94,6 +101,7 @@ const useStyles = createStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  prominent: { fontFamily: typography.title.fontFamily, fontSize: typography.title.fontSize },
   multiline: {
     minHeight: 2 * controlHeights.small,
     paddingVertical: spacing.md,

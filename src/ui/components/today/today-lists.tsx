@@ -17,7 +17,7 @@ type TodayListsProps = {
   onOpenDose: (request: DoseSheetRequest) => void;
 };
 
-/** "9.75 mg left · 39 doses, until Feb 15" */
+/** "9.75 mg left · 39 doses to Feb 15" */
 function formatVialCaption(view: TodayView, compoundId: string): string | null {
   const summary = view.vialSummaries.find(({ compound }) => compound.id === compoundId);
   if (!summary) return null;
@@ -26,7 +26,7 @@ function formatVialCaption(view: TodayView, compoundId: string): string | null {
     `${formatQuantity(vial.remainingAmount, compound.doseUnit)} left`,
     forecast?.lastDoseDate &&
       !forecast.outlastsSchedule &&
-      `${formatCount(forecast.doseCount, 'dose')}, until ${formatDay(forecast.lastDoseDate, view.date)}`,
+      `${formatCount(forecast.doseCount, 'dose')} to ${formatDay(forecast.lastDoseDate, view.date)}`,
   );
 }
 
