@@ -25,6 +25,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'native',
       preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['<rootDir>/test/unit/**/*.test.tsx'],
     },
   ],
