@@ -81,7 +81,8 @@ async function stageLog(
     if (isOverdraw && !allowOverdraw)
       throw new OverdrawError(compound, log.amount, draw.drawnAmount);
     // Taking today's dose from a spare switches to it; a correction of the past does not.
-    const isInUse = vial.isInUse || (!storedLog && log.localDate === today);
+    const isSwitch = storedVial.status === 'active' && !storedLog && log.localDate === today;
+    const isInUse = vial.isInUse || isSwitch;
     await updateVial(transaction, vial.id, () => ({ ...vial, isInUse }));
     completeLog = { ...log, ...draw };
   }

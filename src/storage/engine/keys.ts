@@ -20,6 +20,16 @@ export function createChunkKey(
   return `${createManifestKey(revision, tableName)}:${partitionName}:${chunkIndex}`;
 }
 
+type ChunkKeyFields = { revision: number; tableName: string; partitionName: string };
+
+/** Returns `null` if `partKey` is the key of a manifest. */
+export function parseChunkKey(partKey: string): ChunkKeyFields | null {
+  const [revision, tableName, partitionName] = partKey.slice(PART_PREFIX.length).split(':');
+  return tableName && partitionName
+    ? { revision: Number(revision), tableName, partitionName }
+    : null;
+}
+
 /** A part is a manifest or a chunk. Its value never changes once a root refers to it. */
 export function isPartKey(key: string): boolean {
   return key.startsWith(PART_PREFIX);

@@ -2,7 +2,7 @@ import type { KeyValueStore } from '@/services/key-value-store';
 
 import { StorageReadError } from './errors';
 import { createManifestKey } from './keys';
-import { listChunkKeys, manifestSchema, type Partition } from './partition';
+import { listChunkKeys, manifestSchema, type Partition, type PartitionLocation } from './partition';
 import type { ManifestRevisions } from './root';
 import { TABLES, type TableName, type TableRecords } from './tables';
 
@@ -55,12 +55,22 @@ export class PartLoader {
   ): Promise<readonly TableRecords[Name][]> {
     const keys = listChunkKeys(tableName, partition);
     return this.partitions.getOrLoad(keys.join(), async () => {
-      const records = TABLES[tableName].schema.parse(await this.readArrays(keys));
+      const records = await this.readChunks(tableName, partition);
       if (records.length !== partition.recordCount) {
         throw new Error(`Expected ${partition.recordCount} records, found ${records.length}.`);
       }
       return records;
     });
+  }
+
+  /** Reads and validates a partition's chunks, bypassing the cache and the manifest's count. */
+  async readChunks<Name extends TableName>(
+    tableName: Name,
+    location: PartitionLocation,
+  ): Promise<TableRecords[Name][]> {
+    return TABLES[tableName].schema.parse(
+      await this.readArrays(listChunkKeys(tableName, location)),
+    );
   }
 
   /** Caches a manifest that was just written, which saves reading it back. */

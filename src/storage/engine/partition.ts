@@ -19,6 +19,7 @@ const partitionSchema = z.object({
   dateRange: z.object({ from: z.string(), to: z.string() }).nullable(),
 });
 export type Partition = z.infer<typeof partitionSchema>;
+export type PartitionLocation = Pick<Partition, 'name' | 'revision' | 'chunkCount'>;
 
 /** A table's partitions, sorted by name. */
 export const manifestSchema = z.array(partitionSchema);
@@ -68,7 +69,7 @@ export function encodePartition<Name extends TableName>(
   };
 }
 
-export function listChunkKeys(tableName: TableName, partition: Partition): string[] {
+export function listChunkKeys(tableName: TableName, partition: PartitionLocation): string[] {
   return Array.from({ length: partition.chunkCount }, (_, index) =>
     createChunkKey(partition.revision, tableName, partition.name, index),
   );

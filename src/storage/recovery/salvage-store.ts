@@ -12,39 +12,35 @@ import type { KeyValueStore } from '@/services/key-value-store';
 import { createManifestKey, getPartRevision, isPartKey, listStoredKeys } from '../engine/keys';
 import { PartLoader } from '../engine/part-loader';
 import { readRoots, type StoredRoots } from '../engine/root';
-import { TABLE_NAMES } from '../engine/tables';
-import { salvageTable } from './salvage-table';
+import { TABLE_NAMES, type TableName } from '../engine/tables';
+import { salvageTable, type RevisionRange } from './salvage-table';
 
-/** Returns the last revision that wrote every table. Earlier parts hold data that it replaced. */
-function findLastReplacement(partKeys: ReadonlySet<string>): number {
-  const revisions = [...new Set([...partKeys].map(getPartRevision))].filter((revision) =>
-    TABLE_NAMES.every((tableName) => partKeys.has(createManifestKey(revision, tableName))),
-  );
-  return Math.max(0, ...revisions);
-}
-
-/** Lists the revisions of a table's manifests, from the current one back. */
-function listManifestRevisions(
+/** Returns the revisions whose parts may belong to a table, or `null` if it has no manifest. */
+function findRevisionRange(
   listName: SnapshotListName,
-  partKeys: ReadonlySet<string>,
+  partKeys: readonly string[],
   { valid, unreadable }: StoredRoots,
-): number[] {
-  const storedRevisions = [...partKeys]
-    .filter((key) => key === createManifestKey(getPartRevision(key), listName))
-    .map(getPartRevision)
-    .sort((first, second) => second - first);
-  const [newestRevision = 0] = storedRevisions;
-  const root = valid[0]?.root;
-  // With intact roots, a manifest newer than both is left over from an interrupted commit.
-  const isCurrentRootLost = !root || (unreadable.length > 0 && newestRevision > root.revision);
-  const currentRevision = isCurrentRootLost ? storedRevisions[0] : root.manifests[listName];
-  if (currentRevision === undefined) return [];
-
-  const lastReplacement = findLastReplacement(partKeys);
-  const earlierRevisions = storedRevisions.filter(
-    (revision) => revision < currentRevision && revision >= lastReplacement,
+): RevisionRange | null {
+  const revisions = [...new Set(partKeys.map(getPartRevision))].sort(
+    (first, second) => second - first,
   );
-  return [currentRevision, ...earlierRevisions];
+  const hasManifest = (revision: number, tableName: TableName): boolean =>
+    partKeys.includes(createManifestKey(revision, tableName));
+
+  const root = valid[0]?.root;
+  const newestRevision = revisions.find((revision) => hasManifest(revision, listName));
+  // With intact roots, a manifest newer than both is left over from an interrupted commit.
+  const isCurrentRootLost =
+    !root || (unreadable.length > 0 && (newestRevision ?? 0) > root.revision);
+  const currentRevision = isCurrentRootLost ? newestRevision : root.manifests[listName];
+  if (currentRevision === undefined) return null;
+
+  // Only a restore writes every table in one commit.
+  const restoreRevision = revisions.find(
+    (revision) =>
+      revision <= currentRevision && TABLE_NAMES.every((name) => hasManifest(revision, name)),
+  );
+  return { from: restoreRevision ?? 0, to: currentRevision };
 }
 
 /**
@@ -54,14 +50,15 @@ function listManifestRevisions(
  */
 export async function salvageStore(store: KeyValueStore, exportedAt: Date): Promise<SalvageResult> {
   const roots = await readRoots(store);
-  const partKeys = new Set((await listStoredKeys(store)).filter(isPartKey));
+  const partKeys = (await listStoredKeys(store)).filter(isPartKey);
   const parts = new PartLoader(store);
 
   const readableLists: Partial<Record<SnapshotListName, unknown[]>> = {};
   const gaps: SalvageGap[] = [];
   for (const listName of SNAPSHOT_LIST_NAMES) {
-    const revisions = listManifestRevisions(listName, partKeys, roots);
-    const table = await salvageTable(parts, listName, revisions);
+    const revisions = findRevisionRange(listName, partKeys, roots);
+    if (!revisions) continue;
+    const table = await salvageTable(parts, partKeys, listName, revisions);
     readableLists[listName] = table.records;
     gaps.push(...table.gaps);
   }
