@@ -7,6 +7,11 @@ export const QUERY_KEYS = {
   protocol: [STORE, 'protocol'],
   undoPoint: [STORE, 'undoPoint'],
   today: [STORE, 'today'],
+  compoundList: [STORE, 'compoundList'],
+  compoundView: (compoundId: string) => [STORE, 'compoundView', compoundId],
+  compoundLogs: (compoundId: string, limit: number) => [STORE, 'compoundLogs', compoundId, limit],
+  latestVials: (compoundId: string) => [STORE, 'latestVials', compoundId],
+  hasRecordedAmounts: (compoundId: string) => [STORE, 'hasRecordedAmounts', compoundId],
   nearestOpenDose: (compoundId: string, takenAt: string) => [
     STORE,
     'nearestOpenDose',

@@ -15,7 +15,7 @@ import type { FormFields, FormSubmission } from '@/ui/components/form';
 export type SchemaFormOptions<Values, Output> = {
   /** Read on the first render only. */
   initialValues: Values;
-  schema: z.ZodType<Output>;
+  schema: z.ZodType<Output> | ((values: Values) => z.ZodType<Output>);
   /** A rejection keeps the values and sets `submitError`. */
   onSubmit: (output: Output) => Promise<void>;
 };
@@ -31,6 +31,10 @@ export function useSchemaForm<Values extends object, Output>({
   const [defaultValues] = useState(initialValues);
   const [failure, setFailure] = useState({ count: 0, message: null as string | null });
 
+  function getSchema(currentValues: Values): z.ZodType<Output> {
+    return typeof schema === 'function' ? schema(currentValues) : schema;
+  }
+
   function recordFailure(message: string | null): void {
     setFailure(({ count }) => ({ count: count + 1, message }));
   }
@@ -39,10 +43,12 @@ export function useSchemaForm<Values extends object, Output>({
     defaultValues,
     validationLogic: revalidateLogic(),
     canSubmitWhenInvalid: true,
-    validators: { onDynamic: ({ value }) => schema.safeParse(value).error },
+    validators: { onDynamic: ({ value }) => getSchema(value).safeParse(value).error },
     onSubmitInvalid: () => recordFailure(null),
     onSubmit: ({ value }) =>
-      onSubmit(schema.parse(value)).catch((error) => recordFailure(getUserMessage(error))),
+      onSubmit(getSchema(value).parse(value)).catch((error) =>
+        recordFailure(getUserMessage(error)),
+      ),
   });
   const values = useStore(form.store, (state) => state.values);
   const validationError = useStore(form.store, (state) => state.errorMap.onDynamic);

@@ -1,5 +1,9 @@
 import { sortBy } from '@/models/collections';
-import type { CompoundLogs, CompoundView } from '@/models/compounds/compound-view';
+import type {
+  CompoundListView,
+  CompoundLogs,
+  CompoundView,
+} from '@/models/compounds/compound-view';
 import { indexAnswers } from '@/models/doses/dose-answers';
 import {
   getRangeFrom,
@@ -15,7 +19,7 @@ import { readDoseHistory, readLogPage } from './dose-history-repository';
 import type { StoreReader } from './engine/store-reader';
 import type { TableRecords } from './engine/tables';
 import { readCompoundSummaries } from './log-summary-repository';
-import { readProtocol } from './protocol-repository';
+import { readCompound, readProtocol } from './protocol-repository';
 import { readCurrentVials } from './vial-repository';
 
 const RECENT_LOG_COUNT = 5;
@@ -52,8 +56,9 @@ export async function readCompoundLogs(
   compoundId: string,
   limit: number,
 ): Promise<CompoundLogs> {
+  const compound = await readCompound(reader, compoundId);
   const summary = (await readCompoundSummaries(reader)).get(compoundId);
-  if (!summary) return { logs: [], logCount: 0 };
+  if (!summary) return { compound, logs: [], logCount: 0 };
   // After westward travel, an earlier log can have a later local date than the last one.
   const lastMonth = toLocalMonth(addDays(summary.lastLog.localDate, 1));
   const { logs } = await readLogPage(reader, {
@@ -61,7 +66,15 @@ export async function readCompoundLogs(
     minimumCount: Math.min(limit, summary.logCount),
     beforeMonth: shiftMonth(lastMonth, 1),
   });
-  return { logs: logs.slice(0, limit), logCount: summary.logCount };
+  return { compound, logs: logs.slice(0, limit), logCount: summary.logCount };
+}
+
+export async function readCompoundListView(reader: StoreReader): Promise<CompoundListView> {
+  const [protocol, currentVials] = await Promise.all([
+    readProtocol(reader),
+    readCurrentVials(reader),
+  ]);
+  return { protocol, currentVials };
 }
 
 export async function readCompoundView(

@@ -14,11 +14,14 @@ type ChosenFields = Pick<Compound, 'name' | 'doseUnit' | 'route' | 'color' | 'li
 
 export type CompoundDetails = ChosenFields & Pick<Compound, 'halfLifeHours' | 'note'>;
 
-export type CompoundFormValues = ChosenFields & {
+type HalfLifeValues = {
   halfLife: string;
   halfLifeUnit: 'hours' | 'days';
-  note: string;
+  /** The text that the app wrote into `halfLife`, which is never ambiguous. */
+  prefilledHalfLife?: string;
 };
+
+export type CompoundFormValues = ChosenFields & HalfLifeValues & { note: string };
 
 /** A scheduled dose, and its replacement in a unit that it does not convert to. */
 export type DoseReplacement<Amount = number> = { oldAmount: number; newAmount: Amount };
@@ -33,12 +36,10 @@ export function canConvertUnit(fromUnit: DoseUnit, toUnit: DoseUnit): boolean {
 }
 
 /** Uses days for a whole number of them above one, and hours otherwise. */
-export function getHalfLifeValues(
-  hours: number,
-): Pick<CompoundFormValues, 'halfLife' | 'halfLifeUnit'> {
-  return hours > HOURS_PER_DAY && hours % HOURS_PER_DAY === 0
-    ? { halfLife: formatAmount(hours / HOURS_PER_DAY), halfLifeUnit: 'days' }
-    : { halfLife: formatAmount(hours), halfLifeUnit: 'hours' };
+export function getHalfLifeValues(hours: number): HalfLifeValues {
+  const isInDays = hours > HOURS_PER_DAY && hours % HOURS_PER_DAY === 0;
+  const halfLife = formatAmount(isInDays ? hours / HOURS_PER_DAY : hours);
+  return { halfLife, halfLifeUnit: isInDays ? 'days' : 'hours', prefilledHalfLife: halfLife };
 }
 
 export function getCompoundEditValues(compound: Compound): CompoundEditValues {
@@ -99,9 +100,9 @@ export function createCompoundFormSchema(prefilledHalfLife?: string): z.ZodType<
     }));
 }
 
-export function createCompoundEditSchema(compound: Compound): z.ZodType<CompoundEdit> {
+export function createCompoundEditSchema(prefilledHalfLife?: string): z.ZodType<CompoundEdit> {
   const replacementSchema = z.object({ oldAmount: z.number(), newAmount: createDoseTextSchema() });
-  return createCompoundFormSchema(getHalfLifeValues(compound.halfLifeHours).halfLife).and(
+  return createCompoundFormSchema(prefilledHalfLife).and(
     z.object({ doseReplacements: z.array(replacementSchema) }),
   );
 }

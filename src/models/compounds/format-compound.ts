@@ -1,8 +1,9 @@
+import { convertAmount, formatQuantity, isMassUnit, type DoseUnit } from '../amounts/dose-unit';
 import type { Compound, Route } from '../protocol/compound';
 import { formatSchedule } from '../protocol/format-schedule';
 import type { Protocol } from '../protocol/protocol';
 import type { LocalDate } from '../time/local-date';
-import { getHalfLifeValues } from './compound-form';
+import { canConvertUnit, getHalfLifeValues } from './compound-form';
 import { buildTimelines } from './schedule-timeline';
 
 export const ROUTE_LABELS: Record<Route, string> = {
@@ -31,4 +32,20 @@ export function formatDoseSummary(
     .filter(({ hasEnded }) => !hasEnded)
     .map(({ row }) => formatSchedule(row, compound.doseUnit))
     .join('\n');
+}
+
+/** Explains the effect of changing from `storedUnit` to `chosenUnit`, or why the choice is limited. */
+export function formatUnitHint(
+  storedUnit: DoseUnit,
+  chosenUnit: DoseUnit,
+  hasRecordedAmounts: boolean,
+): string | undefined {
+  if (chosenUnit !== storedUnit && canConvertUnit(storedUnit, chosenUnit)) {
+    const example = formatQuantity(convertAmount(1, storedUnit, chosenUnit), chosenUnit);
+    return `Every amount converts when you save: 1 ${storedUnit} becomes ${example}.`;
+  }
+  if (!hasRecordedAmounts) return undefined;
+  return isMassUnit(storedUnit)
+    ? 'Amounts you already recorded convert between these units.'
+    : 'Amounts you already recorded don’t convert to another unit.';
 }

@@ -18,7 +18,7 @@ import {
 } from '../protocol/schedule-changes';
 import { diffSchedule } from '../protocol/schedule-details';
 import type { Series } from '../protocol/series';
-import { addDays, getLaterDate, type LocalDate } from '../time/local-date';
+import { addDays, getEarlierDate, getLaterDate, type LocalDate } from '../time/local-date';
 import {
   createScheduleFormSchema,
   getScheduleValues,
@@ -50,11 +50,14 @@ export function getScheduleChangeValues({
   today,
 }: ScheduleChangeSource): ScheduleChangeValues {
   const firstDate = getLaterDate(row.startDate, today);
-  const values = getScheduleValues(isDoseStep ? addDays(firstDate, 1) : firstDate, row);
+  const { startDate: lastStartDate, endDate } = series.at(-1) ?? row;
+  const nextFreeDate = addDays(getLaterDate(lastStartDate, today), 1);
+  const stepDate = getEarlierDate(nextFreeDate, endDate ?? nextFreeDate);
+  const values = getScheduleValues(isDoseStep ? stepDate : firstDate, row);
   return {
     ...values,
     doseAmount: isDoseStep ? '' : values.doseAmount,
-    endDate: series.at(-1)?.endDate ?? null,
+    endDate,
     restartsCycle: false,
     restartsInterval: false,
     laterSteps: { action: null, dayCount: '' },
@@ -83,11 +86,14 @@ export function listAffectedSteps(
   return dose.status === 'valid' ? listStepsAfterDose(source, dose.value, values.startDate) : [];
 }
 
-const laterStepsSchema = z.discriminatedUnion('action', [
-  z.object({ action: z.literal(null) }),
-  z.object({ action: z.enum(['keep', 'drop']) }),
-  z.object({ action: z.literal('shift'), dayCount: createNumberTextSchema(dayCountSchema) }),
-]);
+const resolutionSchema: z.ZodType<StepResolution> = z.discriminatedUnion(
+  'action',
+  [
+    z.object({ action: z.enum(['keep', 'drop']) }),
+    z.object({ action: z.literal('shift'), dayCount: createNumberTextSchema(dayCountSchema) }),
+  ],
+  'Choose what happens to the later steps.',
+);
 
 export function createScheduleChangeSchema(
   source: ScheduleChangeSource,
@@ -98,20 +104,21 @@ export function createScheduleChangeSchema(
     startDate: z.string().refine((date) => date >= today, PAST_DATE_MESSAGE),
     restartsCycle: z.boolean(),
     restartsInterval: z.boolean(),
-    laterSteps: laterStepsSchema,
+    laterSteps: z.unknown(),
   });
   return createScheduleFormSchema(routines, getPrefilledDose(source))
     .and(optionsSchema)
     .transform((input, context) => {
       const { startDate: from, endDate, reminderOn, doseAmount, laterSteps } = input;
-      let resolution: StepResolution = { action: 'keep' };
-      if (listStepsAfterDose(source, doseAmount, from).length > 0) {
-        if (laterSteps.action === null) {
-          const message = 'Choose what happens to the later steps.';
-          context.addIssue({ code: 'custom', path: ['laterSteps', 'action'], message });
-          return z.NEVER;
+      const hasLaterSteps = listStepsAfterDose(source, doseAmount, from).length > 0;
+      const { data: resolution, error } = resolutionSchema.safeParse(
+        hasLaterSteps ? laterSteps : { action: 'keep' },
+      );
+      if (error) {
+        for (const { path, message } of error.issues) {
+          context.addIssue({ code: 'custom', path: ['laterSteps', ...path], message });
         }
-        resolution = laterSteps;
+        return z.NEVER;
       }
 
       const changes = isDoseStep ? { doseAmount } : diffSchedule(row, input);

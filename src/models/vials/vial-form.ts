@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { divideAmounts } from '../amounts/amount';
 import { isMassUnit, type DoseUnit } from '../amounts/dose-unit';
 import { createNumberTextSchema } from '../amounts/number-text-schema';
+import { parseNumber } from '../amounts/parse-number';
 import {
   createTypedAmount,
   createTypedAmountSchema,
@@ -54,6 +55,19 @@ export function getNewVialValues(
   };
 }
 
+/** `latestVials` is oldest first. While one of them is in use and not empty, `usage` is left open. */
+export function getNextVialValues(
+  latestVials: readonly Vial[],
+  doseUnit: DoseUnit,
+  today: LocalDate,
+): VialFormValues {
+  const hasVialInUse = latestVials.some((vial) => vial.isInUse && vial.status === 'active');
+  return {
+    ...getNewVialValues(doseUnit, today, latestVials.at(-1)?.totalAmount),
+    usage: hasVialInUse ? null : 'inUse',
+  };
+}
+
 export function getStoredVialValues(vial: Vial, doseUnit: DoseUnit): VialFormValues {
   return {
     ...getNewVialValues(doseUnit, vial.openedAt, vial.totalAmount),
@@ -62,6 +76,28 @@ export function getStoredVialValues(vial: Vial, doseUnit: DoseUnit): VialFormVal
     label: vial.label ?? '',
     usage: vial.isInUse ? 'inUse' : 'spare',
   };
+}
+
+/** Sets the total. The amounts that are still empty take its unit. */
+export function setDraftTotal(
+  values: VialFormValues,
+  totalAmount: TypedAmount,
+): Partial<VialFormValues> {
+  const alignUnit = (amount: TypedAmount): TypedAmount =>
+    amount.text === '' ? createTypedAmount(totalAmount.unit) : amount;
+  return {
+    totalAmount,
+    concentration: alignUnit(values.concentration),
+    remainingAmount: alignUnit(values.remainingAmount),
+  };
+}
+
+/** Returns the total per mL of liquid, in the total's unit, or `null` while either is invalid. */
+export function getDraftConcentration({ totalAmount, liquidMl }: VialFormValues): number | null {
+  const total = parseNumber(totalAmount.text, totalAmount.prefilledText);
+  const liquid = parseNumber(liquidMl);
+  if (total.status !== 'valid' || liquid.status !== 'valid' || liquid.value === 0) return null;
+  return divideAmounts(total.value, liquid.value);
 }
 
 export function createVialFormSchema(doseUnit: DoseUnit): z.ZodType<VialDetails> {

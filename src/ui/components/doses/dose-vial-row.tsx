@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { formatQuantity } from '@/models/amounts/dose-unit';
 import type { Compound } from '@/models/protocol/compound';
-import { capitalizeText, joinDetails } from '@/models/text';
-import { formatDay } from '@/models/time/format-date';
+import { capitalizeText } from '@/models/text';
 import type { LocalDate } from '@/models/time/local-date';
-import { formatConcentration } from '@/models/vials/dose-volume';
+import { formatVialContents, formatVialName } from '@/models/vials/format-vial';
 import { getVialNoun, type Vial } from '@/models/vials/vial';
 import { RadioRow } from '@/ui/components/base';
 
@@ -37,11 +35,8 @@ export function DoseVialRow({
       return { title: `No ${noun}`, subtitle };
     }
     return {
-      title: vial.label ?? `${capitalizeText(noun)} opened ${formatDay(vial.openedAt, today)}`,
-      subtitle: joinDetails(
-        `${formatQuantity(vial.remainingAmount, doseUnit)} left`,
-        vial.concentrationPerMl !== null && formatConcentration(vial.concentrationPerMl, doseUnit),
-      ),
+      title: formatVialName(vial, route, today),
+      subtitle: formatVialContents(vial, doseUnit),
     };
   }
 

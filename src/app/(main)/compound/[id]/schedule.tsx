@@ -1,0 +1,116 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { returnToCompound } from '@/hooks/compound-routes';
+import { useProtocol } from '@/hooks/use-protocol';
+import { useScheduleMutation } from '@/hooks/use-schedule-mutation';
+import { useScreenForm } from '@/hooks/use-screen-form';
+import { useToday } from '@/hooks/use-today';
+import {
+  applyScheduleEdit,
+  createScheduleChangeSchema,
+  getScheduleChangeValues,
+  type ScheduleChangeSource,
+} from '@/models/compounds/schedule-change-form';
+import { createScheduleFormSchema, getScheduleValues } from '@/models/compounds/schedule-form';
+import type { Compound } from '@/models/protocol/compound';
+import { addSchedule } from '@/models/protocol/schedule-changes';
+import { findRowFrom, getSeries } from '@/models/protocol/series';
+import { CompoundBoundary, MissingRecordScreen } from '@/providers/compound-boundary';
+import { FormCard, FormScreen } from '@/ui/components/form';
+import { ScheduleChangeFields } from '@/ui/components/schedules/schedule-change-fields';
+import { ScheduleFields } from '@/ui/components/schedules/schedule-fields';
+
+function NewScheduleForm({ compound }: { compound: Compound }): ReactElement {
+  const { routines } = useProtocol();
+  const { mutateAsync } = useScheduleMutation('caller');
+  const closeForm = (): void => returnToCompound(compound.id);
+  const form = useScreenForm({
+    initialValues: getScheduleValues(useToday()),
+    schema: createScheduleFormSchema(routines),
+    onSave: (schedule) =>
+      mutateAsync({
+        update: (protocol, context) => addSchedule(protocol, compound.id, schedule, context),
+        successMessage: 'Schedule added',
+      }),
+    onSaved: closeForm,
+  });
+  return (
+    <FormScreen title="New schedule" subtitle={compound.name} form={form} onBack={closeForm}>
+      <FormCard>
+        <ScheduleFields fields={form} doseUnit={compound.doseUnit} routines={routines} />
+      </FormCard>
+    </FormScreen>
+  );
+}
+
+function ScheduleChangeForm({
+  compound,
+  source,
+}: {
+  compound: Compound;
+  source: ScheduleChangeSource;
+}): ReactElement {
+  const { routines } = useProtocol();
+  const { mutateAsync } = useScheduleMutation('caller');
+  const closeForm = (): void => returnToCompound(compound.id);
+  const form = useScreenForm({
+    initialValues: getScheduleChangeValues(source),
+    schema: createScheduleChangeSchema(source, routines),
+    onSave: (edit) =>
+      mutateAsync({
+        update: (protocol, context) => applyScheduleEdit(protocol, edit, context),
+        successMessage: source.isDoseStep ? 'Dose step added' : 'Schedule saved',
+      }),
+    onSaved: closeForm,
+  });
+  return (
+    <FormScreen
+      title={source.isDoseStep ? 'New dose step' : 'Change schedule'}
+      subtitle={compound.name}
+      form={form}
+      onBack={closeForm}
+    >
+      <ScheduleChangeFields
+        fields={form}
+        source={source}
+        doseUnit={compound.doseUnit}
+        routines={routines}
+      />
+    </FormScreen>
+  );
+}
+
+/** Adds a schedule. With `scheduleId` it changes that row's series, or adds a dose step to it. */
+export default function ScheduleRoute(): ReactElement {
+  const { scheduleId, mode } = useLocalSearchParams<{ scheduleId?: string; mode?: 'step' }>();
+  const protocol = useProtocol();
+  const today = useToday();
+
+  // The keys reset a draft whose unit changes under it, as after an Undo from the toast.
+  function renderForm(compound: Compound): ReactElement {
+    if (scheduleId === undefined)
+      return <NewScheduleForm key={compound.doseUnit} compound={compound} />;
+    const row = protocol.schedules.find(
+      ({ id, compoundId }) => id === scheduleId && compoundId === compound.id,
+    );
+    const series = row ? getSeries(protocol, row.seriesId) : [];
+    if (!row || !findRowFrom(series, today)) {
+      return (
+        <MissingRecordScreen
+          title="Schedule not found"
+          message="It may have ended or been removed."
+        />
+      );
+    }
+    return (
+      <ScheduleChangeForm
+        key={compound.doseUnit}
+        compound={compound}
+        source={{ series, row, isDoseStep: mode === 'step', today }}
+      />
+    );
+  }
+
+  return <CompoundBoundary>{renderForm}</CompoundBoundary>;
+}

@@ -1,0 +1,23 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+
+import type { ChangeContext } from '@/models/change-context';
+import type { Protocol } from '@/models/protocol/protocol';
+import { updateSchedules } from '@/storage/schedule-repository';
+
+import { useStoreMutation } from './use-store-mutation';
+
+type ScheduleUpdate = {
+  update: (protocol: Protocol, context: ChangeContext) => Protocol;
+  successMessage: string;
+};
+
+/** Commits a pure update of the protocol, which may remove schedule rows, with an Undo toast. */
+export function useScheduleMutation(
+  errorDisplay?: 'toast' | 'caller',
+): UseMutationResult<void, Error, ScheduleUpdate> {
+  return useStoreMutation(
+    (transaction, { update }: ScheduleUpdate, context) =>
+      updateSchedules(transaction, (protocol) => update(protocol, context)),
+    { errorDisplay, getSuccessMessage: ({ successMessage }) => successMessage },
+  );
+}
