@@ -71,7 +71,7 @@ test.describe('a due dose', () => {
     await page.getByLabel('Time', { exact: true }).fill('07:15');
     await page.getByRole('button', { name: /^Site:/ }).click();
     await page.getByRole('radio', { name: /^Right thigh/ }).click();
-    await page.getByRole('textbox', { name: 'Note' }).fill('After breakfast');
+    await page.getByRole('textbox', { name: 'Note' }).pressSequentially('After breakfast');
     await pressButton(page, 'Log');
 
     await expect(getDoseRow(page)).toContainText('Logged 7:15');

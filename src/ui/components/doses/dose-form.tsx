@@ -8,7 +8,7 @@ import { formatDueTime } from '@/models/doses/format-dose';
 import type { DueDose } from '@/models/protocol/due-doses';
 import type { LocalDate } from '@/models/time/local-date';
 import { formatDoseVolume } from '@/models/vials/dose-volume';
-import { ListGroup, SwitchRow } from '@/ui/components/base';
+import { Banner, ListGroup, SwitchRow } from '@/ui/components/base';
 import { DateField, FieldRow, NumberField, TextField, TimeField } from '@/ui/components/form';
 
 import { DoseSiteRow } from './dose-site-row';
