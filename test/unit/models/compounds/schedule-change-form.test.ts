@@ -1,0 +1,88 @@
+import fc from 'fast-check';
+
+import {
+  applyScheduleEdit,
+  createScheduleChangeSchema,
+  getScheduleChangeValues,
+  type ScheduleChangeValues,
+} from '@/models/compounds/schedule-change-form';
+import type { Protocol } from '@/models/protocol/protocol';
+
+import { makeContext, makeProtocol, makeSchedule } from '../../../support/builders';
+import { getFormErrors } from '../../../support/form-errors';
+import {
+  listDueDates,
+  listStepDoses,
+  makeSteppedProtocol,
+} from '../../../support/schedule-changes';
+
+const TODAY = '2027-01-07';
+
+function openForm({ schedules }: Protocol, overrides: Partial<ScheduleChangeValues>) {
+  const source = { series: schedules, row: schedules[0]!, isDoseStep: false, today: TODAY };
+  return {
+    schema: createScheduleChangeSchema(source, []),
+    values: { ...getScheduleChangeValues(source), ...overrides },
+  };
+}
+
+function saveForm(protocol: Protocol, overrides: Partial<ScheduleChangeValues> = {}) {
+  const { schema, values } = openForm(protocol, overrides);
+  return applyScheduleEdit(protocol, schema.parse(values), makeContext());
+}
+
+it('changes nothing when the form is saved untouched', () => {
+  const doseArbitrary = fc.integer({ min: 1, max: 9_999_999 }).map((value) => value / 1000);
+  const property = fc.property(doseArbitrary, (doseAmount) => {
+    const protocol = makeProtocol({
+      schedules: [makeSchedule({ doseAmount, cycleOnWeeks: 4, cycleOffWeeks: 2 })],
+    });
+    expect(saveForm(protocol)).toEqual(protocol);
+  });
+  fc.assert(property, { examples: [[4487.5], [1.125]] });
+});
+
+it('requires an answer about later steps when the dose changes', () => {
+  const { schema, values } = openForm(makeSteppedProtocol(), { doseAmount: '0.3' });
+  expect(getFormErrors(schema, values)).toEqual({
+    'laterSteps.action': 'Choose what happens to the later steps.',
+  });
+});
+
+it('requires no answer about later steps when only the time changes', () => {
+  const { schema, values } = openForm(makeSteppedProtocol(), { timeOfDay: '09:00' });
+  expect(getFormErrors(schema, values)).toEqual({});
+});
+
+it('reports a change date in the past', () => {
+  const { schema, values } = openForm(makeProtocol(), { startDate: '2027-01-06' });
+  expect(getFormErrors(schema, values)).toEqual({ startDate: 'Choose today or a later day.' });
+});
+
+it('keeps the new dose until the shifted steps', () => {
+  const protocol = saveForm(makeSteppedProtocol(), {
+    doseAmount: '0.3',
+    laterSteps: { action: 'shift', dayCount: '7' },
+  });
+  expect(listStepDoses(protocol).slice(1)).toEqual([
+    [TODAY, 0.3],
+    ['2027-01-22', 0.5],
+    ['2027-02-08', 1],
+  ]);
+});
+
+it('continues the new dose when the steps are dropped', () => {
+  const protocol = saveForm(makeSteppedProtocol(), {
+    doseAmount: '0.3',
+    laterSteps: { action: 'drop', dayCount: '' },
+  });
+  expect(listStepDoses(protocol).slice(1)).toEqual([[TODAY, 0.3]]);
+});
+
+it('restarts the cycle on request', () => {
+  const protocol = makeProtocol({ schedules: [makeSchedule({ cycleOnDays: 1, cycleOffDays: 9 })] });
+  expect(listDueDates(saveForm(protocol, { restartsCycle: true }), TODAY, '2027-01-17')).toEqual([
+    TODAY,
+    '2027-01-17',
+  ]);
+});

@@ -1,0 +1,153 @@
+import fc from 'fast-check';
+
+import type { ChangeContext } from '@/models/change-context';
+import { UserFacingError } from '@/models/errors';
+import {
+  archiveCompound,
+  pauseCompound,
+  resumeCompound,
+  unarchiveCompound,
+} from '@/models/protocol/compound-changes';
+import { getCyclePosition } from '@/models/protocol/cycle';
+import {
+  removePlannedStep,
+  resolveDoseSteps,
+  type StepResolution,
+} from '@/models/protocol/dose-steps';
+import { listDueDoses } from '@/models/protocol/due-doses';
+import { findOpenPause } from '@/models/protocol/pause';
+import type { Protocol } from '@/models/protocol/protocol';
+import { scheduleSchema } from '@/models/protocol/schedule';
+import { changeSchedule, setScheduleEnd } from '@/models/protocol/schedule-changes';
+import type { ScheduleChanges } from '@/models/protocol/schedule-details';
+import { getSeries } from '@/models/protocol/series';
+import { addDays } from '@/models/time/local-date';
+
+import { makeContext } from '../../../support/builders';
+import { makeSteppedProtocol, SERIES_ID as seriesId } from '../../../support/schedule-changes';
+
+const operationArbitrary = fc.record({
+  kind: fc.constantFrom(
+    'change',
+    'change',
+    'change',
+    'end',
+    'resolve',
+    'remove',
+    'pause',
+    'resume',
+    'archive',
+    'unarchive',
+  ),
+  elapsedDays: fc.nat(6),
+  dayOffset: fc.nat(25),
+  rowIndex: fc.nat(8),
+  changes: fc.constantFrom<ScheduleChanges>(
+    { doseAmount: 0.5 },
+    { doseAmount: 2 },
+    { doseAmount: 3, timeOfDay: '21:00' },
+    { frequency: 'everyNDays', intervalDays: 3, weekdays: null },
+    { frequency: 'everyNDays', intervalDays: 2, weekdays: null },
+    { frequency: 'weekdays', intervalDays: null, weekdays: [1, 4] },
+    { cycleOnDays: 3, cycleOffDays: 2 },
+    { cycleOnDays: null, cycleOffDays: null },
+  ),
+  resolution: fc.constantFrom<StepResolution>(
+    { action: 'keep' },
+    { action: 'drop' },
+    { action: 'shift', dayCount: 9 },
+  ),
+});
+type Operation = typeof operationArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+function applyOperation(
+  protocol: Protocol,
+  { kind, dayOffset, rowIndex, changes, resolution }: Operation,
+  context: ChangeContext,
+) {
+  const { today } = context;
+  const { id, pauses } = protocol.compounds[0]!;
+  const from = addDays(today, dayOffset);
+  switch (kind) {
+    case 'change':
+      return changeSchedule(protocol, { seriesId, from, changes }, context);
+    case 'end':
+      return setScheduleEnd(protocol, seriesId, addDays(from, -1), context);
+    case 'resolve':
+      return resolveDoseSteps(protocol, { seriesId, from, resolution }, context);
+    case 'remove':
+      return removePlannedStep(
+        protocol,
+        protocol.schedules[rowIndex % protocol.schedules.length]!,
+        context,
+      );
+    case 'pause':
+      return pauseCompound(protocol, id, today);
+    case 'resume': {
+      const request = {
+        seriesId,
+        from: findOpenPause(pauses, 'manual')?.from ?? today,
+        resolution,
+      };
+      return resolveDoseSteps(resumeCompound(protocol, id, today), request, context);
+    }
+    case 'archive':
+      return archiveCompound(protocol, id, today);
+    case 'unarchive':
+      return unarchiveCompound(protocol, id, today);
+  }
+}
+
+/** Runs `checkTransition` after each accepted operation of random sequences on an advancing clock. */
+function assertAllTransitions(
+  checkTransition: (before: Protocol, after: Protocol, today: string) => void,
+) {
+  fc.assert(
+    fc.property(fc.array(operationArbitrary, { minLength: 4, maxLength: 14 }), (operations) => {
+      let protocol = makeSteppedProtocol();
+      let today = '2027-01-07';
+      for (const operation of operations) {
+        today = addDays(today, operation.elapsedDays);
+        const before = protocol;
+        try {
+          protocol = applyOperation(before, operation, makeContext(`${today}T09:00`));
+        } catch (error) {
+          if (error instanceof UserFacingError) continue;
+          throw error;
+        }
+        checkTransition(before, protocol, today);
+      }
+    }),
+  );
+}
+
+function listPastDoses(protocol: Protocol, today: string) {
+  return listDueDoses(protocol, { from: '2026-12-25', to: addDays(today, -1) }).map(
+    ({ key, schedule, dueDate }) => [
+      key,
+      schedule.doseAmount,
+      schedule.timeOfDay,
+      getCyclePosition(schedule, dueDate),
+    ],
+  );
+}
+
+it('never alters what an earlier day shows', () => {
+  assertAllTransitions((before, after, today) => {
+    expect(listPastDoses(after, today)).toEqual(listPastDoses(before, today));
+  });
+});
+
+it('leaves no overlap or gap between the rows of a series', () => {
+  assertAllTransitions((_before, after) => {
+    const series = getSeries(after, seriesId);
+    const expectedEndDates = series.slice(1).map((row) => addDays(row.startDate, -1));
+    expect(series.slice(0, -1).map((row) => row.endDate)).toEqual(expectedEndDates);
+  });
+});
+
+it('produces only rows that can be stored', () => {
+  assertAllTransitions((_before, { schedules }) => {
+    expect(scheduleSchema.array().parse(schedules)).toEqual(schedules);
+  });
+});
