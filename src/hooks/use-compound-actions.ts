@@ -18,6 +18,7 @@ import { useDialog } from './use-dialog';
 import { useScheduleMutation } from './use-schedule-mutation';
 import { useStepResolution } from './use-step-resolution';
 import { useStoreMutation } from './use-store-mutation';
+import { useToday } from './use-today';
 
 type StatusChange = (protocol: Protocol, compoundId: string, today: LocalDate) => Protocol;
 
@@ -31,6 +32,7 @@ type CompoundActions = {
 
 export function useCompoundActions(compound: Compound): CompoundActions {
   const { id: compoundId, name, archivedAt, pauses } = compound;
+  const today = useToday();
   const { requestChoice } = useDialog();
   const requestStepResolution = useStepResolution();
   const statusMutation = useScheduleMutation();
@@ -40,7 +42,7 @@ export function useCompoundActions(compound: Compound): CompoundActions {
 
   function stopCompound(change: StatusChange, successMessage: string): void {
     statusMutation.mutate({
-      update: (protocol, { today }) => change(protocol, compoundId, today),
+      update: (protocol, context) => change(protocol, compoundId, context.today),
       successMessage,
     });
   }
@@ -64,14 +66,16 @@ export function useCompoundActions(compound: Compound): CompoundActions {
   }
 
   function getRestartAction(): ButtonAction | null {
+    const pause = findOpenPause(pauses, 'manual');
     if (archivedAt !== null) {
+      // An open pause spans the archived days, so the steps are resolved once, on resuming.
+      const from = pause ? today : archivedAt;
       return {
         label: 'Bring back',
         icon: 'undo',
-        onPress: () => restartCompound(unarchiveCompound, archivedAt, `${name} is back`),
+        onPress: () => restartCompound(unarchiveCompound, from, `${name} is back`),
       };
     }
-    const pause = findOpenPause(pauses, 'manual');
     if (!pause) return null;
     return {
       label: 'Resume',

@@ -17,7 +17,7 @@ import {
   type ScheduleChange,
 } from '../protocol/schedule-changes';
 import { diffSchedule } from '../protocol/schedule-details';
-import type { Series } from '../protocol/series';
+import { findRowFrom, type Series } from '../protocol/series';
 import { addDays, getEarlierDate, getLaterDate, type LocalDate } from '../time/local-date';
 import {
   createScheduleFormSchema,
@@ -62,6 +62,26 @@ export function getScheduleChangeValues({
     restartsInterval: false,
     laterSteps: { action: null, dayCount: '' },
   };
+}
+
+/** Returns `source` with the row that a change from `date` modifies. */
+export function getSourceOn(source: ScheduleChangeSource, date: LocalDate): ScheduleChangeSource {
+  return { ...source, row: findRowFrom(source.series, date) ?? source.row };
+}
+
+/** Sets the change date. Each field that the user has not edited takes its value on that date. */
+export function setChangeDate(
+  source: ScheduleChangeSource,
+  values: ScheduleFormValues,
+  startDate: LocalDate,
+): Partial<ScheduleFormValues> {
+  if (source.isDoseStep) return { startDate };
+  const oldValues = getScheduleValues(values.startDate, source.row);
+  const newValues = getScheduleValues(startDate, getSourceOn(source, startDate).row);
+  const uneditedNames = (Object.keys(oldValues) as (keyof ScheduleFormValues)[]).filter(
+    (name) => JSON.stringify(values[name]) === JSON.stringify(oldValues[name]),
+  );
+  return Object.fromEntries(uneditedNames.map((name) => [name, newValues[name]]));
 }
 
 export function getPrefilledDose({ row, isDoseStep }: ScheduleChangeSource): string | undefined {

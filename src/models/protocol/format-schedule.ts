@@ -6,15 +6,17 @@ import { getCycleLength } from './cycle';
 import type { FrequencyRule } from './frequency';
 import type { Schedule } from './schedule';
 
-/** "Daily", "Every 3 days", "Every Monday" or "Mon, Thu" */
+/** "Daily", "Every 3 days", "Every Monday", "Mon, Thu" or "Mon–Fri" */
 export function formatFrequency({ frequency, intervalDays, weekdays }: FrequencyRule): string {
   if (frequency === 'everyNDays' && intervalDays !== 1) return `Every ${intervalDays} days`;
   if (frequency !== 'weekdays' || weekdays === null || weekdays.length === 7) return 'Daily';
   if (weekdays.length === 1) return `Every ${formatWeekday(weekdays[0]!, 'long')}`;
-  return [...weekdays]
-    .sort()
-    .map((weekday) => formatWeekday(weekday))
-    .join(', ');
+
+  const sortedDays = [...weekdays].sort((first, second) => first - second);
+  const names = sortedDays.map((weekday) => formatWeekday(weekday));
+  const isRange =
+    names.length > 2 && Math.max(...weekdays) - Math.min(...weekdays) === names.length - 1;
+  return isRange ? `${names[0]}–${names.at(-1)}` : names.join(', ');
 }
 
 /** "4 weeks on, 2 off" or "10 days on, 20 off"; `null` for a schedule that is always on. */

@@ -4,6 +4,7 @@ import { formatUnit, type DoseUnit } from '@/models/amounts/dose-unit';
 import {
   getPrefilledDose,
   listAffectedSteps,
+  setChangeDate,
   type ScheduleChangeSource,
   type ScheduleChangeValues,
 } from '@/models/compounds/schedule-change-form';
@@ -121,6 +122,7 @@ export function ScheduleChangeFields(props: ScheduleChangeFieldsProps): ReactEle
           minimumDate={getLaterDate(today, series[0]?.startDate ?? today)}
           maximumDate={series.at(-1)?.endDate ?? undefined}
           {...bindField(fields, 'startDate')}
+          onChange={(date) => fields.setValues(setChangeDate(source, fields.values, date))}
         />
         {isDoseStep ? (
           <NumberField

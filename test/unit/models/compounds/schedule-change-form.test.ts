@@ -4,6 +4,7 @@ import {
   applyScheduleEdit,
   createScheduleChangeSchema,
   getScheduleChangeValues,
+  setChangeDate,
   type ScheduleChangeValues,
 } from '@/models/compounds/schedule-change-form';
 import type { Protocol } from '@/models/protocol/protocol';
@@ -21,6 +22,7 @@ const TODAY = '2027-01-07';
 function openForm({ schedules }: Protocol, overrides: Partial<ScheduleChangeValues>) {
   const source = { series: schedules, row: schedules[0]!, isDoseStep: false, today: TODAY };
   return {
+    source,
     schema: createScheduleChangeSchema(source, []),
     values: { ...getScheduleChangeValues(source), ...overrides },
   };
@@ -52,6 +54,15 @@ it('requires an answer about later steps when the dose changes', () => {
 it('requires no answer about later steps when only the time changes', () => {
   const { schema, values } = openForm(makeSteppedProtocol(), { timeOfDay: '09:00' });
   expect(getFormErrors(schema, values)).toEqual({});
+});
+
+it('shows the planned dose when the change date moves into a step', () => {
+  const { source, values } = openForm(makeSteppedProtocol(), { timeOfDay: '09:00' });
+  expect({ ...values, ...setChangeDate(source, values, '2027-01-20') }).toMatchObject({
+    startDate: '2027-01-20',
+    doseAmount: '0.5',
+    timeOfDay: '09:00',
+  });
 });
 
 it('reports a change date in the past', () => {

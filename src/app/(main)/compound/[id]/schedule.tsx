@@ -10,6 +10,7 @@ import {
   applyScheduleEdit,
   createScheduleChangeSchema,
   getScheduleChangeValues,
+  getSourceOn,
   type ScheduleChangeSource,
 } from '@/models/compounds/schedule-change-form';
 import { createScheduleFormSchema, getScheduleValues } from '@/models/compounds/schedule-form';
@@ -56,7 +57,7 @@ function ScheduleChangeForm({
   const closeForm = (): void => returnToCompound(compound.id);
   const form = useScreenForm({
     initialValues: getScheduleChangeValues(source),
-    schema: createScheduleChangeSchema(source, routines),
+    schema: ({ startDate }) => createScheduleChangeSchema(getSourceOn(source, startDate), routines),
     onSave: (edit) =>
       mutateAsync({
         update: (protocol, context) => applyScheduleEdit(protocol, edit, context),
@@ -73,7 +74,7 @@ function ScheduleChangeForm({
     >
       <ScheduleChangeFields
         fields={form}
-        source={source}
+        source={getSourceOn(source, form.values.startDate)}
         doseUnit={compound.doseUnit}
         routines={routines}
       />
