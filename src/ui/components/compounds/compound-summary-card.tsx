@@ -41,10 +41,13 @@ export function CompoundSummaryCard({
       <View style={styles.header}>
         <CompoundMark size="large" color={compound.color} route={compound.route} />
         <View style={styles.texts}>
-          <StatusBadge status={status} />
+          <AppText role="heading" aria-level={2} variant="heading">
+            {compound.name}
+          </AppText>
           <AppText variant="label" color="textMuted">
             {formatCompoundFacts(compound)}
           </AppText>
+          <StatusBadge status={status} />
         </View>
       </View>
       {stopReason ? <AppText variant="label">{stopReason}</AppText> : null}
@@ -56,6 +59,6 @@ export function CompoundSummaryCard({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   texts: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
 });

@@ -46,7 +46,7 @@ export function NumberField({
       />
       {parsed.status === 'ambiguous' && shouldAsk && (
         <>
-          <AppText variant="label">Which do you mean?</AppText>
+          {!error && <AppText variant="label">Which do you mean?</AppText>}
           <ChipRow label="Which do you mean?">
             {parsed.readings.map(({ text }) => (
               <Chip

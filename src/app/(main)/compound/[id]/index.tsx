@@ -143,7 +143,7 @@ function CompoundPage({ compound }: { compound: Compound }): ReactElement {
   const query = useCompoundView(compound.id);
   return (
     <Screen
-      title={compound.name}
+      title="Compound"
       onBack={() => navigateBack('/compounds')}
       actions={
         <IconButton
