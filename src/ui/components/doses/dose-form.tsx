@@ -9,18 +9,23 @@ import type { DueDose } from '@/models/protocol/due-doses';
 import type { LocalDate } from '@/models/time/local-date';
 import { formatDoseVolume } from '@/models/vials/dose-volume';
 import { Banner, ListGroup, SwitchRow } from '@/ui/components/base';
-import { DateField, FieldRow, NumberField, TextField, TimeField } from '@/ui/components/form';
+import {
+  bindField,
+  DateField,
+  FieldRow,
+  NumberField,
+  TextField,
+  TimeField,
+  type FormFields,
+} from '@/ui/components/form';
 
 import { DoseSiteRow } from './dose-site-row';
 import { DoseVialRow } from './dose-vial-row';
 
-export type DoseFormState = {
-  values: DoseFormValues;
+export type DoseFormState = FormFields<DoseFormValues> & {
   initialValues: DoseFormValues;
   /** The open dose that a log made off the schedule can answer. */
   nearestOpenDose: DueDose | null;
-  getError: (name: keyof DoseFormValues) => string | undefined;
-  setValue: <Name extends keyof DoseFormValues>(name: Name, value: DoseFormValues[Name]) => void;
 };
 
 export type DoseFormProps = { data: DoseSheetData; form: DoseFormState; today: LocalDate };
@@ -39,7 +44,7 @@ function formatVolume({ data, form }: DoseFormProps): string | undefined {
 
 export function DoseForm(props: DoseFormProps): ReactElement {
   const { data, form, today } = props;
-  const { values, nearestOpenDose, getError, setValue } = form;
+  const { values, nearestOpenDose, setValues } = form;
   const { compound } = data;
   const hasSite = compound.route === 'injection';
   const volumeText = formatVolume(props);
@@ -49,27 +54,14 @@ export function DoseForm(props: DoseFormProps): ReactElement {
       <NumberField
         label="Amount"
         unit={formatUnit(compound.doseUnit)}
-        value={values.amount}
+        {...bindField(form, 'amount')}
         prefilledText={form.initialValues.amount}
         isProminent
-        error={getError('amount')}
-        onChange={(amount) => setValue('amount', amount)}
       />
       {volumeText && <Banner icon={compound.route} message={volumeText} />}
       <FieldRow>
-        <DateField
-          label="Date"
-          value={values.date}
-          maximumDate={today}
-          error={getError('date')}
-          onChange={(date) => setValue('date', date)}
-        />
-        <TimeField
-          label="Time"
-          value={values.time}
-          error={getError('time')}
-          onChange={(time) => setValue('time', time)}
-        />
+        <DateField label="Date" {...bindField(form, 'date')} maximumDate={today} />
+        <TimeField label="Time" {...bindField(form, 'time')} />
       </FieldRow>
       {(nearestOpenDose || hasSite || hasVials) && (
         <ListGroup>
@@ -78,7 +70,7 @@ export function DoseForm(props: DoseFormProps): ReactElement {
               title="Count as the scheduled dose"
               subtitle={`${formatQuantity(nearestOpenDose.schedule.doseAmount, compound.doseUnit)} due ${formatDueTime(nearestOpenDose, today)}. Otherwise this is an extra dose.`}
               value={values.answeredKey === nearestOpenDose.key}
-              onChange={(isOn) => setValue('answeredKey', isOn ? nearestOpenDose.key : null)}
+              onChange={(isOn) => setValues({ answeredKey: isOn ? nearestOpenDose.key : null })}
             />
           )}
           {hasSite && (
@@ -86,7 +78,7 @@ export function DoseForm(props: DoseFormProps): ReactElement {
               data={data}
               today={today}
               value={values.siteId}
-              onChange={(siteId) => setValue('siteId', siteId)}
+              onChange={(siteId) => setValues({ siteId })}
             />
           )}
           {hasVials && (
@@ -95,18 +87,12 @@ export function DoseForm(props: DoseFormProps): ReactElement {
               vials={listEligibleVials(data, values.date)}
               selectedVial={findSelectedVial(data, values)}
               today={today}
-              onChange={(vialId) => setValue('vialId', vialId)}
+              onChange={(vialId) => setValues({ vialId })}
             />
           )}
         </ListGroup>
       )}
-      <TextField
-        label="Note"
-        placeholder="Optional"
-        value={values.note}
-        error={getError('note')}
-        onChange={(note) => setValue('note', note)}
-      />
+      <TextField label="Note" placeholder="Optional" {...bindField(form, 'note')} />
     </>
   );
 }
