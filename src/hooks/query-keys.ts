@@ -7,6 +7,7 @@ export const QUERY_KEYS = {
   protocol: [STORE, 'protocol'],
   undoPoint: [STORE, 'undoPoint'],
   today: [STORE, 'today'],
+  calendarMonth: (month: string) => [STORE, 'calendarMonth', month],
   compoundList: [STORE, 'compoundList'],
   compoundView: (compoundId: string) => [STORE, 'compoundView', compoundId],
   compoundLogs: (compoundId: string, limit: number) => [STORE, 'compoundLogs', compoundId, limit],

@@ -1,0 +1,100 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import type { CalendarMonth } from '@/models/calendar/calendar-month';
+import { formatMonthYear, formatWeekday } from '@/models/time/format-date';
+import type { LocalDate } from '@/models/time/local-date';
+import { AppText, Card, IconButton, useAnnouncement } from '@/ui/components/base';
+import { COMPACT_FONT_SCALE_LIMIT, controlHeights, spacing } from '@/ui/tokens';
+
+import { COLUMN_COUNT } from './grid-layout';
+import { MonthGrid } from './month-grid';
+
+const MIN_GRID_WIDTH = COLUMN_COUNT * controlHeights.small;
+const MIN_SWIPE_DISTANCE = 48;
+
+type MonthCardProps = {
+  view: CalendarMonth;
+  onShiftMonth: (monthCount: number) => void;
+  onDayPress: (date: LocalDate) => void;
+};
+
+const WeekdayHeader = memo(function WeekdayHeader(): ReactElement {
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {Array.from({ length: COLUMN_COUNT }, (_, columnIndex) => (
+        <AppText
+          key={columnIndex}
+          variant="caption"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={styles.fill}
+        >
+          {formatWeekday(columnIndex + 1)}
+        </AppText>
+      ))}
+    </View>
+  );
+});
+
+export function MonthCard({ view, onShiftMonth, onDayPress }: MonthCardProps): ReactElement {
+  const title = formatMonthYear(view.month);
+  useAnnouncement(title);
+  // On a narrow phone the card extends into the page margins to keep each day 44 points wide.
+  const spareWidth = useWindowDimensions().width - 2 * spacing.page - MIN_GRID_WIDTH;
+  const swipeGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-spacing.xl, spacing.xl])
+    .failOffsetY([-spacing.lg, spacing.lg])
+    .onEnd(({ translationX }, isCompleted) => {
+      const isSwipe = isCompleted && Math.abs(translationX) >= MIN_SWIPE_DISTANCE;
+      if (isSwipe) onShiftMonth(translationX < 0 ? 1 : -1);
+    });
+  return (
+    <Card padded={false} style={{ marginHorizontal: Math.min(0, spareWidth / 2) }}>
+      <View style={styles.header}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          variant="subheading"
+          style={styles.fill}
+        >
+          {title}
+        </AppText>
+        <IconButton
+          icon="back"
+          label="Previous month"
+          color="accent"
+          onPress={() => onShiftMonth(-1)}
+        />
+        <IconButton
+          icon="forward"
+          label="Next month"
+          color="accent"
+          onPress={() => onShiftMonth(1)}
+        />
+      </View>
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <View collapsable={false} style={styles.body}>
+          <WeekdayHeader />
+          <MonthGrid view={view} onDayPress={onDayPress} />
+        </View>
+      </GestureDetector>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.xs,
+    paddingLeft: spacing.lg,
+  },
+  body: { paddingBottom: spacing.sm },
+  weekdays: { flexDirection: 'row', paddingBottom: spacing.xs },
+  fill: { flex: 1 },
+});
