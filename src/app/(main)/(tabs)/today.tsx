@@ -9,6 +9,7 @@ import { listActiveCompounds } from '@/models/protocol/compound-status';
 import { formatLongDay } from '@/models/time/format-date';
 import type { TodayView } from '@/models/today/today-view';
 import { QueryBoundary } from '@/providers/query-boundary';
+import { TodayWidgets } from '@/providers/today-widgets/today-widgets';
 import { EmptyState, IconButton, Screen } from '@/ui/components/base';
 import { ExtraDoseButton } from '@/ui/components/doses/extra-dose-button';
 import { EmptyVialPrompt } from '@/ui/components/today/empty-vial-prompt';
@@ -40,6 +41,7 @@ function TodayContent({ view }: { view: TodayView }): ReactElement {
       <TodayLists
         view={view}
         hasRoutines={protocol.routines.length > 0}
+        widgets={<TodayWidgets />}
         onOpenDose={openDoseSheet}
       />
       {activeCompounds.length > 0 && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { formatQuantity } from '@/models/amounts/dose-unit';
 import type { AgendaDose } from '@/models/doses/agenda';
@@ -14,6 +14,8 @@ import { LogRow } from '@/ui/components/doses/log-row';
 type TodayListsProps = {
   view: TodayView;
   hasRoutines: boolean;
+  /** Rendered below the due doses, so that they never push one down. */
+  widgets: ReactNode;
   onOpenDose: (request: DoseSheetRequest) => void;
 };
 
@@ -36,7 +38,12 @@ function formatNextDose({ compound, nextDose }: NotDueCompound): string {
   return joinDetails(amount, `Next ${formatShortDay(nextDose.dueDate)}`);
 }
 
-export function TodayLists({ view, hasRoutines, onOpenDose }: TodayListsProps): ReactElement {
+export function TodayLists({
+  view,
+  hasRoutines,
+  widgets,
+  onOpenDose,
+}: TodayListsProps): ReactElement {
   function renderDose(dose: AgendaDose): ReactElement {
     return (
       <DoseRow
@@ -94,6 +101,7 @@ export function TodayLists({ view, hasRoutines, onOpenDose }: TodayListsProps): 
           </ListGroup>
         </Section>
       )}
+      {widgets}
       {view.notDueCompounds.length > 0 && (
         <Section title="Not due today">
           <ListGroup>{view.notDueCompounds.map(renderNotDueCompound)}</ListGroup>
