@@ -1,6 +1,7 @@
 import { createIdGenerator } from '@/services/id-generator';
 import type { Services } from '@/services/services';
 
+import { browserSessionStore, createBrowserBackupApi } from './browser-backup';
 import { browserControls } from './browser-controls';
 import { browserFileService } from './browser-file-service';
 import { indexedDbStore } from './indexed-db-store';
@@ -8,6 +9,8 @@ import { indexedDbStore } from './indexed-db-store';
 export function createBrowserServices(): Services {
   return {
     keyValueStore: indexedDbStore,
+    sessionStore: browserSessionStore,
+    backupApi: createBrowserBackupApi(),
     createId: createIdGenerator((buffer) => crypto.getRandomValues(buffer)),
     haptics: { playSelection: () => {}, playSuccess: () => {} },
     files: browserFileService,

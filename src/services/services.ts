@@ -1,3 +1,5 @@
+import type { BackupApi } from './backup/backup-api';
+import type { SessionStore } from './backup/session-store';
 import type { FileService } from './file-service';
 import type { Haptics } from './haptics';
 import type { IdGenerator } from './id-generator';
@@ -13,6 +15,9 @@ import type { Runtime } from './runtime';
  */
 export interface Services {
   keyValueStore: KeyValueStore;
+  sessionStore: SessionStore;
+  /** `null` in a build without `EXPO_PUBLIC_API_URL`. */
+  backupApi: BackupApi | null;
   createId: IdGenerator;
   haptics: Haptics;
   files: FileService;

@@ -1,0 +1,8 @@
+import type { Session } from '@/models/backup/session';
+
+/** Secure storage for the session, separate from the data and from the phone's own backup. */
+export interface SessionStore {
+  loadSession(): Promise<Session | null>;
+  saveSession(session: Session): Promise<void>;
+  clearSession(): Promise<void>;
+}
