@@ -2,7 +2,15 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
-import { useDialog } from './use-dialog';
+import { useDialog, type ConfirmationRequest } from './use-dialog';
+
+export const DISCARD_CONFIRMATION: ConfirmationRequest = {
+  title: 'Discard your changes?',
+  message: 'What you entered here isn’t saved yet.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 /**
  * Asks before the screen is left while `hasDraft` is true, by button, gesture or link. Call
@@ -14,15 +22,7 @@ export function useDiscardGuard(hasDraft: boolean): { allowNavigation: () => voi
   const isAllowedRef = useRef(false);
 
   usePreventRemove(hasDraft, async ({ data }) => {
-    const canLeave =
-      isAllowedRef.current ||
-      (await requestConfirmation({
-        title: 'Discard your changes?',
-        message: 'What you entered here isn’t saved yet.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+    const canLeave = isAllowedRef.current || (await requestConfirmation(DISCARD_CONFIRMATION));
     if (canLeave) navigation.dispatch(data.action);
   });
 

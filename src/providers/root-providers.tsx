@@ -6,6 +6,7 @@ import { useAppFonts } from '@/hooks/use-app-fonts';
 import { useSettings } from '@/hooks/use-settings';
 
 import { AppearanceProvider } from './appearance-provider';
+import { DailyNoteSync } from './daily-note-sync';
 import { DatabaseProvider } from './database-provider';
 import { createQueryClient } from './query-client';
 import { TimeZoneSync } from './time-zone-sync';
@@ -18,6 +19,7 @@ function SessionProviders({ children }: PropsWithChildren): ReactElement {
     <AppearanceProvider theme={theme}>
       <TodayProvider>
         <BottomSheetModalProvider>
+          <DailyNoteSync />
           <TimeZoneSync />
           {children}
         </BottomSheetModalProvider>

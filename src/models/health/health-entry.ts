@@ -25,3 +25,17 @@ export const healthEntrySchema = z.object({
   text: noteSchema.nullable().default(null),
 });
 export type HealthEntry = z.infer<typeof healthEntrySchema>;
+
+/** The kinds whose `value` is a step on a scale that starts at 1. */
+export type RatedKind = Extract<HealthKind, 'mood' | 'sideEffect'>;
+
+export function isRatedKind(kind: string): kind is RatedKind {
+  return kind === 'mood' || kind === 'sideEffect';
+}
+
+/** The kinds that have a `text`. */
+export type TextKind = Extract<HealthKind, 'workout' | 'sideEffect'>;
+
+export function isTextKind(kind: HealthKind): kind is TextKind {
+  return kind === 'workout' || kind === 'sideEffect';
+}

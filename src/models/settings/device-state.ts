@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instantSchema } from '../field-schemas';
+import { instantSchema, localDateSchema } from '../field-schemas';
 
 /** Ties this phone's data to a cloud backup. Set by a backup or a cloud restore. */
 const backupLinkSchema = z.object({
@@ -12,10 +12,18 @@ const backupLinkSchema = z.object({
 });
 export type BackupLink = z.infer<typeof backupLinkSchema>;
 
+/** The edited dates of the pending, or else the last, refresh of the stored daily notes. */
+const noteRefreshSchema = z.object({
+  from: localDateSchema,
+  to: localDateSchema,
+  isPending: z.boolean(),
+});
+
 /** State that is committed with the data but is not part of a snapshot. */
 export const deviceStateSchema = z.object({
   lastExportAt: instantSchema.nullable().default(null),
   backupLink: backupLinkSchema.nullable().default(null),
+  noteRefresh: noteRefreshSchema.nullable().default(null),
 });
 export type DeviceState = z.infer<typeof deviceStateSchema>;
 

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useAddHealthEntry } from '@/hooks/use-health-actions';
+import { useHealthEntries } from '@/hooks/use-health-queries';
+import { useSettings } from '@/hooks/use-settings';
+import { useToday } from '@/hooks/use-today';
+import { HealthQuickAdd } from '@/ui/components/health/health-quick-add';
+
+import { QueryBoundary } from '../query-boundary';
+
+export function HealthQuickAddWidget(): ReactElement {
+  const today = useToday();
+  const { units } = useSettings();
+  const { data, error, refetch } = useHealthEntries({ from: today, to: today });
+  const { mutate: addEntry } = useAddHealthEntry('toast');
+  // `null` renders the widget while it loads, so that Today's layout does not shift.
+  return (
+    <QueryBoundary query={{ data: data?.entries ?? null, error, refetch }}>
+      {(entries) => (
+        <HealthQuickAdd
+          entries={entries}
+          units={units}
+          onAdd={(kind, value) => addEntry({ date: today, kind, value, value2: null, text: null })}
+          onOpenDay={() => router.push(`/day/${today}`)}
+        />
+      )}
+    </QueryBoundary>
+  );
+}
