@@ -2,8 +2,12 @@ import type { ComponentType } from 'react';
 
 import type { TodayWidget } from '@/models/settings/settings';
 
+import { HealthQuickAddWidget } from './health-quick-add-widget';
+
 /**
  * A widget takes no props, reads its own data and renders one `Section`, or `null` if it has
  * nothing to show. Widgets appear in the order of `TODAY_WIDGETS`.
  */
-export const WIDGET_COMPONENTS: Partial<Record<TodayWidget, ComponentType>> = {};
+export const WIDGET_COMPONENTS: Partial<Record<TodayWidget, ComponentType>> = {
+  healthQuickAdd: HealthQuickAddWidget,
+};
