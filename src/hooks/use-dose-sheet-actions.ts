@@ -1,9 +1,6 @@
-import { useRef, useState } from 'react';
-
 import { formatQuantity } from '@/models/amounts/dose-unit';
 import type { DoseFormResult } from '@/models/doses/dose-form';
 import type { DoseSheetData } from '@/models/doses/dose-sheet';
-import { getUserMessage } from '@/models/errors';
 import type { DueDose } from '@/models/protocol/due-doses';
 import {
   deleteDoseLog,
@@ -14,6 +11,7 @@ import {
 } from '@/storage/dose-log-repository';
 
 import { useOverdrawConfirmation } from './use-overdraw-confirmation';
+import { useSingleCommit } from './use-single-commit';
 import { useStoreMutation } from './use-store-mutation';
 
 export type DoseSheetActions = {
@@ -26,9 +24,7 @@ export type DoseSheetActions = {
 export function useDoseSheetActions(data: DoseSheetData, onDone: () => void): DoseSheetActions {
   const { compound, dueDose, log, skip } = data;
   const saveWithConfirmation = useOverdrawConfirmation();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  // Stays set after success, so a second tap during the closing animation does nothing.
-  const isLocked = useRef(false);
+  const { runOnce, errorMessage } = useSingleCommit(onDone);
 
   const logMutation = useStoreMutation(logDose, {
     errorDisplay: 'caller',
@@ -50,19 +46,6 @@ export function useDoseSheetActions(data: DoseSheetData, onDone: () => void): Do
     errorDisplay: 'caller',
     getSuccessMessage: () => 'Skip removed',
   });
-
-  /** `commitChange` resolves to false when the user cancels it. */
-  async function runOnce(commitChange: () => Promise<boolean | void>): Promise<void> {
-    if (isLocked.current) return;
-    isLocked.current = true;
-    setErrorMessage(null);
-    try {
-      if ((await commitChange()) !== false) return onDone();
-    } catch (error) {
-      setErrorMessage(getUserMessage(error));
-    }
-    isLocked.current = false;
-  }
 
   function saveDose(details: DoseFormResult, answeredDose: DueDose | null): Promise<void> {
     return runOnce(() =>

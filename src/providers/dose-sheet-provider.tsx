@@ -1,19 +1,15 @@
-import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 
-import { readClock } from '@/hooks/clock';
-import { useDatabase } from '@/hooks/use-database';
 import { useDialog } from '@/hooks/use-dialog';
 import { useDoseForm } from '@/hooks/use-dose-form';
 import { DoseSheetContext, type DoseSheetApi } from '@/hooks/use-dose-sheet';
 import { useDoseSheetActions } from '@/hooks/use-dose-sheet-actions';
-import { useToast } from '@/hooks/use-toast';
+import { useStoreSheet } from '@/hooks/use-store-sheet';
 import { useToday } from '@/hooks/use-today';
 import type { DoseSheetData } from '@/models/doses/dose-sheet';
-import { getUserMessage } from '@/models/errors';
 import { readDoseSheetData } from '@/storage/dose-sheet-repository';
 import { DoseSheet } from '@/ui/components/doses/dose-sheet';
 
-type SheetState = { data: DoseSheetData; isOpen: boolean; openCount: number };
 type ConnectedDoseSheetProps = { data: DoseSheetData; isOpen: boolean; onClose: () => void };
 
 function ConnectedDoseSheet({ data, isOpen, onClose }: ConnectedDoseSheetProps): ReactElement {
@@ -49,29 +45,8 @@ function ConnectedDoseSheet({ data, isOpen, onClose }: ConnectedDoseSheetProps):
 }
 
 export function DoseSheetProvider({ children }: PropsWithChildren): ReactElement {
-  const database = useDatabase();
-  const { showToast } = useToast();
-  const [sheet, setSheet] = useState<SheetState | null>(null);
-
-  // The data is read on each opening and never cached, so the sheet cannot show a stale vial or site.
-  const api = useMemo<DoseSheetApi>(
-    () => ({
-      openDoseSheet: (request) => {
-        database
-          .read((reader) => readDoseSheetData(reader, request, readClock()))
-          .then(
-            (data) =>
-              setSheet((previous) => ({
-                data,
-                isOpen: true,
-                openCount: (previous?.openCount ?? 0) + 1,
-              })),
-            (error: unknown) => showToast({ message: getUserMessage(error) }),
-          );
-      },
-    }),
-    [database, showToast],
-  );
+  const { sheet, openSheet, closeSheet } = useStoreSheet(readDoseSheetData);
+  const api = useMemo<DoseSheetApi>(() => ({ openDoseSheet: openSheet }), [openSheet]);
 
   return (
     <DoseSheetContext value={api}>
@@ -81,9 +56,7 @@ export function DoseSheetProvider({ children }: PropsWithChildren): ReactElement
           key={sheet.openCount}
           data={sheet.data}
           isOpen={sheet.isOpen}
-          onClose={() =>
-            setSheet((current) => (current === sheet ? { ...sheet, isOpen: false } : current))
-          }
+          onClose={closeSheet}
         />
       )}
     </DoseSheetContext>

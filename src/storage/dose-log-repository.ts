@@ -83,8 +83,11 @@ async function stageLog(
       throw new UserFacingError(`This ${getVialNoun(compound.route)} was opened after that day.`);
     }
     const { vial, isOverdraw, ...draw } = drawFromVial(storedVial, log, storedLog);
-    if (isOverdraw && !allowOverdraw)
-      throw new OverdrawError(compound, log.amount, draw.drawnAmount);
+    if (isOverdraw && !allowOverdraw) {
+      throw new OverdrawError([
+        { compound, doseAmount: log.amount, availableAmount: draw.drawnAmount },
+      ]);
+    }
     // Taking today's dose from a spare switches to it; a correction of the past does not.
     const isSwitch = storedVial.status === 'active' && !storedLog && log.localDate === today;
     const isInUse = vial.isInUse || isSwitch;

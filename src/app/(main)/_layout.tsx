@@ -2,14 +2,17 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { DoseSheetProvider } from '@/providers/dose-sheet-provider';
+import { LogAllProvider } from '@/providers/log-all-provider';
 import { useStackOptions } from '@/ui/use-stack-options';
 
 export default function MainLayout(): ReactElement {
   return (
     <DoseSheetProvider>
-      <Stack screenOptions={useStackOptions()}>
-        <Stack.Screen name="(tabs)" />
-      </Stack>
+      <LogAllProvider>
+        <Stack screenOptions={useStackOptions()}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </LogAllProvider>
     </DoseSheetProvider>
   );
 }

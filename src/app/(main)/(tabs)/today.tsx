@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useDoseSheet } from '@/hooks/use-dose-sheet';
+import { useLogAll } from '@/hooks/use-log-all';
 import { useProtocol } from '@/hooks/use-protocol';
 import { useToday } from '@/hooks/use-today';
 import { useTodayView } from '@/hooks/use-today-view';
@@ -19,6 +20,7 @@ import { WeekCard } from '@/ui/components/today/week-card';
 function TodayContent({ view }: { view: TodayView }): ReactElement {
   const protocol = useProtocol();
   const { openDoseSheet } = useDoseSheet();
+  const openLogAll = useLogAll();
   const activeCompounds = listActiveCompounds(protocol, view.date);
   const emptyVials = view.vialSummaries.filter(({ vial }) => vial.status === 'empty');
   return (
@@ -43,6 +45,7 @@ function TodayContent({ view }: { view: TodayView }): ReactElement {
         hasRoutines={protocol.routines.length > 0}
         widgets={<TodayWidgets />}
         onOpenDose={openDoseSheet}
+        onLogAll={openLogAll}
       />
       {activeCompounds.length > 0 && (
         <ExtraDoseButton

@@ -3,12 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { formatQuantity } from '@/models/amounts/dose-unit';
 import type { AgendaDose } from '@/models/doses/agenda';
 import type { DoseSheetRequest } from '@/models/doses/dose-sheet';
+import type { LogAllRequest } from '@/models/doses/log-all';
 import { NO_ROUTINE_NAME } from '@/models/protocol/routine';
 import { formatCount, joinDetails } from '@/models/text';
 import { formatDay, formatShortDay } from '@/models/time/format-date';
 import type { NotDueCompound, TodayView } from '@/models/today/today-view';
 import { CompoundMark, ListGroup, ListRow, Section } from '@/ui/components/base';
 import { DoseRow } from '@/ui/components/doses/dose-row';
+import { getLogAllAction } from '@/ui/components/doses/log-all-sheet';
 import { LogRow } from '@/ui/components/doses/log-row';
 
 type TodayListsProps = {
@@ -17,6 +19,7 @@ type TodayListsProps = {
   /** Rendered below the due doses, so that they never push one down. */
   widgets: ReactNode;
   onOpenDose: (request: DoseSheetRequest) => void;
+  onLogAll: (request: LogAllRequest) => void;
 };
 
 /** "9.75 mg left · 39 doses to Feb 15" */
@@ -43,6 +46,7 @@ export function TodayLists({
   hasRoutines,
   widgets,
   onOpenDose,
+  onLogAll,
 }: TodayListsProps): ReactElement {
   function renderDose(dose: AgendaDose): ReactElement {
     return (
@@ -72,14 +76,18 @@ export function TodayLists({
 
   return (
     <>
-      {view.groups.map(({ routine, doses }) => (
-        <Section
-          key={routine?.id ?? NO_ROUTINE_NAME}
-          title={routine?.name ?? (hasRoutines ? NO_ROUTINE_NAME : 'Due today')}
-        >
-          <ListGroup>{doses.map(renderDose)}</ListGroup>
-        </Section>
-      ))}
+      {view.groups.map(({ routine, doses }) => {
+        const title = routine?.name ?? (hasRoutines ? NO_ROUTINE_NAME : 'Due today');
+        return (
+          <Section
+            key={routine?.id ?? NO_ROUTINE_NAME}
+            title={title}
+            action={getLogAllAction(title, doses, onLogAll)}
+          >
+            <ListGroup>{doses.map(renderDose)}</ListGroup>
+          </Section>
+        );
+      })}
       {view.earlierDoses.length > 0 && (
         <Section title="Still open from earlier">
           <ListGroup>{view.earlierDoses.map(renderDose)}</ListGroup>
