@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.ebbline';
+const ACCENT_COLOR = '#0B6468';
 const LIGHT_BACKGROUND = '#FAF7F2';
 const DARK_BACKGROUND = '#0E1A1C';
 
@@ -46,7 +47,8 @@ const config: ExpoConfig = {
         dark: { image: './assets/brand/splash.png', backgroundColor: DARK_BACKGROUND },
       },
     ],
-    ['expo-notifications', { icon: './assets/brand/notification.png' }],
+    './plugins/without-push-entitlement',
+    ['expo-notifications', { icon: './assets/brand/notification.png', color: ACCENT_COLOR }],
     // The backup rules of this plugin leave out AsyncStorage; with-device-backup replaces them.
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     './plugins/with-device-backup',

@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 import { browserSessionStore, createBrowserBackupApi } from './browser-backup';
 import { browserControls } from './browser-controls';
 import { browserFileService } from './browser-file-service';
+import { createBrowserNotificationService } from './browser-notification-service';
 import { indexedDbStore } from './indexed-db-store';
 
 export function createBrowserServices(): Services {
@@ -14,6 +15,7 @@ export function createBrowserServices(): Services {
     createId: createIdGenerator((buffer) => crypto.getRandomValues(buffer)),
     haptics: { playSelection: () => {}, playSuccess: () => {} },
     files: browserFileService,
+    notifications: createBrowserNotificationService(),
     runtime: {
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
       reloadApp: async () => location.reload(),

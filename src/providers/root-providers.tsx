@@ -9,6 +9,7 @@ import { AppearanceProvider } from './appearance-provider';
 import { DailyNoteSync } from './daily-note-sync';
 import { DatabaseProvider } from './database-provider';
 import { createQueryClient } from './query-client';
+import { ReminderProvider } from './reminder-provider';
 import { TimeZoneSync } from './time-zone-sync';
 import { TodayProvider } from './today-provider';
 
@@ -21,7 +22,7 @@ function SessionProviders({ children }: PropsWithChildren): ReactElement {
         <BottomSheetModalProvider>
           <DailyNoteSync />
           <TimeZoneSync />
-          {children}
+          <ReminderProvider>{children}</ReminderProvider>
         </BottomSheetModalProvider>
       </TodayProvider>
     </AppearanceProvider>

@@ -4,6 +4,7 @@ import type { FileService } from './file-service';
 import type { Haptics } from './haptics';
 import type { IdGenerator } from './id-generator';
 import type { KeyValueStore } from './key-value-store';
+import type { NotificationService } from './notification-service';
 import type { PlatformControls } from './platform-controls';
 import type { Runtime } from './runtime';
 
@@ -21,6 +22,7 @@ export interface Services {
   createId: IdGenerator;
   haptics: Haptics;
   files: FileService;
+  notifications: NotificationService;
   runtime: Runtime;
   controls: PlatformControls;
 }

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { DoseSheetProvider } from '@/providers/dose-sheet-provider';
 import { LogAllProvider } from '@/providers/log-all-provider';
+import { ReminderPermissionPrompt } from '@/providers/reminder-permission-prompt';
+import { ReminderResponseHandler } from '@/providers/reminder-response-handler';
 import { useStackOptions } from '@/ui/use-stack-options';
 
 export default function MainLayout(): ReactElement {
@@ -13,6 +15,8 @@ export default function MainLayout(): ReactElement {
           <Stack.Screen name="(tabs)" />
         </Stack>
       </LogAllProvider>
+      <ReminderPermissionPrompt />
+      <ReminderResponseHandler />
     </DoseSheetProvider>
   );
 }

@@ -7,6 +7,7 @@ import type { Services } from '../services';
 import { deviceControls } from './device-controls';
 import { createDeviceFileService } from './device-file-service';
 import { deviceHaptics } from './device-haptics';
+import { createDeviceNotificationService } from './device-notification-service';
 import { deviceRuntime } from './device-runtime';
 import { deviceSessionStore } from './device-session-store';
 
@@ -20,6 +21,7 @@ export function createDeviceServices(): Services {
     createId: createIdGenerator(getRandomValues),
     haptics: deviceHaptics,
     files: createDeviceFileService(),
+    notifications: createDeviceNotificationService(),
     runtime: deviceRuntime,
     controls: deviceControls,
   };

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
+import { ReminderBanner } from '@/providers/reminder-banner';
+import { ReminderSettingsRow } from '@/providers/reminder-settings-row';
 import { UndoReplacementBanner } from '@/providers/undo-replacement-banner';
-import { Screen, Section } from '@/ui/components/base';
+import { ListGroup, Screen, Section } from '@/ui/components/base';
 import {
   DisclaimerCard,
   ThemeSection,
@@ -16,6 +18,10 @@ export default function SettingsRoute(): ReactElement {
   return (
     <Screen title="Settings" onBack={() => navigateBack()}>
       <UndoReplacementBanner />
+      <ReminderBanner />
+      <ListGroup>
+        <ReminderSettingsRow />
+      </ListGroup>
       <UnitsSection value={settings.units} onChange={(units) => updateSettings({ units })} />
       <ThemeSection value={settings.theme} onChange={(theme) => updateSettings({ theme })} />
       <Section title="About">

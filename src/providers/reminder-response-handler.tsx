@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useDoseSheet } from '@/hooks/use-dose-sheet';
+import { useProtocol } from '@/hooks/use-protocol';
+import { useReminders } from '@/hooks/use-reminders';
+import { useServices } from '@/hooks/use-services';
+import { useToast } from '@/hooks/use-toast';
+import { findDueDose } from '@/models/reminders/open-doses';
+import type { NotificationPayload } from '@/models/reminders/reminder';
+import { formatTime } from '@/models/time/format-date';
+import type { NotificationResponse } from '@/services/notification-service';
+
+function navigateToToday(): void {
+  if (router.canDismiss()) router.dismissTo('/today');
+  else router.navigate('/today');
+}
+
+/** Handles a tap on a reminder or on its snooze action, including one that launched the app. */
+export function ReminderResponseHandler(): null {
+  const { notifications } = useServices();
+  const protocol = useProtocol();
+  const { snoozeDoses } = useReminders();
+  const { openDoseSheet } = useDoseSheet();
+  const { showToast } = useToast();
+
+  function openReminder({ doses }: NotificationPayload): void {
+    const dose = doses.length === 1 ? findDueDose(protocol, doses[0]!) : undefined;
+    if (dose) openDoseSheet({ kind: 'due', dose });
+    else navigateToToday();
+  }
+
+  async function snoozeReminder({ id, doses }: NotificationPayload): Promise<void> {
+    try {
+      // Android keeps a notification displayed after one of its actions is pressed.
+      await notifications.dismissNotification(id);
+      const snoozeEnd = await snoozeDoses(doses);
+      showToast({
+        message: snoozeEnd ? `Snoozed until ${formatTime(snoozeEnd)}` : 'Nothing left to snooze',
+      });
+    } catch {
+      showToast({ message: 'The snooze couldn’t be set.' });
+    }
+  }
+
+  const handleResponse = useEffectEvent(({ action, payload }: NotificationResponse) => {
+    if (action === 'snooze') void snoozeReminder(payload);
+    else openReminder(payload);
+  });
+
+  useEffect(
+    () => notifications.subscribeToResponses((response) => handleResponse(response)),
+    [notifications],
+  );
+
+  return null;
+}

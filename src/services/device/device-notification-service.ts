@@ -1,0 +1,156 @@
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+import {
+  notificationPayloadSchema,
+  type NotificationPayload,
+  type PermissionState,
+  type ReminderNotification,
+} from '@/models/reminders/reminder';
+import { SNOOZE_LABEL } from '@/models/reminders/snooze';
+
+import type { NotificationResponse, NotificationService } from '../notification-service';
+
+const CHANNEL_ID = 'reminders';
+const DOSE_CATEGORY_ID = 'dose';
+const SNOOZE_ACTION_ID = 'snooze';
+
+const IOS_MAX_PENDING_COUNT = 64;
+/** Android allows 500 alarms per app, including those of linked libraries. */
+const ANDROID_MAX_PENDING_COUNT = 450;
+const EXACT_ALARM_MIN_API_LEVEL = 31;
+
+async function registerChannelAndCategory(): Promise<void> {
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: 'Dose reminders',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+  // When the app is not running, only an action that opens it reaches JavaScript.
+  await Notifications.setNotificationCategoryAsync(DOSE_CATEGORY_ID, [
+    {
+      identifier: SNOOZE_ACTION_ID,
+      buttonTitle: SNOOZE_LABEL,
+      options: { opensAppToForeground: true },
+    },
+  ]);
+}
+
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+function createTrigger({
+  kind,
+  fireAt,
+}: ReminderNotification): Notifications.SchedulableNotificationTriggerInput {
+  const date = new Date(fireAt);
+  // Android rejects CALENDAR triggers, and a snooze is a duration rather than a wall-clock time.
+  if (Platform.OS === 'android' || kind === 'snooze') {
+    return { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID };
+  }
+  // Without `timezone`, the date components are not bound to the current time zone.
+  return {
+    type: Notifications.SchedulableTriggerInputTypes.CALENDAR,
+    year: date.getFullYear(),
+    month: date.getMonth() + 1,
+    day: date.getDate(),
+    hour: date.getHours(),
+    minute: date.getMinutes(),
+  };
+}
+
+/** Returns `undefined` for a notification that is not a reminder. */
+function parsePayload(request: Notifications.NotificationRequest): NotificationPayload | undefined {
+  return notificationPayloadSchema.safeParse(request.content.data).data;
+}
+
+function subscribeToResponses(listener: (response: NotificationResponse) => void): () => void {
+  function handleResponse(response: Notifications.NotificationResponse): void {
+    Notifications.clearLastNotificationResponse();
+    const payload = parsePayload(response.notification.request);
+    const action = response.actionIdentifier === SNOOZE_ACTION_ID ? 'snooze' : 'open';
+    if (payload) listener({ action, payload });
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
+  return () => subscription.remove();
+}
+
+export function createDeviceNotificationService(): NotificationService {
+  let isRegistered = false;
+  let hasRequestedPermission = false;
+
+  // Without a handler, a notification that fires in the foreground is discarded.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  async function ensureRegistered(): Promise<void> {
+    if (isRegistered) return;
+    await registerChannelAndCategory();
+    isRegistered = true;
+  }
+
+  async function getPermissionState(): Promise<PermissionState> {
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (status === 'granted') return (await isChannelBlocked()) ? 'denied' : 'granted';
+    // Android 13 reports the status `denied` before the first prompt, and also, with `granted`
+    // true, when the app's notifications are disabled.
+    const canPrompt = canAskAgain && !granted && !hasRequestedPermission;
+    return canPrompt ? 'undetermined' : 'denied';
+  }
+
+  return {
+    maxPendingCount: Platform.OS === 'android' ? ANDROID_MAX_PENDING_COUNT : IOS_MAX_PENDING_COUNT,
+    hasExactAlarmSetting:
+      Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_MIN_API_LEVEL,
+    getPermissionState,
+    async requestPermission() {
+      // Android shows the prompt only once a channel exists.
+      await ensureRegistered();
+      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+      hasRequestedPermission = true;
+      return getPermissionState();
+    },
+    openSystemSettings: () => Linking.openSettings(),
+    async openExactAlarmSettings() {
+      await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+        data: `package:${Constants.expoConfig?.android?.package}`,
+      });
+    },
+    async listPending() {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      return requests.flatMap((request) => parsePayload(request) ?? []);
+    },
+    async scheduleNotification(notification) {
+      await ensureRegistered();
+      const { title, body, ...payload } = notification;
+      const category = payload.kind === 'notice' ? {} : { categoryIdentifier: DOSE_CATEGORY_ID };
+      await Notifications.scheduleNotificationAsync({
+        identifier: payload.id,
+        content: { title, body, data: payload, sound: true, ...category },
+        trigger: createTrigger(notification),
+      });
+    },
+    cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    async listDelivered() {
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      return notifications.flatMap(({ request }) => parsePayload(request) ?? []);
+    },
+    dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
+    subscribeToResponses,
+  };
+}
