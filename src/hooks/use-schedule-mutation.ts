@@ -6,7 +6,7 @@ import { updateSchedules } from '@/storage/schedule-repository';
 
 import { useStoreMutation } from './use-store-mutation';
 
-type ScheduleUpdate = {
+export type ScheduleUpdate = {
   update: (protocol: Protocol, context: ChangeContext) => Protocol;
   successMessage: string;
 };

@@ -7,9 +7,15 @@ type ScreenFormOptions<Values, Output, Result> = Omit<
   SchemaFormOptions<Values, Output>,
   'onSubmit'
 > & {
+  /** A result of `false` means that the user cancelled, and keeps the form open. */
   onSave: (output: Output) => Promise<Result>;
   /** Must navigate away: the form saves only once. */
   onSaved: (result: Result) => void;
+};
+
+type ScreenForm<Values> = SchemaForm<Values> & {
+  /** Disables the discard question, for example after the edited record is deleted. */
+  allowNavigation: () => void;
 };
 
 /** The state of a FormScreen. It saves once, and asks before unsaved changes are lost. */
@@ -17,7 +23,7 @@ export function useScreenForm<Values extends object, Output, Result>({
   onSave,
   onSaved,
   ...options
-}: ScreenFormOptions<Values, Output, Result>): SchemaForm<Values> {
+}: ScreenFormOptions<Values, Output, Result>): ScreenForm<Values> {
   // Save can still be pressed during the transition that follows a successful write.
   const isSavedRef = useRef(false);
   const form = useSchemaForm({ ...options, onSubmit: saveOutput });
@@ -26,10 +32,11 @@ export function useScreenForm<Values extends object, Output, Result>({
   async function saveOutput(output: Output): Promise<void> {
     if (isSavedRef.current) return;
     const result = await onSave(output);
+    if (result === false) return;
     isSavedRef.current = true;
     allowNavigation();
     onSaved(result);
   }
 
-  return form;
+  return { ...form, allowNavigation };
 }

@@ -34,7 +34,7 @@ export type CalendarMonth = {
   month: LocalMonth;
   today: LocalDate;
   dates: LocalDate[];
-  /** The compounds that have a phase or a dose in the month, by name. */
+  /** The compounds that have a phase or a dose in the month: cycling ones first, then by name. */
   lanes: CalendarLane[];
 };
 
@@ -51,6 +51,12 @@ function listStatuses(
     if (log.compoundId === compoundId && !answeringLogs.has(log)) statuses.push('logged');
   }
   return statuses;
+}
+
+/** Lanes without a bar come last, where they leave no gap between other bars. */
+function getLaneRank({ days }: CalendarLane): number {
+  if (days.every((day) => day.phase === null)) return 2;
+  return days.some((day) => day.hasCycle) ? 0 : 1;
 }
 
 /** `history` must cover `month`. */
@@ -90,7 +96,8 @@ export function buildCalendarMonth(
 
   const lanes = sortCompounds(protocol.compounds)
     .map(buildLane)
-    .filter(({ days }) => days.some((day) => day.phase !== null || day.statuses.length > 0));
+    .filter(({ days }) => days.some((day) => day.phase !== null || day.statuses.length > 0))
+    .sort((first, second) => getLaneRank(first) - getLaneRank(second));
   return { month, today, dates: listDates(range), lanes };
 }
 

@@ -9,7 +9,7 @@ export const DATE_HEIGHT = 28;
 const MIN_ROW_HEIGHT = 56;
 const ROW_PADDING = 6;
 const BAR_INSET = 5;
-const MAX_MARK_WIDTH = 18;
+const MARK_ASPECT_RATIO = 2.6;
 const FLIP_WIDTH = 8;
 
 export type GridLayout = {
@@ -42,7 +42,7 @@ export function getGridLayout({ month, dates, lanes }: CalendarMonth): GridLayou
 function layOutMarks({ isFlip, statuses }: LaneDay, dayBox: Box): PositionedSymbol[] {
   const flipWidth = isFlip ? FLIP_WIDTH : 0;
   const availableWidth = dayBox.width - flipWidth;
-  const slotWidth = Math.min(MAX_MARK_WIDTH, availableWidth / statuses.length);
+  const slotWidth = Math.min(MARK_ASPECT_RATIO * dayBox.height, availableWidth / statuses.length);
   const gap = Math.min(2, slotWidth / 4);
   const left = dayBox.x + flipWidth + (availableWidth - slotWidth * statuses.length + gap) / 2;
   const marks = statuses.map<PositionedSymbol>((symbol, index) => ({

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+
+import { navigateBack } from '@/hooks/navigation';
+import { useProtocol } from '@/hooks/use-protocol';
+import { useRouteRecord } from '@/hooks/use-route-record';
+import { useScreenForm } from '@/hooks/use-screen-form';
+import { useServices } from '@/hooks/use-services';
+import { useStackActions } from '@/hooks/use-stack-actions';
+import type { Stack } from '@/models/protocol/stack';
+import { stackFormSchema } from '@/models/stacks/stack-form';
+import { MissingRecordScreen } from '@/providers/compound-boundary';
+import { ListGroup, ListRow } from '@/ui/components/base';
+import { FormScreen } from '@/ui/components/form';
+import { StackFields } from '@/ui/components/stacks/stack-fields';
+
+function closeForm(): void {
+  navigateBack('/stacks');
+}
+
+function StackEditor({ stack }: { stack: Stack | undefined }): ReactElement {
+  const { compounds } = useProtocol();
+  const { createId } = useServices();
+  const { saveStack, requestDeletion } = useStackActions();
+  const form = useScreenForm({
+    initialValues: { name: stack?.name ?? '', compoundIds: stack?.compoundIds ?? [] },
+    schema: stackFormSchema,
+    onSave: (values) => saveStack({ ...(stack ?? { id: createId(), active: true }), ...values }),
+    onSaved: closeForm,
+  });
+
+  async function deleteAndClose(storedStack: Stack): Promise<void> {
+    if (!(await requestDeletion(storedStack))) return;
+    form.allowNavigation();
+    closeForm();
+  }
+
+  return (
+    <FormScreen title={stack ? 'Edit stack' : 'New stack'} form={form} onBack={closeForm}>
+      <StackFields fields={form} compounds={compounds} />
+      {stack && (
+        <ListGroup>
+          <ListRow
+            destructive
+            icon="delete"
+            title="Delete stack"
+            showChevron={false}
+            onPress={() => deleteAndClose(stack)}
+          />
+        </ListGroup>
+      )}
+    </FormScreen>
+  );
+}
+
+/** Edits the stack of the `id` parameter, or a new one without it. */
+export default function EditStackRoute(): ReactElement {
+  const { record, isMissing } = useRouteRecord(useProtocol().stacks);
+  if (isMissing) {
+    return <MissingRecordScreen title="Stack not found" message="It may have been deleted." />;
+  }
+  return <StackEditor stack={record} />;
+}

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { navigateBack } from '@/hooks/navigation';
+import { useProtocol } from '@/hooks/use-protocol';
+import { useStackActions } from '@/hooks/use-stack-actions';
+import { sortBy } from '@/models/collections';
+import { AppText, EmptyState, IconButton, Screen } from '@/ui/components/base';
+import { StackCard } from '@/ui/components/stacks/stack-card';
+
+const ADD_STACK_ACTION = {
+  label: 'Add stack',
+  icon: 'add',
+  onPress: () => router.push('/stacks/edit'),
+} as const;
+
+const ADD_COMPOUND_ACTION = {
+  label: 'Add compound',
+  icon: 'add',
+  onPress: () => router.push('/compound/new'),
+} as const;
+
+export default function StacksRoute(): ReactElement {
+  const protocol = useProtocol();
+  const { setStackActive } = useStackActions();
+  const stacks = sortBy(protocol.stacks, ({ name }) => name.toLowerCase());
+  const hasCompounds = protocol.compounds.some(({ deletedAt }) => deletedAt === null);
+  return (
+    <Screen
+      title="Stacks"
+      onBack={() => navigateBack('/compounds')}
+      actions={stacks.length > 0 && <IconButton variant="primary" {...ADD_STACK_ACTION} />}
+    >
+      {stacks.map((stack) => (
+        <StackCard
+          key={stack.id}
+          stack={stack}
+          protocol={protocol}
+          onActiveChange={(active) => setStackActive(stack, active)}
+          onEdit={() => router.push({ pathname: '/stacks/edit', params: { id: stack.id } })}
+        />
+      ))}
+      {stacks.length > 0 ? (
+        <AppText variant="caption" color="textMuted">
+          A compound pauses while all of its stacks are off. Paused days never count as missed.
+        </AppText>
+      ) : (
+        <EmptyState
+          illustration="stacks"
+          title="No stacks yet"
+          message="Name a group of your compounds, and switch them on or off together."
+          action={hasCompounds ? ADD_STACK_ACTION : ADD_COMPOUND_ACTION}
+        />
+      )}
+    </Screen>
+  );
+}
