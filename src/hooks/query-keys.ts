@@ -7,6 +7,8 @@ export const QUERY_KEYS = {
   protocol: [STORE, 'protocol'],
   undoPoint: [STORE, 'undoPoint'],
   today: [STORE, 'today'],
+  goals: [STORE, 'goals'],
+  goalProgress: [STORE, 'goalProgress'],
   dayView: (date: string) => [STORE, 'dayView', date],
   healthEntries: (from: string, to: string) => [STORE, 'healthEntries', from, to],
   recentHealthTexts: (kind: string) => [STORE, 'recentHealthTexts', kind],

@@ -9,6 +9,7 @@ import {
   type DateRange,
   type LocalDate,
 } from '@/models/time/local-date';
+import { yieldToEventLoop } from '@/services/yield-to-event-loop';
 
 import { readNoteContent } from './daily-note-repository';
 import type { Database } from './engine/database';
@@ -41,10 +42,6 @@ export async function updateStoredNote(transaction: Transaction, date: LocalDate
   const notes = [buildStoredNote(date, await readNoteContent(transaction, date))];
   const changes = entries.length > 0 ? { put: notes } : { remove: notes };
   await transaction.changeRecords('dailyNotes', changes);
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Recomputes the stored notes that depend on `editedRange`, and returns those that differ. */

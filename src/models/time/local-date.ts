@@ -12,6 +12,7 @@ export type TimeOfDay = string;
 /** Both bounds are inclusive. */
 export type DateRange = { from: LocalDate; to: LocalDate };
 
+export const DAYS_PER_WEEK = 7;
 export const MS_PER_HOUR = 3_600_000;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
@@ -61,6 +62,15 @@ export function getWeekday(date: LocalDate): number {
 export function getWeekRange(date: LocalDate): DateRange {
   const from = addDays(date, 1 - getWeekday(date));
   return { from, to: addDays(from, 6) };
+}
+
+/** Lists the Monday-to-Sunday weeks that overlap the range. */
+export function listWeeks({ from, to }: DateRange): DateRange[] {
+  const weeks: DateRange[] = [];
+  for (let week = getWeekRange(from); week.from <= to; week = getWeekRange(addDays(week.to, 1))) {
+    weeks.push(week);
+  }
+  return weeks;
 }
 
 export function listDates({ from, to }: DateRange): LocalDate[] {

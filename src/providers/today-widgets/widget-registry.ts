@@ -3,11 +3,13 @@ import type { ComponentType } from 'react';
 import type { TodayWidget } from '@/models/settings/settings';
 
 import { HealthQuickAddWidget } from './health-quick-add-widget';
+import { StreakWidget } from './streak-widget';
 
 /**
  * A widget takes no props, reads its own data and renders one `Section`, or `null` if it has
  * nothing to show. Widgets appear in the order of `TODAY_WIDGETS`.
  */
 export const WIDGET_COMPONENTS: Partial<Record<TodayWidget, ComponentType>> = {
+  streak: StreakWidget,
   healthQuickAdd: HealthQuickAddWidget,
 };

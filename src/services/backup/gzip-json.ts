@@ -1,5 +1,6 @@
 import { Gzip } from 'fflate';
 
+import { yieldToEventLoop } from '../yield-to-event-loop';
 import type { TransferListener } from './backup-api';
 
 const CHUNK_BYTES = 32 * 1024;
@@ -27,7 +28,7 @@ export async function gzipJson(value: unknown, onProgress: TransferListener): Pr
   for (let offset = 0; offset < input.length; offset += CHUNK_BYTES) {
     if (Date.now() - sliceStartTime >= TIME_SLICE_MS) {
       onProgress(offset / input.length);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStartTime = Date.now();
     }
     const endOffset = offset + CHUNK_BYTES;

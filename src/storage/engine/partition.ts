@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { getEarlierDate, getLaterDate, type DateRange } from '@/models/time/local-date';
+import { countByDate } from '@/models/time/daily-counts';
+import {
+  countDaysBetween,
+  getEarlierDate,
+  getLaterDate,
+  isInRange,
+  type DateRange,
+} from '@/models/time/local-date';
 
 import { createChunkKey } from './keys';
 import { TABLES, type TableName, type TableRecords } from './tables';
@@ -8,6 +15,8 @@ import { TABLES, type TableName, type TableRecords } from './tables';
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays under 1 MB.
 // Android cannot read back a value over about 2 MB.
 const MAX_CHUNK_LENGTH = 300_000;
+// Bounds the manifest's size when a log's `dueDate` is far from its month.
+const MAX_DAILY_COUNTS_LENGTH = 366;
 
 /** A manifest entry. It describes the records of one partition without holding them. */
 const partitionSchema = z.object({
@@ -17,6 +26,8 @@ const partitionSchema = z.object({
   chunkCount: z.number().int().positive(),
   recordCount: z.number().int().positive(),
   dateRange: z.object({ from: z.string(), to: z.string() }).nullable(),
+  /** The number of records on each date of `dateRange`, or `null` if they are not counted. */
+  dailyCounts: z.array(z.number()).nullable().default(null),
 });
 export type Partition = z.infer<typeof partitionSchema>;
 export type PartitionLocation = Pick<Partition, 'name' | 'revision' | 'chunkCount'>;
@@ -46,6 +57,18 @@ function getDateRange<Name extends TableName>(
   return { from: dates.reduce(getEarlierDate), to: dates.reduce(getLaterDate) };
 }
 
+/** Returns `null` for a table without `getCountedDate`. */
+export function countRecordsByDate<Name extends TableName>(
+  tableName: Name,
+  records: readonly TableRecords[Name][],
+  dateRange: DateRange,
+): number[] | null {
+  const { getCountedDate } = TABLES[tableName];
+  if (!getCountedDate) return null;
+  const dates = records.map(getCountedDate).filter((date) => isInRange(date, dateRange));
+  return countByDate(dates, dateRange);
+}
+
 /** Serializes a non-empty list of records into key-value entries and their manifest entry. */
 export function encodePartition<Name extends TableName>(
   tableName: Name,
@@ -54,13 +77,17 @@ export function encodePartition<Name extends TableName>(
   revision: number,
 ): EncodedPartition {
   const chunks = encodeChunks(records);
+  const dateRange = getDateRange(tableName, records);
+  const isCounted =
+    dateRange !== null && countDaysBetween(dateRange.from, dateRange.to) < MAX_DAILY_COUNTS_LENGTH;
   return {
     partition: {
       name,
       revision,
       chunkCount: chunks.length,
       recordCount: records.length,
-      dateRange: getDateRange(tableName, records),
+      dateRange,
+      dailyCounts: isCounted ? countRecordsByDate(tableName, records, dateRange) : null,
     },
     entries: chunks.map((chunk, index) => [
       createChunkKey(revision, tableName, name, index),

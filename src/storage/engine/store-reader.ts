@@ -1,9 +1,10 @@
 import type { DeviceState } from '@/models/settings/device-state';
 import type { Settings } from '@/models/settings/settings';
-import { isInRange, type DateRange } from '@/models/time/local-date';
+import { addCounts, createZeroCounts, type DailyCounts } from '@/models/time/daily-counts';
+import { countDaysBetween, isInRange, type DateRange } from '@/models/time/local-date';
 
 import type { PartLoader } from './part-loader';
-import type { Partition } from './partition';
+import { countRecordsByDate, type Partition } from './partition';
 import type { Root, UndoPoint } from './root';
 import { TABLES, type TableName, type TableRecords } from './tables';
 
@@ -66,6 +67,24 @@ export class StoreReader {
     );
     const { getDates } = TABLES[tableName];
     return records.filter((record) => getDates?.(record).some((date) => isInRange(date, range)));
+  }
+
+  /** Counts the records on each date of `range`. It reads only partitions without `dailyCounts`. */
+  async readDailyCounts(
+    tableName: 'doseLogs' | 'healthEntries',
+    range: DateRange,
+  ): Promise<DailyCounts> {
+    const totals = createZeroCounts(range);
+    for (const partition of await this.listPartitions(tableName)) {
+      const { dateRange, dailyCounts } = partition;
+      if (dateRange && dailyCounts) {
+        addCounts(totals, dailyCounts, countDaysBetween(range.from, dateRange.from));
+      } else {
+        const records = await this.readPartition(tableName, partition);
+        addCounts(totals, countRecordsByDate(tableName, records, range) ?? [], 0);
+      }
+    }
+    return totals;
   }
 
   async countRecords(tableName: TableName): Promise<number> {

@@ -30,6 +30,8 @@ export type TableDefinition<StoredRecord> = {
   getPartitionName: (record: StoredRecord) => string;
   /** The dates under which `readRange` finds the record. */
   getDates?: (record: StoredRecord) => LocalDate[];
+  /** The date under which `readDailyCounts` counts the record. It must be one of `getDates`. */
+  getCountedDate?: (record: StoredRecord) => LocalDate;
 };
 
 /** Holds the vials in use and the spares. Finished vials are partitioned by the month opened. */
@@ -37,7 +39,7 @@ export const CURRENT_VIALS_PARTITION = 'current';
 
 function defineTable<StoredRecord extends { id: string }>(
   schema: z.ZodType<StoredRecord>,
-  partitioning?: Pick<TableDefinition<StoredRecord>, 'getPartitionName' | 'getDates'>,
+  partitioning?: Omit<TableDefinition<StoredRecord>, 'schema' | 'getId'>,
 ): TableDefinition<StoredRecord> {
   return {
     schema: z.array(schema),
@@ -63,6 +65,7 @@ export const TABLES: { [Name in TableName]: TableDefinition<TableRecords[Name]> 
   doseLogs: defineTable(doseLogSchema, {
     getPartitionName: (log) => toLocalMonth(log.localDate),
     getDates: (log) => [log.localDate, log.dueDate ?? log.localDate],
+    getCountedDate: (log) => log.dueDate ?? log.localDate,
   }),
   doseSkips: defineTable(doseSkipSchema, {
     getPartitionName: (skip) => toLocalMonth(skip.dueDate),
@@ -71,6 +74,7 @@ export const TABLES: { [Name in TableName]: TableDefinition<TableRecords[Name]> 
   healthEntries: defineTable(healthEntrySchema, {
     getPartitionName: (entry) => toLocalMonth(entry.date),
     getDates: (entry) => [entry.date],
+    getCountedDate: (entry) => entry.date,
   }),
   dailyNotes: {
     schema: z.array(dailyNoteSchema),

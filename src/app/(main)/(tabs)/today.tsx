@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { useDoseSheet } from '@/hooks/use-dose-sheet';
 import { useLogAll } from '@/hooks/use-log-all';
 import { useProtocol } from '@/hooks/use-protocol';
+import { useSettings } from '@/hooks/use-settings';
 import { useToday } from '@/hooks/use-today';
 import { useTodayView } from '@/hooks/use-today-view';
 import { listActiveCompounds } from '@/models/protocol/compound-status';
 import { formatLongDay } from '@/models/time/format-date';
 import type { TodayView } from '@/models/today/today-view';
+import { trimTodayView } from '@/models/today/trim-today';
 import { QueryBoundary } from '@/providers/query-boundary';
 import { TodayWidgets } from '@/providers/today-widgets/today-widgets';
 import { EmptyState, IconButton, Screen } from '@/ui/components/base';
@@ -19,6 +21,7 @@ import { WeekCard } from '@/ui/components/today/week-card';
 
 function TodayContent({ view }: { view: TodayView }): ReactElement {
   const protocol = useProtocol();
+  const settings = useSettings();
   const { openDoseSheet } = useDoseSheet();
   const openLogAll = useLogAll();
   const activeCompounds = listActiveCompounds(protocol, view.date);
@@ -41,7 +44,7 @@ function TodayContent({ view }: { view: TodayView }): ReactElement {
         <EmptyState compact illustration="restDay" message="No doses are scheduled for today." />
       )}
       <TodayLists
-        view={view}
+        view={trimTodayView(view, settings)}
         hasRoutines={protocol.routines.length > 0}
         widgets={<TodayWidgets />}
         onOpenDose={openDoseSheet}
@@ -66,12 +69,22 @@ export default function TodayRoute(): ReactElement {
       title="Today"
       subtitle={formatLongDay(today)}
       actions={
-        <IconButton
-          icon="settings"
-          label="Settings"
-          variant="surface"
-          onPress={() => router.push('/settings')}
-        />
+        <>
+          {hasCompounds && (
+            <IconButton
+              icon="customize"
+              label="Edit Today"
+              variant="surface"
+              onPress={() => router.push('/settings/today')}
+            />
+          )}
+          <IconButton
+            icon="settings"
+            label="Settings"
+            variant="surface"
+            onPress={() => router.push('/settings')}
+          />
+        </>
       }
     >
       {hasCompounds ? (

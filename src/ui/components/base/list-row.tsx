@@ -15,6 +15,7 @@ type ListRowProps = RowContentProps & {
   showChevron?: boolean;
   disabled?: boolean;
   'aria-label'?: string;
+  'aria-expanded'?: boolean;
 };
 
 export function ListRow({
@@ -23,6 +24,7 @@ export function ListRow({
   showChevron,
   disabled = false,
   'aria-label': accessibleName,
+  'aria-expanded': isExpanded,
   ...contentProps
 }: ListRowProps): ReactElement {
   const rowStyles = useRowStyles();
@@ -39,6 +41,7 @@ export function ListRow({
         <Pressable
           role="button"
           aria-label={accessibleName}
+          aria-expanded={isExpanded}
           disabled={disabled}
           onPress={() => onPress()}
           style={({ pressed }) => [

@@ -8,13 +8,16 @@ import { NO_ROUTINE_NAME } from '@/models/protocol/routine';
 import { formatCount, joinDetails } from '@/models/text';
 import { formatDay, formatShortDay } from '@/models/time/format-date';
 import type { NotDueCompound, TodayView } from '@/models/today/today-view';
+import type { TrimmedTodayView } from '@/models/today/trim-today';
 import { CompoundMark, ListGroup, ListRow, Section } from '@/ui/components/base';
 import { DoseRow } from '@/ui/components/doses/dose-row';
 import { getLogAllAction } from '@/ui/components/doses/log-all-sheet';
 import { LogRow } from '@/ui/components/doses/log-row';
 
+import { HiddenDoses } from './hidden-doses';
+
 type TodayListsProps = {
-  view: TodayView;
+  view: TrimmedTodayView;
   hasRoutines: boolean;
   /** Rendered below the due doses, so that they never push one down. */
   widgets: ReactNode;
@@ -92,6 +95,9 @@ export function TodayLists({
         <Section title="Still open from earlier">
           <ListGroup>{view.earlierDoses.map(renderDose)}</ListGroup>
         </Section>
+      )}
+      {view.hiddenDoses.length > 0 && (
+        <HiddenDoses doses={view.hiddenDoses} renderDose={renderDose} />
       )}
       {view.otherLogs.length > 0 && (
         <Section title="Also logged today">

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+
+import type { Compound } from '@/models/protocol/compound';
+import type { Routine } from '@/models/protocol/routine';
+import { TODAY_WIDGETS, type Settings, type TodayWidget } from '@/models/settings/settings';
+import { CompoundMark, ListGroup, Section, SwitchRow } from '@/ui/components/base';
+import type { IconName } from '@/ui/icons';
+
+export type TodayListSetting = 'todayWidgets' | 'todayHiddenRoutineIds' | 'todayHiddenCompoundIds';
+
+type TodayOptionsProps = {
+  settings: Pick<Settings, TodayListSetting>;
+  routines: readonly Routine[];
+  compounds: readonly Compound[];
+  onToggle: (setting: TodayListSetting, id: string) => void;
+};
+
+const WIDGET_ROWS: Record<TodayWidget, { icon: IconName; title: string; subtitle: string }> = {
+  streak: { icon: 'streak', title: 'Streak', subtitle: 'Your weekly goals' },
+  healthQuickAdd: {
+    icon: 'health',
+    title: 'Health quick-add',
+    subtitle: 'Water and mood in a tap or two',
+  },
+  levelsNow: { icon: 'levels', title: 'Levels now', subtitle: 'Estimates from your logs' },
+  nextSite: { icon: 'site', title: 'Next site', subtitle: 'The site that has rested longest' },
+};
+
+/** The switches of Today's edit mode. A switch is on while its item is shown. */
+export function TodayOptions({
+  settings,
+  routines,
+  compounds,
+  onToggle,
+}: TodayOptionsProps): ReactElement {
+  return (
+    <>
+      <Section title="Widgets" description="Shown below the doses that are due.">
+        <ListGroup>
+          {TODAY_WIDGETS.map((name) => (
+            <SwitchRow
+              key={name}
+              {...WIDGET_ROWS[name]}
+              value={settings.todayWidgets.includes(name)}
+              onChange={() => onToggle('todayWidgets', name)}
+            />
+          ))}
+        </ListGroup>
+      </Section>
+      {routines.length > 0 && (
+        <Section title="Routines" description="Switch one off to fold its doses into a single row.">
+          <ListGroup>
+            {routines.map(({ id, name }) => (
+              <SwitchRow
+                key={id}
+                icon="routine"
+                title={name}
+                value={!settings.todayHiddenRoutineIds.includes(id)}
+                onChange={() => onToggle('todayHiddenRoutineIds', id)}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+      {compounds.length > 0 && (
+        <Section
+          title="Compounds"
+          description="A hidden compound stays due and keeps its reminders."
+        >
+          <ListGroup>
+            {compounds.map(({ id, name, color, route }) => (
+              <SwitchRow
+                key={id}
+                leading={<CompoundMark color={color} route={route} size="small" />}
+                title={name}
+                value={!settings.todayHiddenCompoundIds.includes(id)}
+                onChange={() => onToggle('todayHiddenCompoundIds', id)}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </>
+  );
+}
