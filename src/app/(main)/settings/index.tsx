@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
@@ -5,7 +6,7 @@ import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { ReminderBanner } from '@/providers/reminder-banner';
 import { ReminderSettingsRow } from '@/providers/reminder-settings-row';
 import { UndoReplacementBanner } from '@/providers/undo-replacement-banner';
-import { ListGroup, Screen, Section } from '@/ui/components/base';
+import { ListGroup, ListRow, Screen, Section } from '@/ui/components/base';
 import {
   DisclaimerCard,
   ThemeSection,
@@ -20,6 +21,18 @@ export default function SettingsRoute(): ReactElement {
       <UndoReplacementBanner />
       <ReminderBanner />
       <ListGroup>
+        <ListRow
+          icon="customize"
+          title="Edit Today"
+          subtitle="Widgets, routines and compounds"
+          onPress={() => router.push('/settings/today')}
+        />
+        <ListRow
+          icon="goal"
+          title="Goals"
+          subtitle="Weekly targets and streaks"
+          onPress={() => router.push('/goals')}
+        />
         <ReminderSettingsRow />
       </ListGroup>
       <UnitsSection value={settings.units} onChange={(units) => updateSettings({ units })} />
