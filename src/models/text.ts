@@ -11,3 +11,9 @@ export function capitalizeText(text: string): string {
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Keeps the first `maxLength` code points, and appends an ellipsis if any were removed. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = [...text];
+  return codePoints.length > maxLength ? `${codePoints.slice(0, maxLength).join('')}…` : text;
+}

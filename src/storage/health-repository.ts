@@ -3,7 +3,7 @@ import { sortBy } from '@/models/collections';
 import { UserFacingError } from '@/models/errors';
 import { MAX_NAME_LENGTH } from '@/models/field-schemas';
 import type { HealthEntry, HealthKind } from '@/models/health/health-entry';
-import { isSingleValued } from '@/models/health/health-measures';
+import { findCurrentEntry } from '@/models/health/health-measures';
 
 import type { StoreReader } from './engine/store-reader';
 import type { Transaction } from './engine/transaction';
@@ -33,10 +33,7 @@ export async function addHealthEntry(
   const { date, kind } = newEntry;
   if (date > today) throw new UserFacingError('This day hasn’t started yet.');
   const dayEntries = await transaction.readRange('healthEntries', { from: date, to: date });
-  const replacedEntry = isSingleValued(kind)
-    ? dayEntries.filter((entry) => entry.kind === kind).pop()
-    : undefined;
-  const entry = { ...newEntry, id: replacedEntry?.id ?? createId() };
+  const entry = { ...newEntry, id: findCurrentEntry(dayEntries, kind)?.id ?? createId() };
   await stageEntry(transaction, 'put', entry);
   return entry;
 }

@@ -2,6 +2,7 @@ import { SITE_IDS } from '@/models/sites/site';
 
 import { makeDoseLog, makeSchedule, makeVial } from '../support/builders';
 import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
+import { makeEntrySeries, makeLogSeries } from '../support/health-series';
 import { expect, openApp, readStoredSnapshot, test } from './support';
 import { getDoseRow, openDoseSheet, pressButton } from './support/dose-sheet';
 
@@ -54,6 +55,30 @@ test('6. an off-phase compound is hidden from Today', async ({ page }) => {
 
   await expect(page.getByText('No doses are scheduled for today.')).toBeVisible();
   await expect(page.getByText('Compound A')).toHaveCount(0);
+});
+
+test('8. five days of data are too few for the daily note', async ({ page }) => {
+  const doseLogs = makeLogSeries([1, 2, 3, 4, 5]);
+  const healthEntries = makeEntrySeries('mood', [1, 2, 3, 4, 5]);
+  await openApp(page, {
+    route: '/day/2027-01-07',
+    snapshot: makeDailyDoseSnapshot({ doseLogs, healthEntries }),
+  });
+
+  await expect(page.getByText('Keep logging to see patterns.', { exact: true })).toBeVisible();
+});
+
+test('9. a stored 80 kg shows as 176.4 lb after switching to imperial', async ({ page }) => {
+  const healthEntries = makeEntrySeries('weight', [80]);
+  await openApp(page, { route: '/settings', snapshot: makeDailyDoseSnapshot({ healthEntries }) });
+
+  await page.getByRole('radio', { name: 'Imperial' }).click();
+  await pressButton(page, 'Back');
+  await page.getByRole('button', { name: /^Thursday, January 7/ }).click();
+
+  await expect(page.getByText('176.4 lb')).toBeVisible();
+  await expect(getDoseRow(page)).toContainText('0.25 mg');
+  expect((await readStoredSnapshot(page)).healthEntries).toEqual(healthEntries);
 });
 
 test('10. an overdraw asks first, empties the vial and prompts for a new one', async ({ page }) => {

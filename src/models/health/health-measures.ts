@@ -1,6 +1,6 @@
 import { addAmounts } from '../amounts/amount';
 import type { LocalDate } from '../time/local-date';
-import { HEALTH_KINDS, type HealthEntry } from './health-entry';
+import { HEALTH_KINDS, type HealthEntry, type HealthKind } from './health-entry';
 
 /** Each kind measures its `value`. Nutrition also measures protein, its `value2`. */
 export const HEALTH_MEASURES = [...HEALTH_KINDS, 'protein'] as const;
@@ -29,6 +29,15 @@ const AGGREGATIONS: Record<HealthMeasure, keyof typeof AGGREGATORS> = {
 /** Whether a day has one value of `measure`, which a later entry replaces. */
 export function isSingleValued(measure: HealthMeasure): boolean {
   return AGGREGATIONS[measure] === 'latest';
+}
+
+/** Returns the entry that holds the day's value of a single-valued `kind`, or else `null`. */
+export function findCurrentEntry(
+  dayEntries: readonly HealthEntry[],
+  kind: HealthKind,
+): HealthEntry | null {
+  if (!isSingleValued(kind)) return null;
+  return dayEntries.filter((entry) => entry.kind === kind).pop() ?? null;
 }
 
 /** Returns `null` if `entry` does not record `measure`. Protein alone is stored with 0 kcal. */

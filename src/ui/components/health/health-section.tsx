@@ -3,10 +3,10 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatDayValue, HEALTH_KIND_LABELS } from '@/models/health/format-health';
 import { HEALTH_KINDS, type HealthEntry, type HealthKind } from '@/models/health/health-entry';
-import { isSingleValued } from '@/models/health/health-measures';
+import { findCurrentEntry } from '@/models/health/health-measures';
 import { getSparklineRange, listTrendPoints } from '@/models/health/trend';
 import type { UnitSystem } from '@/models/settings/settings';
-import { joinDetails } from '@/models/text';
+import { joinDetails, truncateText } from '@/models/text';
 import type { LocalDate } from '@/models/time/local-date';
 import {
   Chip,
@@ -35,6 +35,7 @@ type HealthSectionProps = {
 
 /** Below this window width, divided by the font scale, the value needs the sparkline's space. */
 const MIN_WIDTH_FOR_SPARKLINE = 350;
+const MAX_CHIP_TEXT_LENGTH = 60;
 
 function KindRow({
   kind,
@@ -49,11 +50,14 @@ function KindRow({
   const label = HEALTH_KIND_LABELS[kind];
   const entries = recentEntries.filter((entry) => entry.kind === kind && entry.date === date);
   const valueText = formatDayValue(kind, entries, units);
-  const currentEntry = isSingleValued(kind) ? entries.at(-1) : undefined;
+  const currentEntry = findCurrentEntry(entries, kind);
   const listedEntries = entries.filter((entry) => entry !== currentEntry);
 
   function renderEntryChip(entry: HealthEntry): ReactElement {
-    const text = joinDetails(entry.text, formatDayValue(kind, [entry], units));
+    const text = joinDetails(
+      entry.text && truncateText(entry.text, MAX_CHIP_TEXT_LENGTH),
+      formatDayValue(kind, [entry], units),
+    );
     return (
       <Chip
         key={entry.id}
@@ -91,7 +95,7 @@ function KindRow({
           variant={currentEntry ? 'quiet' : 'secondary'}
           icon={currentEntry ? 'edit' : 'add'}
           label={`${currentEntry ? 'Edit' : 'Add'} ${label.toLowerCase()}`}
-          onPress={() => onOpenEntry(kind, currentEntry ?? null)}
+          onPress={() => onOpenEntry(kind, currentEntry)}
         />
       </View>
       {listedEntries.length > 0 && (
