@@ -11,6 +11,7 @@ import { listActiveCompounds } from '@/models/protocol/compound-status';
 import { formatLongDay } from '@/models/time/format-date';
 import type { TodayView } from '@/models/today/today-view';
 import { trimTodayView } from '@/models/today/trim-today';
+import { EmptyToday } from '@/providers/empty-today';
 import { QueryBoundary } from '@/providers/query-boundary';
 import { TodayWidgets } from '@/providers/today-widgets/today-widgets';
 import { EmptyState, IconButton, Screen } from '@/ui/components/base';
@@ -90,16 +91,7 @@ export default function TodayRoute(): ReactElement {
       {hasCompounds ? (
         <QueryBoundary query={query}>{(view) => <TodayContent view={view} />}</QueryBoundary>
       ) : (
-        <EmptyState
-          illustration="emptyToday"
-          title="Nothing here yet"
-          message="Add what you take, and it shows up here on the days it’s due."
-          action={{
-            label: 'Add compound',
-            icon: 'add',
-            onPress: () => router.push('/compound/new'),
-          }}
-        />
+        <EmptyToday />
       )}
     </Screen>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
+import { DataSettingsRow } from '@/providers/data-settings-row';
 import { ReminderBanner } from '@/providers/reminder-banner';
 import { ReminderSettingsRow } from '@/providers/reminder-settings-row';
 import { UndoReplacementBanner } from '@/providers/undo-replacement-banner';
@@ -37,6 +38,11 @@ export default function SettingsRoute(): ReactElement {
       </ListGroup>
       <UnitsSection value={settings.units} onChange={(units) => updateSettings({ units })} />
       <ThemeSection value={settings.theme} onChange={(theme) => updateSettings({ theme })} />
+      <Section title="Your data">
+        <ListGroup>
+          <DataSettingsRow />
+        </ListGroup>
+      </Section>
       <Section title="About">
         <DisclaimerCard />
       </Section>

@@ -14,7 +14,7 @@ import {
   type FormFields,
 } from '@/ui/components/form';
 
-const ROUTE_OPTIONS = ROUTES.map((route) => ({ value: route, label: ROUTE_LABELS[route] }));
+export const ROUTE_OPTIONS = ROUTES.map((route) => ({ value: route, label: ROUTE_LABELS[route] }));
 
 type FieldsProps = { fields: FormFields<CompoundFormValues> };
 

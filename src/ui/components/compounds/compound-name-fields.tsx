@@ -10,7 +10,7 @@ import {
   type FormFields,
 } from '@/ui/components/form';
 
-const HALF_LIFE_UNIT_OPTIONS = [
+export const HALF_LIFE_UNIT_OPTIONS = [
   { value: 'hours', label: 'Hours' },
   { value: 'days', label: 'Days' },
 ] as const;

@@ -1,0 +1,57 @@
+import { quoteCell, RowError } from '../row-error';
+
+const SECONDS_PER_DAY = 86_400;
+const CLOCK_PATTERN =
+  /^(\d{1,2})(?:[:.h]?(\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)?)?\s*(?:([ap])\.?\s?(?:m\.?)?|h|uhr)?$/i;
+/** "0.25" is either 00:25 or a quarter of a day. */
+const AMBIGUOUS_TIME_PATTERN = /^0\.\d\d$/;
+const DAY_FRACTION_PATTERN = /^0[.,]\d+$/;
+const ZONE_START_PATTERN = /z$|utc|gmt|[+-]\d\d:?\d\d$|[+-]\d\d$/i;
+const OFFSET_PATTERN = /^(?:z|utc|gmt)?\s?(?:([+-])([01]?\d)(?::?([0-5]\d))?)?$/i;
+const DAY_PART_PATTERN = /^([ap]\.?m\.?|morning|noon|midday|afternoon|evening|night|bedtime)$/i;
+
+/** True for a word such as "morning", which names no clock time. */
+export function isDayPart(text: string): boolean {
+  return DAY_PART_PATTERN.test(text);
+}
+
+/** Splits "08:00+01:00" into its clock time and its UTC offset, which may be empty. */
+export function splitTimeZone(text: string): { clockText: string; offsetText: string } {
+  const index = text.search(ZONE_START_PATTERN);
+  if (index < 0) return { clockText: text, offsetText: '' };
+  return { clockText: text.slice(0, index).trim(), offsetText: text.slice(index) };
+}
+
+/** Returns `Z` or `±HH:mm`. */
+export function parseUtcOffset(text: string): string {
+  const match = OFFSET_PATTERN.exec(text);
+  if (!match) throw new RowError(`${quoteCell(text)} isn’t a UTC offset like UTC+01:00.`);
+  const [, sign, hours, minutes = '00'] = match;
+  return hours ? `${sign}${hours.padStart(2, '0')}:${minutes}` : 'Z';
+}
+
+function parseSecondOfDay(text: string): number | null {
+  if (AMBIGUOUS_TIME_PATTERN.test(text)) return null;
+  if (DAY_FRACTION_PATTERN.test(text)) {
+    const second = Math.round(Number(text.replace(',', '.')) * SECONDS_PER_DAY);
+    return Math.min(second, SECONDS_PER_DAY - 1);
+  }
+  const [, hourText, minuteText = '0', secondText = '0', meridiem] = CLOCK_PATTERN.exec(text) ?? [];
+  if (hourText === undefined) return null;
+
+  let hour = Number(hourText);
+  if (meridiem?.toLowerCase() === 'a') {
+    if (hour > 12) return null;
+    hour %= 12;
+  }
+  if (meridiem?.toLowerCase() === 'p' && hour < 12) hour += 12;
+  if (hour > 23 || Number(minuteText) > 59 || Number(secondText) > 59) return null;
+  return hour * 3600 + Number(minuteText) * 60 + Number(secondText);
+}
+
+/** Parses a 12-hour time, a 24-hour time or a spreadsheet's fraction of a day into `HH:mm:ss`. */
+export function parseClockTime(text: string): string {
+  const second = parseSecondOfDay(text);
+  if (second === null) throw new RowError(`${quoteCell(text)} isn’t a time like 20:30 or 8:30 PM.`);
+  return new Date(second * 1000).toISOString().slice(11, 19);
+}

@@ -1,0 +1,144 @@
+import Papa from 'papaparse';
+
+import { UserFacingError } from '../errors';
+import { isDateCell } from './cells/date-cell';
+import { countKnownHeaders, detectSource } from './columns';
+import { checkRowCount } from './limits';
+import { SPREADSHEET_SOURCE } from './sources';
+import type { ImportTable, TableRow } from './types';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_LENGTH = 64 * 1024;
+const HEADER_SEARCH_ROW_COUNT = 50;
+const MAX_COLUMN_COUNT = 200;
+const UTC_INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
+/** `decodeText` refuses this character, so as the quote character it disables quoting. */
+const NUL = '\0';
+
+type ParsedRows = { rows: TableRow[]; malformedLine: number | null };
+type HeaderCandidate = { delimiter: string; row: TableRow; score: number };
+
+function createEncodingError(): UserFacingError {
+  return new UserFacingError(
+    'This file isn’t UTF-8 text. In your spreadsheet app, save it as “CSV UTF-8”, then choose that file.',
+  );
+}
+
+function decodeText(bytes: Uint8Array): string {
+  let text: string;
+  try {
+    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw createEncodingError();
+  }
+  if (text.includes(NUL)) throw createEncodingError();
+  return text.replace(/\r\n?/g, '\n');
+}
+
+function countFilledCells(cells: readonly string[]): number {
+  return cells.filter((cell) => cell.trim() !== '').length;
+}
+
+/** Parses the non-empty rows, and stops with an error soon after the row limit. */
+function parseRows(text: string, delimiter: string, quoteChar = '"'): ParsedRows {
+  const parsed: ParsedRows = { rows: [], malformedLine: null };
+  let line = 1;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    quoteChar,
+    newline: '\n',
+    step: ({ data: cells, errors }) => {
+      const content = cells.join('');
+      if (errors.length > 0) parsed.malformedLine ??= line;
+      if (content.trim() !== '') parsed.rows.push({ line, cells });
+      checkRowCount(parsed.rows.length - HEADER_SEARCH_ROW_COUNT);
+      line += content.split('\n').length;
+    },
+  });
+  return parsed;
+}
+
+/** Ranks by known column names, then by cell count. A lone known name may be a title. */
+function scoreHeader(cells: readonly string[]): number {
+  const isAppHeader = cells.length > 1 && detectSource(cells) !== SPREADSHEET_SOURCE;
+  const knownCount = isAppHeader ? cells.length : countKnownHeaders(cells);
+  if (knownCount > 1) return knownCount * MAX_COLUMN_COUNT;
+  return countFilledCells(cells) > 1 ? cells.length : 0;
+}
+
+/** Papa's own delimiter detection fails on title rows and on decimal commas. */
+function findHeader(text: string): HeaderCandidate {
+  let best: HeaderCandidate | undefined;
+  for (const delimiter of DELIMITERS) {
+    const { rows } = parseRows(text.slice(0, HEADER_SEARCH_LENGTH), delimiter);
+    for (const row of rows.slice(0, HEADER_SEARCH_ROW_COUNT)) {
+      const score = scoreHeader(row.cells.slice(0, MAX_COLUMN_COUNT));
+      if (score > (best?.score ?? 0)) best = { delimiter, row, score };
+    }
+  }
+  if (best) return best;
+  throw new UserFacingError(
+    'No columns were found. Choose a CSV file with a date, a compound and an amount on each row.',
+  );
+}
+
+/** Rejoins the note, third from last, where bare line breaks or delimiters split it. */
+function repairUnquotedRows(rows: TableRow[], columnCount: number, delimiter: string): TableRow[] {
+  const noteIndex = columnCount - 3;
+  const joinedRows: TableRow[] = [];
+  for (const { line, cells } of rows) {
+    const previousCells = joinedRows.at(-1)?.cells;
+    const isContinuation =
+      previousCells !== undefined &&
+      previousCells.length > noteIndex &&
+      !UTC_INSTANT_PATTERN.test(previousCells.at(-2) ?? '') &&
+      cells.length <= noteIndex;
+    if (isContinuation)
+      previousCells.push(`${previousCells.pop()}\n${cells[0]}`, ...cells.slice(1));
+    else joinedRows.push({ line, cells: [...cells] });
+  }
+  return joinedRows.map(({ line, cells }) => {
+    const hasSplitNote = cells.length > columnCount && UTC_INSTANT_PATTERN.test(cells.at(-2)!);
+    if (!hasSplitNote) return { line, cells };
+    const note = cells.slice(noteIndex, -2).join(delimiter);
+    return { line, cells: [...cells.slice(0, noteIndex), note, ...cells.slice(-2)] };
+  });
+}
+
+/**
+ * Decodes a CSV file and finds its delimiter, header and source.
+ *
+ * @throws UserFacingError if the file as a whole cannot be imported.
+ */
+export function readTable(bytes: Uint8Array): ImportTable {
+  const text = decodeText(bytes);
+  if (/^\s*\{\s*"/.test(text)) {
+    throw new UserFacingError(
+      'This isn’t a CSV file. If it’s an Ebbline backup, go back and choose “Restore from a file”.',
+    );
+  }
+  const { delimiter, row: headerRow } = findHeader(text);
+  const source = detectSource(headerRow.cells);
+  // A spreadsheet that saves an unquoted export again adds valid quotes, so those are tried first.
+  let parsed = parseRows(text, delimiter);
+  if (source.isUnquoted && parsed.malformedLine !== null) parsed = parseRows(text, delimiter, NUL);
+  if (parsed.malformedLine !== null) {
+    throw new UserFacingError(
+      `Line ${parsed.malformedLine} has a stray quotation mark. Remove it, or save the file again from your spreadsheet app.`,
+    );
+  }
+
+  const hasHeader = !headerRow.cells.some(isDateCell);
+  const firstDataLine = hasHeader ? headerRow.line + 1 : 1;
+  let rows = parsed.rows.filter(({ line }) => line >= firstDataLine);
+  let headers = headerRow.cells
+    .slice(0, MAX_COLUMN_COUNT)
+    .map((cell) => (hasHeader ? cell.trim() : ''));
+  if (source.isUnquoted) {
+    headers = headers.slice(0, headers.findLastIndex(Boolean) + 1);
+    rows = repairUnquotedRows(rows, headers.length, delimiter);
+  }
+  checkRowCount(rows.length);
+  if (rows.length === 0) throw new UserFacingError('This file has column names but no rows.');
+  return { source, headers, rows };
+}

@@ -1,0 +1,38 @@
+import type { Task } from '@/models/task';
+
+const TIME_SLICE_MS = 40;
+
+type TaskOptions = { onProgress?: (fraction: number) => void; signal?: AbortSignal };
+
+/** Lets pending input events and renders run. */
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Returns a function that reports progress and yields, at most once per `TIME_SLICE_MS`. */
+export function createTimeSlicer(
+  onProgress: TaskOptions['onProgress'],
+): (fraction: number) => Promise<void> {
+  let sliceStartTime = performance.now();
+  return async (fraction) => {
+    if (performance.now() - sliceStartTime < TIME_SLICE_MS) return;
+    onProgress?.(fraction);
+    await yieldToEventLoop();
+    sliceStartTime = performance.now();
+  };
+}
+
+/** Runs `task` in time slices, so that the UI stays responsive. Rejects once `signal` aborts. */
+export async function runTask<Result>(
+  task: Task<Result>,
+  { onProgress, signal }: TaskOptions = {},
+): Promise<Result> {
+  const yieldIfDue = createTimeSlicer(onProgress);
+  let step = task.next();
+  while (!step.done) {
+    await yieldIfDue(step.value);
+    if (signal?.aborted) throw new Error('The task was aborted by its signal.');
+    step = task.next();
+  }
+  return step.value;
+}

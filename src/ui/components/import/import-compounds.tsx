@@ -1,0 +1,131 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCompoundFacts } from '@/models/compounds/format-compound';
+import {
+  completeCompound,
+  getCompoundInput,
+  type CompoundInput,
+  type CompoundInputs,
+} from '@/models/import/import-review';
+import type { CompoundDraft, PlannedCompound } from '@/models/import/types';
+import { formatCount, joinDetails } from '@/models/text';
+import {
+  Badge,
+  CheckboxRow,
+  CompoundMark,
+  ListGroup,
+  Section,
+  toggleValue,
+} from '@/ui/components/base';
+import { ROUTE_OPTIONS } from '@/ui/components/compounds/compound-fields';
+import { HALF_LIFE_UNIT_OPTIONS } from '@/ui/components/compounds/compound-name-fields';
+import { FieldRow, NumberField, SegmentedField } from '@/ui/components/form';
+import { spacing } from '@/ui/tokens';
+
+type CompoundInputFieldsProps = {
+  compound: CompoundDraft;
+  input: CompoundInput;
+  onChange: (input: CompoundInput) => void;
+};
+
+function CompoundInputFields({
+  compound,
+  input,
+  onChange,
+}: CompoundInputFieldsProps): ReactElement {
+  return (
+    <View role="group" aria-label={compound.name} style={styles.fields}>
+      <FieldRow>
+        <NumberField
+          label="Half-life"
+          unit={input.halfLifeUnit}
+          value={input.halfLife}
+          error={input.halfLife === '' ? null : completeCompound(compound, input).error}
+          onChange={(halfLife) => onChange({ ...input, halfLife })}
+        />
+        <SegmentedField
+          label="Half-life in"
+          options={HALF_LIFE_UNIT_OPTIONS}
+          value={input.halfLifeUnit}
+          onChange={(halfLifeUnit) => onChange({ ...input, halfLifeUnit })}
+        />
+      </FieldRow>
+      <SegmentedField
+        label="Route"
+        options={ROUTE_OPTIONS}
+        value={input.route}
+        onChange={(route) => onChange({ ...input, route })}
+      />
+    </View>
+  );
+}
+
+function formatSubtitle({ compound, isNew, doseCount }: PlannedCompound): string {
+  const { halfLifeHours, deletedAt, archivedAt } = compound;
+  const count = formatCount(doseCount, 'dose');
+  if (!isNew)
+    return joinDetails(
+      count,
+      deletedAt ? 'Deleted, with its history kept' : archivedAt && 'Archived',
+    );
+  return joinDetails(
+    count,
+    halfLifeHours === null
+      ? 'Not in the library'
+      : formatCompoundFacts({ ...compound, halfLifeHours }),
+  );
+}
+
+type ImportCompoundsProps = {
+  compounds: readonly PlannedCompound[];
+  excludedNameKeys: readonly string[];
+  inputs: CompoundInputs;
+  onExcludedChange: (excludedNameKeys: string[]) => void;
+  onInputChange: (nameKey: string, input: CompoundInput) => void;
+};
+
+export function ImportCompounds({
+  compounds,
+  excludedNameKeys,
+  inputs,
+  onExcludedChange,
+  onInputChange,
+}: ImportCompoundsProps): ReactElement {
+  return (
+    <Section title="Compounds">
+      <ListGroup>
+        {compounds.map((planned) => {
+          const { nameKey, compound, isNew, doseCount } = planned;
+          return (
+            <View key={nameKey}>
+              <CheckboxRow
+                title={compound.name}
+                subtitle={formatSubtitle(planned)}
+                leading={
+                  <CompoundMark color={compound.color} route={compound.route} size="small" />
+                }
+                trailing={
+                  <Badge label={isNew ? 'New' : 'Matched'} tone={isNew ? 'accent' : 'neutral'} />
+                }
+                value={!excludedNameKeys.includes(nameKey)}
+                onChange={() => onExcludedChange(toggleValue(excludedNameKeys, nameKey))}
+              />
+              {compound.halfLifeHours === null && doseCount > 0 && (
+                <CompoundInputFields
+                  compound={compound}
+                  input={getCompoundInput(planned, inputs)}
+                  onChange={(input) => onInputChange(nameKey, input)}
+                />
+              )}
+            </View>
+          );
+        })}
+      </ListGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
