@@ -20,6 +20,8 @@ export const QUERY_KEYS = {
   compoundList: [STORE, 'compoundList'],
   compoundView: (compoundId: string) => [STORE, 'compoundView', compoundId],
   compoundLogs: (compoundId: string, limit: number) => [STORE, 'compoundLogs', compoundId, limit],
+  siteStatuses: [STORE, 'siteStatuses'],
+  siteLogs: (siteId: string, limit: number) => [STORE, 'siteLogs', siteId, limit],
   latestVials: (compoundId: string) => [STORE, 'latestVials', compoundId],
   hasRecordedAmounts: (compoundId: string) => [STORE, 'hasRecordedAmounts', compoundId],
   nearestOpenDose: (compoundId: string, takenAt: string) => [

@@ -5,20 +5,14 @@ import type {
   CompoundView,
 } from '@/models/compounds/compound-view';
 import { indexAnswers } from '@/models/doses/dose-answers';
-import {
-  getRangeFrom,
-  shiftMonth,
-  toLocalMonth,
-  addDays,
-  type LocalDate,
-} from '@/models/time/local-date';
+import { getRangeFrom, type LocalDate } from '@/models/time/local-date';
 import { findVialInUse, listSpareVials, type Vial } from '@/models/vials/vial';
 import { forecastVial } from '@/models/vials/vial-forecast';
 
-import { readDoseHistory, readLogPage } from './dose-history-repository';
+import { readDoseHistory } from './dose-history-repository';
 import type { StoreReader } from './engine/store-reader';
 import type { TableRecords } from './engine/tables';
-import { readCompoundSummaries } from './log-summary-repository';
+import { readCompoundSummaries, readLatestCompoundLogs } from './log-summary-repository';
 import { readCompound, readProtocol } from './protocol-repository';
 import { readCurrentVials } from './vial-repository';
 
@@ -57,16 +51,7 @@ export async function readCompoundLogs(
   limit: number,
 ): Promise<CompoundLogs> {
   const compound = await readCompound(reader, compoundId);
-  const summary = (await readCompoundSummaries(reader)).get(compoundId);
-  if (!summary) return { compound, logs: [], logCount: 0 };
-  // After westward travel, an earlier log can have a later local date than the last one.
-  const lastMonth = toLocalMonth(addDays(summary.lastLog.localDate, 1));
-  const { logs } = await readLogPage(reader, {
-    isMatch: (log) => log.compoundId === compoundId,
-    minimumCount: Math.min(limit, summary.logCount),
-    beforeMonth: shiftMonth(lastMonth, 1),
-  });
-  return { compound, logs: logs.slice(0, limit), logCount: summary.logCount };
+  return { compound, ...(await readLatestCompoundLogs(reader, compoundId, limit)) };
 }
 
 export async function readCompoundListView(reader: StoreReader): Promise<CompoundListView> {

@@ -1,7 +1,8 @@
 import { indexById } from '@/models/collections';
-import type { DoseLog } from '@/models/doses/dose-log';
+import type { DoseLog, LatestLogs } from '@/models/doses/dose-log';
 import { SITE_IDS, type SiteId } from '@/models/sites/site';
 import type { LastLogBySite } from '@/models/sites/site-rotation';
+import { addDays, shiftMonth, toLocalMonth } from '@/models/time/local-date';
 
 import { readLogPage } from './dose-history-repository';
 import type { StoreReader } from './engine/store-reader';
@@ -48,6 +49,41 @@ export async function readLastLogBySite(reader: StoreReader): Promise<LastLogByS
     if (summary) lastLogs[siteId] = summary.lastLog;
   }
   return lastLogs;
+}
+
+/** Starts at the month of the summary's last log, and stops once it has `limit` logs or all. */
+async function readLatestLogs(
+  reader: StoreReader,
+  summaryId: string,
+  limit: number,
+): Promise<LatestLogs> {
+  const summary = (await reader.readRecords('logSummaries')).find(({ id }) => id === summaryId);
+  if (!summary) return { logs: [], logCount: 0 };
+  // After westward travel, an earlier log can have a later local date than the last one.
+  const lastMonth = toLocalMonth(addDays(summary.lastLog.localDate, 1));
+  const { logs } = await readLogPage(reader, {
+    isMatch: (log) => listSummaryIds(log).includes(summaryId),
+    minimumCount: Math.min(limit, summary.logCount),
+    beforeMonth: shiftMonth(lastMonth, 1),
+  });
+  return { logs: logs.slice(0, limit), logCount: summary.logCount };
+}
+
+export function readLatestCompoundLogs(
+  reader: StoreReader,
+  compoundId: string,
+  limit: number,
+): Promise<LatestLogs> {
+  return readLatestLogs(reader, getCompoundSummaryId(compoundId), limit);
+}
+
+/** Includes the logs of archived and deleted compounds. */
+export function readLatestSiteLogs(
+  reader: StoreReader,
+  siteId: SiteId,
+  limit: number,
+): Promise<LatestLogs> {
+  return readLatestLogs(reader, getSiteSummaryId(siteId), limit);
 }
 
 export function rebuildLogSummaries(

@@ -6,11 +6,13 @@ import {
   illustrationPalettes,
   palettes,
   shadows,
+  sitePalettes,
   type Colors,
   type ColorScheme,
   type CompoundPalette,
   type IllustrationColors,
   type Shadows,
+  type SiteColors,
 } from './tokens';
 
 export type Theme = {
@@ -18,6 +20,7 @@ export type Theme = {
   colors: Colors;
   compoundColors: CompoundPalette;
   illustrationColors: IllustrationColors;
+  siteColors: SiteColors;
   shadows: Shadows;
 };
 
@@ -27,6 +30,7 @@ function createTheme(colorScheme: ColorScheme): Theme {
     colors: palettes[colorScheme],
     compoundColors: compoundPalettes[colorScheme],
     illustrationColors: illustrationPalettes[colorScheme],
+    siteColors: sitePalettes[colorScheme],
     shadows: shadows[colorScheme],
   };
 }

@@ -1,10 +1,12 @@
 import { SITE_IDS } from '@/models/sites/site';
+import { sitePalettes } from '@/ui/tokens/site-colors';
 
-import { makeDoseLog, makeSchedule, makeVial } from '../support/builders';
+import { makeCompound, makeDoseLog, makeSchedule, makeVial } from '../support/builders';
 import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
 import { makeEntrySeries, makeLogSeries } from '../support/health-series';
 import { expect, openApp, readStoredSnapshot, test } from './support';
 import { getDoseRow, openDoseSheet, pressButton } from './support/dose-sheet';
+import { readFillUnder } from './support/site-map';
 
 test('1. a fresh install shows the disclaimer, then units, then an empty Today', async ({
   page,
@@ -47,6 +49,27 @@ test('4. the only unused site is suggested', async ({ page }) => {
   const sheet = await openDoseSheet(page);
 
   await expect(sheet.getByRole('button', { name: /^Site: Left thigh, Suggested/ })).toBeVisible();
+});
+
+test('5. a site used today for one compound is dark and not suggested for another', async ({
+  page,
+}) => {
+  const snapshot = makeDailyDoseSnapshot({
+    compounds: [makeCompound(), makeCompound({ id: 'compound-b', name: 'Compound B' })],
+    schedules: [makeSchedule({ compoundId: 'compound-b' })],
+    doseLogs: [makeDoseLog({ siteId: 'abdomen-upper-left', takenAt: '2027-01-07T08:00:00Z' })],
+  });
+  await openApp(page, { snapshot });
+
+  const sheet = await openDoseSheet(page, 'Compound B');
+  await sheet.getByRole('button', { name: /^Site: Upper right abdomen, Suggested/ }).click();
+
+  const usedSite = sheet.getByRole('radio', { name: /^Upper left abdomen/ });
+  await expect(usedSite).toHaveAccessibleName(
+    'Upper left abdomen, Last used today, Shaded dark: 0–2 days',
+  );
+  await expect(usedSite).not.toBeChecked();
+  expect(await readFillUnder(usedSite)).toBe(sitePalettes.light.markers.dark.fill);
 });
 
 test('6. an off-phase compound is hidden from Today', async ({ page }) => {

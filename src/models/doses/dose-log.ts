@@ -30,3 +30,6 @@ export const doseLogSchema = z.object({
   note: noteSchema.nullable().default(null),
 });
 export type DoseLog = z.infer<typeof doseLogSchema>;
+
+/** The first `logs` of a history, latest first. `logCount` is the length of the whole history. */
+export type LatestLogs = { logs: DoseLog[]; logCount: number };

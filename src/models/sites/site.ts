@@ -22,6 +22,7 @@ export const SITES = [
 
 export type Site = (typeof SITES)[number];
 export type SiteId = Site['id'];
+export type BodySide = Site['side'];
 
 export const SITE_IDS: SiteId[] = SITES.map((site) => site.id);
 export const siteIdSchema = z.enum(SITE_IDS, 'This injection site is not known.');

@@ -1,4 +1,4 @@
-import { compoundPalettes, palettes, tones, type ColorName } from '@/ui/tokens';
+import { compoundPalettes, palettes, sitePalettes, tones, type ColorName } from '@/ui/tokens';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_CONTROL_CONTRAST = 3;
@@ -59,4 +59,24 @@ describe.each(['light', 'dark'] as const)('%s palette', (colorScheme) => {
       }
     },
   );
+});
+
+describe.each(['light', 'dark'] as const)('%s site palette', (colorScheme) => {
+  const { markers, body, suggestion } = sitePalettes[colorScheme];
+
+  test.each(Object.entries(markers))('%s marker meets the text contrast', (_name, marker) => {
+    expect(getContrast(marker.text, marker.fill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+
+  test.each([suggestion, ...Object.values(markers).map(({ stroke }) => stroke)])(
+    'outline %s meets the control contrast on the body',
+    (stroke) => {
+      expect(getContrast(stroke, body)).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST);
+    },
+  );
+
+  test('luminance increases from the dark band to the light band', () => {
+    expect(getLuminance(markers.dark.fill)).toBeLessThan(getLuminance(markers.medium.fill));
+    expect(getLuminance(markers.medium.fill)).toBeLessThan(getLuminance(markers.light.fill));
+  });
 });

@@ -1,52 +1,59 @@
 import type { ReactElement } from 'react';
 
 import type { DoseSheetData } from '@/models/doses/dose-sheet';
-import { formatInlineDay } from '@/models/doses/format-dose';
-import { getSiteLabel, SITE_IDS, type SiteId } from '@/models/sites/site';
-import { joinDetails } from '@/models/text';
+import { formatSiteDetails } from '@/models/sites/format-site';
+import type { SiteId } from '@/models/sites/site';
+import { listSiteStatuses } from '@/models/sites/site-status';
 import type { LocalDate } from '@/models/time/local-date';
-import { RadioRow } from '@/ui/components/base';
+import { Divider, RadioRow } from '@/ui/components/base';
+import { SiteMap } from '@/ui/components/sites/site-map';
 
 import { ExpandableRow } from './expandable-row';
 
+const NO_SITE_LABEL = 'No site';
+
 type DoseSiteRowProps = {
-  data: Pick<DoseSheetData, 'lastLogBySite' | 'disabledSiteIds' | 'suggestedSiteId'>;
+  data: Pick<DoseSheetData, 'lastLogBySite' | 'disabledSiteIds'>;
   today: LocalDate;
   value: SiteId | null;
   onChange: (siteId: SiteId | null) => void;
 };
 
 export function DoseSiteRow({ data, today, value, onChange }: DoseSiteRowProps): ReactElement {
-  function describeSite(siteId: SiteId | null): { title: string; subtitle?: string } {
-    if (siteId === null) return { title: 'No site' };
-    const lastLog = data.lastLogBySite[siteId];
-    return {
-      title: getSiteLabel(siteId),
-      subtitle: joinDetails(
-        siteId === data.suggestedSiteId && 'Suggested',
-        lastLog ? `Last used ${formatInlineDay(lastLog.localDate, today)}` : 'Never used',
-      ),
-    };
+  const sites = listSiteStatuses(data.lastLogBySite, data.disabledSiteIds, today);
+  const selectedSite = sites.find((site) => site.id === value);
+
+  function renderOptions(collapseRow: () => void): ReactElement {
+    function selectSite(siteId: SiteId | null): void {
+      onChange(siteId);
+      collapseRow();
+    }
+    return (
+      <>
+        <SiteMap
+          variant="picker"
+          sites={sites}
+          today={today}
+          selectedSite={selectedSite}
+          onSitePress={selectSite}
+        />
+        <Divider inset />
+        <RadioRow
+          title={NO_SITE_LABEL}
+          selected={value === null}
+          onSelect={() => selectSite(null)}
+        />
+      </>
+    );
   }
 
   return (
     <ExpandableRow
       icon="site"
       label="Site"
-      {...describeSite(value)}
-      renderOptions={(collapseRow) =>
-        [...SITE_IDS, null].map((siteId) => (
-          <RadioRow
-            key={siteId}
-            {...describeSite(siteId)}
-            selected={siteId === value}
-            onSelect={() => {
-              onChange(siteId);
-              collapseRow();
-            }}
-          />
-        ))
-      }
+      title={selectedSite?.label ?? NO_SITE_LABEL}
+      subtitle={selectedSite && formatSiteDetails(selectedSite, today)}
+      renderOptions={renderOptions}
     />
   );
 }

@@ -15,6 +15,7 @@ type LogRowProps = {
   today: LocalDate;
   /** Leads with the compound, for a list that mixes compounds. Otherwise the time leads. */
   showCompound?: boolean;
+  showSite?: boolean;
   onPress: (log: DoseLog) => void;
 };
 
@@ -23,6 +24,7 @@ export function LogRow({
   compound,
   today,
   showCompound = false,
+  showSite = true,
   onPress,
 }: LogRowProps): ReactElement {
   const time = capitalizeText(formatLogTime(log, today));
@@ -32,7 +34,11 @@ export function LogRow({
         showCompound ? <CompoundMark color={compound.color} route={compound.route} /> : undefined
       }
       title={showCompound ? compound.name : time}
-      subtitle={joinDetails(showCompound && time, log.siteId && getSiteLabel(log.siteId), log.note)}
+      subtitle={joinDetails(
+        showCompound && time,
+        showSite && log.siteId && getSiteLabel(log.siteId),
+        log.note,
+      )}
       value={formatQuantity(log.amount, compound.doseUnit)}
       onPress={() => onPress(log)}
     />

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useProtocol } from '@/hooks/use-protocol';
+import { useSiteStatuses } from '@/hooks/use-sites';
+import { useToday } from '@/hooks/use-today';
+import { listActiveCompounds } from '@/models/protocol/compound-status';
+import { findSuggestedSite } from '@/models/sites/site-status';
+import { NextSiteCard } from '@/ui/components/sites/next-site-card';
+
+/** Renders nothing without an active injected compound, or when every site is disabled. */
+export function NextSiteWidget(): ReactElement | null {
+  const today = useToday();
+  const compounds = listActiveCompounds(useProtocol(), today);
+  const site = findSuggestedSite(useSiteStatuses().data ?? []);
+  if (!site || !compounds.some(({ route }) => route === 'injection')) return null;
+  return <NextSiteCard site={site} today={today} onPress={() => router.navigate('/sites')} />;
+}

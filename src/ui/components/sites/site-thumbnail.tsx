@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Path } from 'react-native-svg';
+
+import type { SiteStatus } from '@/models/sites/site-status';
+import { markSizes } from '@/ui/components/base';
+import { createStyles, useTheme } from '@/ui/theme';
+import { radii } from '@/ui/tokens';
+
+import { FigureCanvas } from './figure-canvas';
+import { getSiteGeometry, VIEW_BOXES } from './site-geometry';
+
+/** In figure units: wide enough to show the outline of the body around a site. */
+const CROP_SIZE = 230;
+/** From the top of the crop to the site's center; keeps the head whole above a shoulder. */
+const SITE_OFFSET_Y = 145;
+
+/** A crop of the figure that shows where one site is. */
+export function SiteThumbnail({ site }: { site: SiteStatus }): ReactElement {
+  const styles = useStyles();
+  const { colors, siteColors } = useTheme();
+  const color = site.isSuggested ? siteColors.suggestion : colors.accent;
+  const { path, center, scaleX } = getSiteGeometry(site);
+  const viewBox = {
+    x: -CROP_SIZE / 2,
+    y: Math.min(center.y - SITE_OFFSET_Y, VIEW_BOXES.full.height - CROP_SIZE),
+    width: CROP_SIZE,
+    height: CROP_SIZE,
+  };
+  return (
+    <View style={styles.frame}>
+      <FigureCanvas side={site.side} viewBox={viewBox} scale={markSizes.large / CROP_SIZE}>
+        <Path
+          d={path}
+          transform={`scale(${scaleX} 1)`}
+          fill={color}
+          stroke={color}
+          strokeWidth={4}
+        />
+      </FigureCanvas>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { overflow: 'hidden', borderRadius: radii.md, backgroundColor: colors.accentSoft },
+}));
