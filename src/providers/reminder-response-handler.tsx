@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useDoseSheet } from '@/hooks/use-dose-sheet';
@@ -11,14 +11,10 @@ import type { NotificationPayload } from '@/models/reminders/reminder';
 import { formatTime } from '@/models/time/format-date';
 import type { NotificationResponse } from '@/services/notification-service';
 
-function navigateToToday(): void {
-  if (router.canDismiss()) router.dismissTo('/today');
-  else router.navigate('/today');
-}
-
 /** Handles a tap on a reminder or on its snooze action, including one that launched the app. */
 export function ReminderResponseHandler(): null {
   const { notifications } = useServices();
+  const segments: string[] = useSegments();
   const protocol = useProtocol();
   const { snoozeDoses } = useReminders();
   const { openDoseSheet } = useDoseSheet();
@@ -27,7 +23,8 @@ export function ReminderResponseHandler(): null {
   function openReminder({ doses }: NotificationPayload): void {
     const dose = doses.length === 1 ? findDueDose(protocol, doses[0]!) : undefined;
     if (dose) openDoseSheet({ kind: 'due', dose });
-    else navigateToToday();
+    else if (segments.includes('(tabs)')) router.navigate('/today');
+    else router.dismissTo('/today');
   }
 
   async function snoozeReminder({ id, doses }: NotificationPayload): Promise<void> {

@@ -4,9 +4,11 @@ import { sitePalettes } from '@/ui/tokens/site-colors';
 import { makeCompound, makeDoseLog, makeSchedule, makeVial } from '../support/builders';
 import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
 import { makeEntrySeries, makeLogSeries } from '../support/health-series';
+import { makeReminderSnapshot } from '../support/reminder-snapshots';
 import { expect, openApp, readStoredSnapshot, test } from './support';
 import { getDoseRow, openDoseSheet, pressButton } from './support/dose-sheet';
 import { readFillUnder } from './support/site-map';
+import { advanceClockTo, getNotification, openWithReminders } from './support/notifications';
 
 test('1. a fresh install shows the disclaimer, then units, then an empty Today', async ({
   page,
@@ -118,4 +120,20 @@ test('10. an overdraw asks first, empties the vial and prompts for a new one', a
   expect((await readStoredSnapshot(page)).vials).toMatchObject([
     { remainingAmount: 0, status: 'empty' },
   ]);
+});
+
+test('11. a reminder names the compound at 08:00, and only in the on-phase', async ({ page }) => {
+  // January 7 is the last day of the on-phase, and January 15 is the first of the next.
+  await openWithReminders(page, makeReminderSnapshot({ cycleOnWeeks: 1, cycleOffWeeks: 1 }));
+  await advanceClockTo(page, '2027-01-07T07:59Z');
+  await expect(getNotification(page)).toHaveCount(0);
+
+  await advanceClockTo(page, '2027-01-07T08:00Z');
+  await expect(getNotification(page)).toContainText('Compound A');
+  await pressButton(page, 'Dismiss');
+
+  await advanceClockTo(page, '2027-01-15T07:59Z');
+  await expect(getNotification(page)).toHaveCount(0);
+  await advanceClockTo(page, '2027-01-15T08:00Z');
+  await expect(getNotification(page)).toContainText('Compound A');
 });

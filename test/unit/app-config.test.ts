@@ -32,6 +32,15 @@ describe('Android', () => {
     });
   });
 
+  it('sets the notification icon', () => {
+    expect(manifest.application[0]['meta-data']).toContainEqual({
+      $: {
+        'android:name': 'expo.modules.notifications.default_notification_icon',
+        'android:resource': '@drawable/notification_icon',
+      },
+    });
+  });
+
   it('declares only the permissions that the app uses', () => {
     const permissions: { $: Record<string, string> }[] = manifest['uses-permission'];
     const declaredNames = permissions
@@ -55,6 +64,10 @@ describe('iOS', () => {
     expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual(
       [],
     );
+  });
+
+  it('has no push entitlement', () => {
+    expect(ios.entitlements).not.toHaveProperty('aps-environment');
   });
 
   it('follows the system colour scheme', () => {

@@ -1,4 +1,5 @@
 import { sortBy } from '../collections';
+import { groupCompounds } from '../compounds/compound-groups';
 import type { Compound } from '../protocol/compound';
 import type { Protocol } from '../protocol/protocol';
 import type { Schedule } from '../protocol/schedule';
@@ -43,9 +44,10 @@ export function listReminderItems(protocol: Protocol, today: LocalDate): Reminde
     );
 }
 
-/** Lists the compounds that have a schedule which has not ended. */
+/** Lists the compounds that have a schedule which has not ended, by name. */
 export function listCompoundReminders(protocol: Protocol, today: LocalDate): CompoundReminder[] {
-  return listCurrentCompounds(protocol).flatMap((compound) => {
+  const compounds = groupCompounds(listCurrentCompounds(protocol)).flatMap((group) => group.data);
+  return compounds.flatMap((compound) => {
     const rows = listCurrentRows(protocol, compound.id, today);
     return rows.length > 0 ? { compound, rows, isOn: rows.some((row) => row.reminderOn) } : [];
   });

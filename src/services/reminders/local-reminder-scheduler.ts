@@ -153,9 +153,11 @@ export class LocalReminderScheduler implements ReminderScheduler {
       (payload) => isAwaitingDelivery(payload, now) && hasOpenDose(payload),
     );
     const maxPendingCount = notifications.maxPendingCount - delayed.length;
+    // One free position lets the writer add a notification before it cancels the superseded one.
+    const maxNotificationCount = maxPendingCount - 1;
     const plan =
       permission === 'granted'
-        ? planReminders({ ...records, ...data, now, maxNotificationCount: maxPendingCount })
+        ? planReminders({ ...records, ...data, now, maxNotificationCount })
         : EMPTY_PLAN;
 
     await this.writer.writePlan({

@@ -29,7 +29,7 @@ export class NotificationWriter {
   }
 
   /**
-   * A superseded notification is cancelled only as a planned one is written, so an interrupted
+   * A superseded notification is cancelled only after a new one is written, so an interrupted
    * call leaves reminders pending and the count never exceeds `maxPendingCount`.
    */
   async writePlan({ planned, pending, maxPendingCount, hasOpenDose }: WriteRequest): Promise<void> {
@@ -52,15 +52,14 @@ export class NotificationWriter {
     for (const notification of planned) {
       const { id, fireAt } = notification;
       const content = JSON.stringify(notification);
-      if (pendingIds.has(id) && this.contentCache.get(id) === content) continue;
-      if (!pendingIds.has(id) && pendingIds.size >= maxPendingCount) {
-        await cancelPending(supersededIds.shift());
-      }
+      const isNew = !pendingIds.has(id);
+      if (!isNew && this.contentCache.get(id) === content) continue;
+      if (isNew && pendingIds.size >= maxPendingCount) await cancelPending(supersededIds.shift());
       if (new Date(fireAt) <= this.getNow()) continue;
       await this.notifications.scheduleNotification(notification);
       pendingIds.add(id);
       this.contentCache.set(id, content);
-      await cancelPending(supersededIds.shift());
+      if (isNew) await cancelPending(supersededIds.shift());
     }
 
     for (const id of supersededIds) await cancelPending(id);

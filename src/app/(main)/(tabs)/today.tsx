@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useDoseSheet } from '@/hooks/use-dose-sheet';
 import { useLogAll } from '@/hooks/use-log-all';
 import { useProtocol } from '@/hooks/use-protocol';
+import { useHasReminders } from '@/hooks/use-reminders';
 import { useSettings } from '@/hooks/use-settings';
 import { useToday } from '@/hooks/use-today';
 import { useTodayView } from '@/hooks/use-today-view';
@@ -13,6 +14,7 @@ import type { TodayView } from '@/models/today/today-view';
 import { trimTodayView } from '@/models/today/trim-today';
 import { EmptyToday } from '@/providers/empty-today';
 import { QueryBoundary } from '@/providers/query-boundary';
+import { ReminderBanner } from '@/providers/reminder-banner';
 import { TodayWidgets } from '@/providers/today-widgets/today-widgets';
 import { EmptyState, IconButton, Screen } from '@/ui/components/base';
 import { ExtraDoseButton } from '@/ui/components/doses/extra-dose-button';
@@ -25,6 +27,7 @@ function TodayContent({ view }: { view: TodayView }): ReactElement {
   const settings = useSettings();
   const { openDoseSheet } = useDoseSheet();
   const openLogAll = useLogAll();
+  const hasReminders = useHasReminders();
   const activeCompounds = listActiveCompounds(protocol, view.date);
   const emptyVials = view.vialSummaries.filter(({ vial }) => vial.status === 'empty');
   return (
@@ -57,6 +60,8 @@ function TodayContent({ view }: { view: TodayView }): ReactElement {
           onSelect={(compoundId) => openDoseSheet({ kind: 'extra', compoundId })}
         />
       )}
+      {/* Last, because it appears after the first sync and must not move the dose rows. */}
+      {hasReminders && <ReminderBanner />}
     </>
   );
 }

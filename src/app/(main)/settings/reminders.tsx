@@ -27,22 +27,12 @@ import { CompoundReminderRow } from '@/ui/components/reminders/compound-reminder
 import { spacing } from '@/ui/tokens';
 
 function ReminderOptions(): ReactElement {
-  const today = useToday();
-  const reminders = useReminders();
   const { notifications } = useServices();
   const { openExactAlarmSettings } = useReminderPermission();
   const { remindersHideNames } = useSettings();
   const updateSettings = useUpdateSettings();
-  const isScheduled = Boolean(reminders.status?.scheduledThrough) && !reminders.hasFailed;
   return (
     <ListGroup>
-      {isScheduled && (
-        <ListRow
-          icon="reminder"
-          title={formatReminderStatus(reminders, today)}
-          subtitle="Each time you open Ebbline, it sets the next ones."
-        />
-      )}
       <SwitchRow
         icon="lock"
         title="Hide compound names"
@@ -54,7 +44,7 @@ function ReminderOptions(): ReactElement {
         <ListRow
           icon="alarm"
           title="On-time delivery"
-          subtitle="Allow “Alarms & reminders”, or they can be up to an hour late."
+          subtitle="Allow “Alarms & reminders”, or reminders can be up to an hour late."
           onPress={openExactAlarmSettings}
         />
       )}
@@ -64,10 +54,16 @@ function ReminderOptions(): ReactElement {
 
 export default function RemindersRoute(): ReactElement {
   const today = useToday();
+  const statusText = formatReminderStatus(useReminders(), today);
   const compoundReminders = listCompoundReminders(useProtocol(), today);
   const setCompoundReminder = useSetCompoundReminder();
   return (
-    <Screen title="Reminders" scroll={false} onBack={() => navigateBack('/settings')}>
+    <Screen
+      title="Reminders"
+      subtitle={statusText}
+      scroll={false}
+      onBack={() => navigateBack('/settings')}
+    >
       <FlatList
         data={compoundReminders}
         keyExtractor={({ compound }) => compound.id}
@@ -79,7 +75,7 @@ export default function RemindersRoute(): ReactElement {
             {compoundReminders.length > 0 && (
               <SectionHeader
                 title="Compounds"
-                description="At the scheduled time, only on days a dose is due."
+                description="Reminders come only on days a dose is due. Each time you open Ebbline, it sets the next ones."
               />
             )}
           </View>
