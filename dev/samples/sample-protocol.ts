@@ -1,3 +1,4 @@
+import { findLibraryEntryByName } from '@/models/library/library';
 import { compoundSchema } from '@/models/protocol/compound';
 import type { Protocol } from '@/models/protocol/protocol';
 import { routineSchema } from '@/models/protocol/routine';
@@ -64,9 +65,10 @@ function createSeries(
 /** `history.to` is today. */
 export function createSampleProtocol(history: DateRange): Protocol {
   return {
-    compounds: COMPOUND_TEMPLATES.map((template) =>
-      compoundSchema.parse({ ...template, isCustom: true }),
-    ),
+    compounds: COMPOUND_TEMPLATES.map((template) => {
+      const entry = findLibraryEntryByName(template.name);
+      return compoundSchema.parse({ ...template, libraryRef: entry?.id, isCustom: !entry });
+    }),
     schedules: COMPOUND_TEMPLATES.flatMap(({ id, series }) =>
       series.flatMap((template) => createSeries(id, template, history)),
     ),

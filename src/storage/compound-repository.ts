@@ -68,7 +68,10 @@ export async function editCompound(
 ): Promise<void> {
   const compound = await readCompound(transaction, compoundId);
   await updateProtocol(transaction, (protocol) =>
-    updateCompound(protocol, compoundId, () => details),
+    updateCompound(protocol, compoundId, () => ({
+      ...details,
+      isCustom: details.libraryRef === null,
+    })),
   );
   if (details.doseUnit === compound.doseUnit) return;
 

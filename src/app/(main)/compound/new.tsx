@@ -15,6 +15,8 @@ import {
   getNewCompoundValues,
   isUnitChangeAmbiguous,
 } from '@/models/compounds/new-compound-form';
+import { findLibraryEntry } from '@/models/library/library';
+import { prefillFromLibrary } from '@/models/library/library-prefill';
 import { createCompound } from '@/storage/compound-repository';
 import { CompoundColorCard, CompoundUnitFields } from '@/ui/components/compounds/compound-fields';
 import { CompoundNameFields } from '@/ui/components/compounds/compound-name-fields';
@@ -30,7 +32,7 @@ function closeForm(): void {
 }
 
 export default function NewCompoundRoute(): ReactElement {
-  const { name } = useLocalSearchParams<{ name?: string }>();
+  const { name, libraryId } = useLocalSearchParams<{ name?: string; libraryId?: string }>();
   const protocol = useProtocol();
   const today = useToday();
   const { requestChoice } = useDialog();
@@ -38,8 +40,10 @@ export default function NewCompoundRoute(): ReactElement {
     errorDisplay: 'caller',
     getSuccessMessage: (compound) => `${compound.name} added`,
   });
+  const blankValues = getNewCompoundValues(protocol, name);
+  const initialEntry = findLibraryEntry(libraryId);
   const form = useScreenForm({
-    initialValues: getNewCompoundValues(protocol, name),
+    initialValues: initialEntry ? prefillFromLibrary(blankValues, initialEntry) : blankValues,
     schema: (values) => createNewCompoundSchema(protocol.routines, values.prefilledHalfLife),
     onSave: (compound) => mutation.mutateAsync(compound),
     onSaved: closeForm,
@@ -62,7 +66,10 @@ export default function NewCompoundRoute(): ReactElement {
   return (
     <FormScreen title="New compound" form={form} onBack={closeForm}>
       <FormCard>
-        <CompoundNameFields fields={form} />
+        <CompoundNameFields
+          fields={form}
+          onSelectEntry={(entry) => form.setValues(prefillFromLibrary(form.values, entry))}
+        />
         <CompoundUnitFields fields={form} onUnitChange={changeUnit} />
       </FormCard>
       <ScheduleListSection fields={form} routines={protocol.routines} today={today} />

@@ -1,6 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { CompoundFormValues } from '@/models/compounds/compound-form';
+import { findLibraryEntry } from '@/models/library/library';
+import type { LibraryEntry } from '@/models/library/library-entry';
 import {
   bindField,
   FieldRow,
@@ -9,18 +12,45 @@ import {
   TextField,
   type FormFields,
 } from '@/ui/components/form';
+import { LibrarySourceNote } from '@/ui/components/library/library-source-note';
+import { LibrarySuggestions } from '@/ui/components/library/library-suggestions';
 
 export const HALF_LIFE_UNIT_OPTIONS = [
   { value: 'hours', label: 'Hours' },
   { value: 'days', label: 'Days' },
 ] as const;
 
+type CompoundNameFieldsProps = {
+  fields: FormFields<CompoundFormValues>;
+  onSelectEntry: (entry: LibraryEntry) => void;
+};
+
+/** The name and the half-life. Typing a name searches the library. */
 export function CompoundNameFields({
   fields,
-}: {
-  fields: FormFields<CompoundFormValues>;
-}): ReactElement {
-  const { halfLifeUnit, prefilledHalfLife } = fields.values;
+  onSelectEntry,
+}: CompoundNameFieldsProps): ReactElement {
+  const { name, libraryRef, halfLifeUnit, prefilledHalfLife } = fields.values;
+  const [isSearching, setIsSearching] = useState(false);
+  const linkedEntry = findLibraryEntry(libraryRef);
+
+  function changeName(text: string): void {
+    fields.setValues({ name: text });
+    setIsSearching(true);
+  }
+
+  function selectEntry(entry: LibraryEntry): void {
+    onSelectEntry(entry);
+    setIsSearching(false);
+    // The keyboard would cover the entry's cautions.
+    Keyboard.dismiss();
+  }
+
+  function selectCustom(): void {
+    fields.setValues({ libraryRef: null });
+    setIsSearching(false);
+  }
+
   return (
     <>
       <TextField
@@ -28,7 +58,16 @@ export function CompoundNameFields({
         autoCorrect={false}
         autoCapitalize="words"
         {...bindField(fields, 'name')}
+        placeholder="Search the library or type your own"
+        onChange={changeName}
       />
+      {isSearching && (
+        <LibrarySuggestions
+          name={name.trim()}
+          onSelectEntry={selectEntry}
+          onSelectCustom={selectCustom}
+        />
+      )}
       <FieldRow>
         <NumberField
           label="Half-life"
@@ -42,6 +81,7 @@ export function CompoundNameFields({
           {...bindField(fields, 'halfLifeUnit')}
         />
       </FieldRow>
+      {linkedEntry && <LibrarySourceNote entry={linkedEntry} onUnlink={selectCustom} />}
     </>
   );
 }

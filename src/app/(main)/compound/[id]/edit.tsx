@@ -13,6 +13,7 @@ import {
   type CompoundEdit,
 } from '@/models/compounds/compound-form';
 import { formatUnitHint } from '@/models/compounds/format-compound';
+import { getLibraryLinkValues } from '@/models/library/library-prefill';
 import type { Compound } from '@/models/protocol/compound';
 import { CompoundBoundary } from '@/providers/compound-boundary';
 import { editCompound } from '@/storage/compound-repository';
@@ -38,7 +39,10 @@ function EditCompoundPage({ compound }: { compound: Compound }): ReactElement {
   return (
     <FormScreen title="Edit compound" form={form} onBack={closeForm}>
       <FormCard>
-        <CompoundNameFields fields={form} />
+        <CompoundNameFields
+          fields={form}
+          onSelectEntry={(entry) => form.setValues(getLibraryLinkValues(entry))}
+        />
         <CompoundUnitFields
           fields={form}
           units={hasRecordedAmounts ? listConvertibleUnits(compound.doseUnit) : DOSE_UNITS}

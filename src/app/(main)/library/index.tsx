@@ -1,0 +1,142 @@
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { openLibraryEntry, openNewCompound } from '@/hooks/library-routes';
+import { navigateBack } from '@/hooks/navigation';
+import { MAX_NAME_LENGTH } from '@/models/field-schemas';
+import { LIBRARY_NOTICE } from '@/models/library/format-library';
+import {
+  LIBRARY_CATEGORIES,
+  type LibraryCategory,
+  type LibraryEntry,
+} from '@/models/library/library-entry';
+import { searchLibrary } from '@/models/library/library-search';
+import { formatCount } from '@/models/text';
+import {
+  AppText,
+  ChipGroup,
+  EmptyState,
+  listContentStyle,
+  ListGroup,
+  ListGroupItem,
+  ListRow,
+  Screen,
+} from '@/ui/components/base';
+import { SearchField } from '@/ui/components/form';
+import { LibraryRow } from '@/ui/components/library/library-row';
+import { spacing } from '@/ui/tokens';
+
+const CATEGORY_OPTIONS = [
+  { value: null, label: 'All' },
+  ...LIBRARY_CATEGORIES.map((category) => ({ value: category, label: category })),
+];
+
+function handleEntryPress({ id }: LibraryEntry): void {
+  openLibraryEntry(id);
+}
+
+type ResultListProps = {
+  query: string;
+  category: LibraryCategory | null;
+  onClearCategory: () => void;
+};
+
+function ResultList({ query, category, onClearCategory }: ResultListProps): ReactElement {
+  const listRef = useRef<FlatList>(null);
+  const { hits, isApproximate } = useMemo(() => searchLibrary(query, category), [query, category]);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [hits]);
+
+  const addCustomCompound = (): void => openNewCompound({ name: query });
+  const customAction = { label: 'Add as a custom compound', onPress: addCustomCompound };
+  const hasHits = hits.length > 0;
+  return (
+    <FlatList
+      ref={listRef}
+      data={hits}
+      keyExtractor={({ entry }) => entry.id}
+      windowSize={5}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={listContentStyle}
+      renderItem={({ item, index }) => (
+        <ListGroupItem index={index} count={hits.length}>
+          <LibraryRow {...item} onPress={handleEntryPress} />
+        </ListGroupItem>
+      )}
+      ListHeaderComponent={
+        hasHits ? (
+          <AppText aria-live="polite" variant="caption" color="textMuted" style={styles.summary}>
+            {isApproximate
+              ? 'No exact match. A similar name can be a different compound.'
+              : `${formatCount(hits.length, 'entry', 'entries')} · Not reviewed by a clinician`}
+          </AppText>
+        ) : null
+      }
+      ListEmptyComponent={
+        <EmptyState
+          illustration="noMatch"
+          title="No match"
+          message={`“${query}” isn’t in ${category ?? 'the library'}.`}
+          action={
+            category ? { label: 'Search all categories', onPress: onClearCategory } : customAction
+          }
+        />
+      }
+      ListFooterComponent={
+        hasHits ? (
+          <View style={styles.footer}>
+            {query !== '' && (
+              <ListGroup>
+                <ListRow
+                  icon="add"
+                  title={`Add “${query}”`}
+                  subtitle="As a custom compound"
+                  onPress={addCustomCompound}
+                />
+              </ListGroup>
+            )}
+            <AppText variant="caption" color="textMuted">
+              {LIBRARY_NOTICE}
+            </AppText>
+          </View>
+        ) : null
+      }
+    />
+  );
+}
+
+export default function LibraryRoute(): ReactElement {
+  const [query, setQuery] = useState('');
+  const [category, setCategory] = useState<LibraryCategory | null>(null);
+  const deferredQuery = useDeferredValue(query.trim());
+  return (
+    <Screen title="Library" scroll={false} onBack={() => navigateBack('/compounds')}>
+      <View style={styles.filters}>
+        <SearchField
+          label="Search names and brands"
+          maxLength={MAX_NAME_LENGTH}
+          value={query}
+          onChange={setQuery}
+        />
+        <ChipGroup
+          scroll
+          label="Category"
+          options={CATEGORY_OPTIONS}
+          value={category}
+          onChange={setCategory}
+        />
+      </View>
+      <ResultList
+        query={deferredQuery}
+        category={category}
+        onClearCategory={() => setCategory(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.md, paddingHorizontal: spacing.page, paddingVertical: spacing.sm },
+  summary: { paddingBottom: spacing.md },
+  footer: { gap: spacing.lg, paddingTop: spacing.lg },
+});

@@ -1,0 +1,83 @@
+import Fuse from 'fuse.js';
+
+import { listLibraryEntries } from './library';
+import type { LibraryCategory, LibraryEntry } from './library-entry';
+
+export type LibraryHit = {
+  entry: LibraryEntry;
+  /** The alias that matched, or `null` if the name did. */
+  alias: string | null;
+};
+
+export type LibrarySearchResult = {
+  /** Best first, with at most one hit per entry. */
+  hits: LibraryHit[];
+  /** True if nothing matches as typed, so `hits` holds similar spellings. */
+  isApproximate: boolean;
+};
+
+type SearchTerm = LibraryHit & { text: string; words: string[] };
+type SearchIndex = { terms: SearchTerm[]; fuse: Fuse<SearchTerm> };
+
+/** Allows about one wrong character in every three. */
+const FUZZY_THRESHOLD = 0.3;
+
+let searchIndex: SearchIndex | undefined;
+
+/** Separates letters from digits, so that "bpc157" and "BPC-157" give the same words. */
+function splitWords(text: string): string[] {
+  return (
+    text
+      .toLowerCase()
+      .replace(/['’]/g, '')
+      .match(/[a-z]+|\d+/g) ?? []
+  );
+}
+
+function buildSearchIndex(): SearchIndex {
+  const terms = listLibraryEntries().flatMap((entry) =>
+    [null, ...entry.aliases].map((alias) => {
+      const text = alias ?? entry.name;
+      return { entry, alias, text, words: splitWords(text) };
+    }),
+  );
+  const options = { keys: ['text'], threshold: FUZZY_THRESHOLD, ignoreLocation: true };
+  return { terms, fuse: new Fuse(terms, { ...options, ignoreFieldNorm: true }) };
+}
+
+/** Lower is better: an exact match, then a match of the first word, with names before aliases. */
+function getRank({ words, alias }: SearchTerm, queryWords: readonly string[]): number {
+  if (words.join() === queryWords.join()) return 0;
+  const matchesFirstWord = words[0]!.startsWith(queryWords[0]!);
+  return (matchesFirstWord ? 1 : 3) + (alias === null ? 0 : 1);
+}
+
+/** Finds the terms in which every word of `query` starts a word, as "vit d" does in "Vitamin D3". */
+function findPrefixMatches(terms: readonly SearchTerm[], query: string): SearchTerm[] {
+  const queryWords = splitWords(query);
+  if (queryWords.length === 0) return [];
+  return terms
+    .filter(({ words }) =>
+      queryWords.every((prefix) => words.some((word) => word.startsWith(prefix))),
+    )
+    .sort((first, second) => getRank(first, queryWords) - getRank(second, queryWords));
+}
+
+/** Searches names and aliases. A blank `query` lists every entry of `category` by name. */
+export function searchLibrary(
+  query: string,
+  category: LibraryCategory | null = null,
+): LibrarySearchResult {
+  const trimmedQuery = query.trim();
+  const { terms, fuse } = (searchIndex ??= buildSearchIndex());
+  const prefixMatches = trimmedQuery === '' ? terms : findPrefixMatches(terms, trimmedQuery);
+  const isApproximate = prefixMatches.length === 0;
+  const matches = isApproximate ? fuse.search(trimmedQuery).map(({ item }) => item) : prefixMatches;
+
+  const hitsById = new Map<string, LibraryHit>();
+  for (const { entry, alias } of matches) {
+    const isInCategory = category === null || entry.category === category;
+    if (isInCategory && !hitsById.has(entry.id)) hitsById.set(entry.id, { entry, alias });
+  }
+  return { hits: [...hitsById.values()], isApproximate };
+}
