@@ -8,6 +8,6 @@ export function readClock(): ClockReading {
   return { now, today: toLocalDate(now) };
 }
 
-export function getMsUntilNextMinute(): number {
-  return MS_PER_MINUTE - (Date.now() % MS_PER_MINUTE);
+export function getMsUntilNextMinute(time = Date.now()): number {
+  return MS_PER_MINUTE - (time % MS_PER_MINUTE);
 }

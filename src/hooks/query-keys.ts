@@ -17,6 +17,8 @@ export const QUERY_KEYS = {
   healthEntries: (from: string, to: string) => [STORE, 'healthEntries', from, to],
   recentHealthTexts: (kind: string) => [STORE, 'recentHealthTexts', kind],
   calendarMonth: (month: string) => [STORE, 'calendarMonth', month],
+  levelsOverview: [STORE, 'levelsOverview'],
+  compoundLevels: (request: object) => [STORE, 'compoundLevels', request],
   compoundList: [STORE, 'compoundList'],
   compoundView: (compoundId: string) => [STORE, 'compoundView', compoundId],
   compoundLogs: (compoundId: string, limit: number) => [STORE, 'compoundLogs', compoundId, limit],

@@ -39,7 +39,11 @@ export function useStoreQuery<Result>(
     queryFn: () => database.read((reader) => readResult(reader, readClock())),
     enabled,
     subscribed: useIsFocused(),
-    refetchInterval: refetchEveryMinute ? getMsUntilNextMinute : false,
+    refetchInterval: refetchEveryMinute ? () => getMsUntilNextMinute() : false,
+    // A screen that regains focus in a later minute must not wait for the interval.
+    staleTime: refetchEveryMinute
+      ? ({ state }) => getMsUntilNextMinute(state.dataUpdatedAt)
+      : Infinity,
     placeholderData: keepPreviousResult ? keepPreviousData : undefined,
   });
 }

@@ -31,7 +31,6 @@ export function ChartCallout({
       ]}
     >
       <AppText
-        tabular
         variant="caption"
         weight="medium"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { getCompoundRoute } from '@/hooks/compound-routes';
+import { openLibraryEntry } from '@/hooks/library-routes';
 import { navigateBack } from '@/hooks/navigation';
 import { useCompoundActions } from '@/hooks/use-compound-actions';
 import { useCompoundView } from '@/hooks/use-compound-queries';
@@ -12,9 +13,11 @@ import { useToday } from '@/hooks/use-today';
 import { useVialActions } from '@/hooks/use-vial-actions';
 import type { CompoundView } from '@/models/compounds/compound-view';
 import { buildTimelines } from '@/models/compounds/schedule-timeline';
+import { findLibraryEntry } from '@/models/library/library';
 import type { Compound } from '@/models/protocol/compound';
 import { getCompoundStatus } from '@/models/protocol/compound-status';
 import { CompoundBoundary } from '@/providers/compound-boundary';
+import { CompoundLevelPreview } from '@/providers/compound-level-preview';
 import { QueryBoundary } from '@/providers/query-boundary';
 import {
   AppText,
@@ -80,6 +83,7 @@ function CompoundContent({
   const { openDoseSheet } = useDoseSheet();
   const { switchVial, openVialOptions } = useVialActions(view.compound);
   const { restartAction, applyPause, applyArchive, requestDeletion } = useCompoundActions(compound);
+  const libraryEntry = findLibraryEntry(compound.libraryRef);
   const logAction = {
     label: 'Log a dose',
     onPress: () => openDoseSheet({ kind: 'extra', compoundId: compound.id }),
@@ -91,7 +95,9 @@ function CompoundContent({
         status={getCompoundStatus(protocol, compound, today)}
         today={today}
         action={restartAction ?? logAction}
-      />
+      >
+        {view.logCount > 0 && <CompoundLevelPreview compound={compound} />}
+      </CompoundSummaryCard>
       <VialsSection
         compound={view.compound}
         vials={view}
@@ -108,6 +114,16 @@ function CompoundContent({
         onOpenLog={(log) => openDoseSheet({ kind: 'edit', log })}
         onShowAll={() => router.push(getCompoundRoute(compound.id, 'history'))}
       />
+      {libraryEntry && (
+        <ListGroup>
+          <ListRow
+            icon="library"
+            title={`${libraryEntry.name} in the library`}
+            subtitle="Half-life, mechanism and citations"
+            onPress={() => openLibraryEntry(libraryEntry.id)}
+          />
+        </ListGroup>
+      )}
       <ListGroup>
         {!restartAction && (
           <ListRow
