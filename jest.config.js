@@ -20,6 +20,13 @@ module.exports = {
       // These packages are published only as ES modules.
       transformIgnorePatterns: ['/node_modules/(?!(d3-[a-z-]+|internmap|expo)/)'],
     },
+    // Server processes on a real PostgreSQL.
+    {
+      ...sharedConfig,
+      displayName: 'server',
+      testMatch: ['<rootDir>/test/server/**/*.test.ts'],
+      transform: expoPreset.transform,
+    },
     // `*.test.tsx`: React Native with mocked native modules.
     {
       ...sharedConfig,

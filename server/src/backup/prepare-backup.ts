@@ -1,0 +1,61 @@
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+
+import { z } from 'zod';
+
+import { ApiError } from '../errors';
+import { parseInput } from '../parse-input';
+
+/** A snapshot of 64 MiB, and 1 KiB for the other fields of the body. */
+export const MAX_UPLOAD_BYTES = 64 * 1024 * 1024 + 1024;
+const MAX_REVISION = 2 ** 31 - 1;
+/** Each chunk is one round trip to the thread pool. The default is 16 KiB. */
+const ZLIB_CHUNK_BYTES = 1024 * 1024;
+
+const gzip = promisify(zlib.gzip);
+const gunzip = promisify(zlib.gunzip);
+
+const uploadSchema = z.object({
+  savedAt: z.iso.datetime({ offset: true }),
+  baseRevision: z.int().nonnegative().lt(MAX_REVISION).nullable().default(null),
+  snapshot: z.looseObject({ format: z.literal('ebbline'), version: z.int().positive() }),
+});
+
+export type RawUpload = { body: Buffer; contentEncoding: string };
+
+export type PreparedBackup = {
+  baseRevision: number | null;
+  revision: number;
+  gzipBody: Buffer;
+  bodyHash: string;
+};
+
+async function decompressBody({ body, contentEncoding }: RawUpload): Promise<Buffer> {
+  if (contentEncoding === 'identity') return body;
+  if (contentEncoding !== 'gzip') throw new ApiError('unsupported_encoding');
+  const options = { maxOutputLength: MAX_UPLOAD_BYTES, chunkSize: ZLIB_CHUNK_BYTES };
+  return gunzip(body, options).catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'ERR_BUFFER_TOO_LARGE') throw new ApiError('body_too_large');
+    throw new ApiError('invalid_request', { message: 'The body is not valid gzip.' });
+  });
+}
+
+function parseJson(bytes: Buffer): unknown {
+  try {
+    return JSON.parse(bytes.toString());
+  } catch {
+    throw new ApiError('invalid_request', { message: 'The body is not valid JSON.' });
+  }
+}
+
+/** Validates an upload and encodes the response that `GET /backup` will send for it. */
+export async function prepareBackup(upload: RawUpload): Promise<PreparedBackup> {
+  const input = parseJson(await decompressBody(upload));
+  const { savedAt, baseRevision, snapshot } = parseInput(uploadSchema, input);
+  const revision = (baseRevision ?? 0) + 1;
+  const body = Buffer.from(JSON.stringify({ savedAt, revision, snapshot }));
+  const options = { level: zlib.constants.Z_BEST_SPEED, chunkSize: ZLIB_CHUNK_BYTES };
+  const gzipBody = await gzip(body, options);
+  return { baseRevision, revision, gzipBody, bodyHash: hash('sha256', body) };
+}
