@@ -1,7 +1,8 @@
 import { sessionSchema } from '@/models/backup/session';
 import type { BackupApi } from '@/services/backup/backup-api';
-import { createHttpBackupApi } from '@/services/backup/http-backup-api';
 import type { SessionStore } from '@/services/backup/session-store';
+
+import { createGzipBackupApi } from '../gzip-backup-api';
 
 const SESSION_KEY = 'ebbline-preview.session';
 const API_URL_KEY = 'ebbline-preview.api-url';
@@ -23,5 +24,5 @@ export function createBrowserBackupApi(): BackupApi | null {
     localStorage.setItem(API_URL_KEY, requestedUrl);
   }
   const apiUrl = localStorage.getItem(API_URL_KEY) || process.env.EXPO_PUBLIC_API_URL;
-  return apiUrl ? createHttpBackupApi(apiUrl) : null;
+  return apiUrl ? createGzipBackupApi(apiUrl) : null;
 }

@@ -3,7 +3,9 @@ const STORE = 'store';
 
 export const QUERY_KEYS = {
   database: ['database'],
+  session: ['session'],
   store: [STORE],
+  backupState: (email: string | null) => [STORE, 'backupState', email],
   protocol: [STORE, 'protocol'],
   undoPoint: [STORE, 'undoPoint'],
   exportStatus: [STORE, 'exportStatus'],
@@ -32,4 +34,10 @@ export const QUERY_KEYS = {
     compoundId,
     takenAt,
   ],
+} as const;
+
+export const MUTATION_KEYS = {
+  /** The prefix of every task that uses the account. Only one runs at a time. */
+  accountTask: ['accountTask'],
+  backupUpload: ['accountTask', 'upload'],
 } as const;

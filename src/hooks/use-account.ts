@@ -1,11 +1,19 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import type { Session } from '@/models/backup/session';
+import { removeBackupLink } from '@/storage/backup-link-repository';
+
+import { QUERY_KEYS } from './query-keys';
 import { useDatabase } from './use-database';
 import { useServices } from './use-services';
 
 type Account = {
+  /** True until the keychain has been read. */
+  isLoading: boolean;
   /** `null` for a guest. */
+  session: Session | null;
   email: string | null;
+  startSession: (session: Session) => Promise<void>;
   /** Never rejects, and does not wait for the server. */
   signOut: () => Promise<void>;
 };
@@ -14,19 +22,25 @@ export function useAccount(): Account {
   const { backupApi, sessionStore } = useServices();
   const database = useDatabase();
   const queryClient = useQueryClient();
-  const { data: session } = useQuery({ queryKey: ['session'], queryFn: sessionStore.loadSession });
+  const { data: session = null, isLoading } = useQuery({
+    queryKey: QUERY_KEYS.session,
+    queryFn: () => sessionStore.loadSession(),
+  });
+
+  async function startSession(newSession: Session): Promise<void> {
+    // Data that the operating system restored from another phone can still hold that phone's link.
+    await database.write(removeBackupLink);
+    await sessionStore.saveSession(newSession);
+    queryClient.setQueryData(QUERY_KEYS.session, newSession);
+  }
 
   async function signOut(): Promise<void> {
     if (!session) return;
-    queryClient.setQueryData(['session'], null);
+    // If the request fails, the unused token expires on the server.
     backupApi?.revokeToken(session.token).catch(() => undefined);
-    await Promise.allSettled([
-      sessionStore.clearSession(),
-      database.write((transaction) => {
-        if (transaction.deviceState.backupLink) transaction.updateDeviceState({ backupLink: null });
-      }),
-    ]);
+    await Promise.allSettled([sessionStore.clearSession(), database.write(removeBackupLink)]);
+    queryClient.setQueryData(QUERY_KEYS.session, null);
   }
 
-  return { email: session?.email ?? null, signOut };
+  return { isLoading, session, email: session?.email ?? null, startSession, signOut };
 }

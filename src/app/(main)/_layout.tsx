@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { BackupSync } from '@/providers/backup-sync';
 import { DoseSheetProvider } from '@/providers/dose-sheet-provider';
 import { LogAllProvider } from '@/providers/log-all-provider';
 import { ReminderPermissionPrompt } from '@/providers/reminder-permission-prompt';
@@ -15,6 +16,7 @@ export default function MainLayout(): ReactElement {
           <Stack.Screen name="(tabs)" />
         </Stack>
       </LogAllProvider>
+      <BackupSync />
       <ReminderPermissionPrompt />
       <ReminderResponseHandler />
     </DoseSheetProvider>

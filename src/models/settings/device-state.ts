@@ -1,16 +1,7 @@
 import { z } from 'zod';
 
+import { backupLinkSchema } from '../backup/backup-link';
 import { instantSchema, localDateSchema } from '../field-schemas';
-
-/** Ties this phone's data to a cloud backup. Set by a backup or a cloud restore. */
-const backupLinkSchema = z.object({
-  email: z.string(),
-  /** The server revision that the local data descends from. */
-  baseRevision: z.number().int(),
-  /** The store's `dataRevision` that the server holds. */
-  dataRevision: z.number().int(),
-});
-export type BackupLink = z.infer<typeof backupLinkSchema>;
 
 /** The edited dates of the pending, or else the last, refresh of the stored daily notes. */
 const noteRefreshSchema = z.object({

@@ -2,6 +2,7 @@ import {
   addDays,
   countDaysBetween,
   toInstant,
+  toLocalDate,
   type DateRange,
   type LocalDate,
   type LocalMonth,
@@ -96,6 +97,11 @@ export function formatWeekday(
 /** "8:30 AM". `instant` is a Date, an ISO timestamp or epoch milliseconds. */
 export function formatTime(instant: Date | string | number): string {
   return getFormatter('time').format(new Date(instant));
+}
+
+/** "Mar 2, 2026, 8:30 AM" */
+export function formatDateTime(instant: string): string {
+  return `${formatDate(toLocalDate(new Date(instant)))}, ${formatTime(instant)}`;
 }
 
 /** "8 AM" */

@@ -1,4 +1,4 @@
-import axios, { type AxiosProgressEvent, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { AxiosInstance, AxiosProgressEvent, AxiosRequestConfig, AxiosResponse } from 'axios';
 import { z } from 'zod';
 
 import {
@@ -12,7 +12,6 @@ import {
 import { instantSchema } from '@/models/field-schemas';
 
 import type { BackupApi } from './backup-api';
-import { gzipJson } from './gzip-json';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -41,9 +40,8 @@ function getFraction({ progress = 0 }: AxiosProgressEvent): number {
   return Math.min(Math.max(progress, 0), 1);
 }
 
-export function createHttpBackupApi(baseUrl: string): BackupApi {
-  const client = axios.create({ baseURL: baseUrl, validateStatus: null });
-
+/** `client` must have the address of the server as its `baseURL`. */
+export function createHttpBackupApi(client: AxiosInstance): BackupApi {
   async function sendRequest({ token, headers, ...config }: ApiRequest): Promise<AxiosResponse> {
     // On iOS, the `timeout` option limits only idle time. A signal limits the whole call.
     const controller = new AbortController();
@@ -53,6 +51,7 @@ export function createHttpBackupApi(baseUrl: string): BackupApi {
         ...config,
         headers: { ...headers, Authorization: token && `Bearer ${token}` },
         signal: controller.signal,
+        validateStatus: null,
       })
       .catch((error: Error) => {
         // The axios error holds the token and the body, so only its message is kept.
@@ -91,14 +90,15 @@ export function createHttpBackupApi(baseUrl: string): BackupApi {
     },
 
     async putBackup(token, upload, onProgress) {
-      // Compression reports the first half of the progress, and the upload the second.
       const response = await sendRequest({
         method: 'PUT',
         url: '/backup',
         token,
-        headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
-        data: await gzipJson(upload, (fraction) => onProgress?.(fraction / 2)),
-        onUploadProgress: (event) => onProgress?.((1 + getFraction(event)) / 2),
+        // This header makes React Native compress a text body natively, off the JavaScript thread.
+        // Do not compress it here: Android removes the header from a request with a binary body.
+        headers: { 'Content-Encoding': 'gzip' },
+        data: upload,
+        onUploadProgress: (event) => onProgress?.(getFraction(event)),
       });
       if (response.status === 409) throw new BackupConflictError();
       if (response.status === 413) throw new BackupTooLargeError();

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios from 'axios';
 import { getRandomValues } from 'expo-crypto';
 
 import { createHttpBackupApi } from '../backup/http-backup-api';
@@ -16,7 +17,7 @@ export function createDeviceServices(): Services {
   return {
     keyValueStore: AsyncStorage,
     sessionStore: deviceSessionStore,
-    backupApi: apiUrl ? createHttpBackupApi(apiUrl) : null,
+    backupApi: apiUrl ? createHttpBackupApi(axios.create({ baseURL: apiUrl })) : null,
     // Unlike getRandomBytes, getRandomValues never falls back to Math.random.
     createId: createIdGenerator(getRandomValues),
     haptics: deviceHaptics,

@@ -8,6 +8,7 @@ import { useReplaceData } from '@/hooks/use-replace-data';
 import { ServicesContext } from '@/hooks/use-services';
 import { useExportSnapshot } from '@/hooks/use-snapshot-file';
 import { ToastContext } from '@/hooks/use-toast';
+import { createBackupLink } from '@/models/backup/backup-link';
 import { parseSnapshotText } from '@/models/snapshot/parse-snapshot';
 import { createQueryClient } from '@/providers/query-client';
 import type { Services } from '@/services/services';
@@ -55,7 +56,11 @@ describe('useReplaceData', () => {
 
   test('commits the changes of extendTransaction with the snapshot', async () => {
     const { hook, database } = await renderWithDatabase(useReplaceData);
-    const backupLink = { email: 'user@example.com', baseRevision: 4, dataRevision: 2 };
+    const backupLink = {
+      ...createBackupLink('user@example.com'),
+      baseRevision: 4,
+      dataRevision: 2,
+    };
     const onCommit = jest.fn();
     database.subscribe(onCommit);
 

@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
+import { useBackupSummary } from '@/hooks/use-backup-summary';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { DataSettingsRow } from '@/providers/data-settings-row';
 import { ReminderBanner } from '@/providers/reminder-banner';
 import { ReminderSettingsRow } from '@/providers/reminder-settings-row';
 import { UndoReplacementBanner } from '@/providers/undo-replacement-banner';
+import { AccountRow } from '@/ui/components/account/account-row';
 import { ListGroup, ListRow, Screen, Section } from '@/ui/components/base';
 import {
   DisclaimerCard,
@@ -17,6 +19,7 @@ import {
 export default function SettingsRoute(): ReactElement {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
+  const backupSummary = useBackupSummary();
   return (
     <Screen title="Settings" onBack={() => navigateBack()}>
       <UndoReplacementBanner />
@@ -35,6 +38,7 @@ export default function SettingsRoute(): ReactElement {
           onPress={() => router.push('/goals')}
         />
         <ReminderSettingsRow />
+        <AccountRow summary={backupSummary} onPress={() => router.push('/account')} />
       </ListGroup>
       <UnitsSection value={settings.units} onChange={(units) => updateSettings({ units })} />
       <ThemeSection value={settings.theme} onChange={(theme) => updateSettings({ theme })} />

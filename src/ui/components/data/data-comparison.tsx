@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import type { DataSummary } from '@/models/snapshot/data-summary';
 import { formatCount } from '@/models/text';
-import { formatDate, formatTime } from '@/models/time/format-date';
-import { toLocalDate } from '@/models/time/local-date';
+import { formatDate, formatDateTime } from '@/models/time/format-date';
 import { AppText } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
@@ -50,7 +49,7 @@ export function DataComparison({
   savedAt,
 }: DataComparisonProps): ReactElement {
   const styles = useStyles();
-  const savedText = `Saved ${formatDate(toLocalDate(new Date(savedAt)))}, ${formatTime(savedAt)}`;
+  const savedText = `Saved ${formatDateTime(savedAt)}`;
   return (
     <View style={styles.panels}>
       <SummaryPanel
