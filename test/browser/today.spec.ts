@@ -1,6 +1,6 @@
 import { makeSchedule } from '../support/builders';
 import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
-import { expect, openApp, test } from './support';
+import { expect, expectAccessible, openApp, test } from './support';
 import { getDoseRow, pressButton } from './support/dose-sheet';
 
 test('a due item shows its dose, time, cycle day and vial', async ({ page }) => {
@@ -42,4 +42,25 @@ test("last night's dose logged after midnight leaves today's open", async ({ pag
   await expect(
     page.getByRole('button', { name: 'Tuesday, January 5: 0 of 1 logged' }),
   ).toBeVisible();
+});
+
+test('edit mode removes a widget and folds a due dose into the hidden row', async ({ page }) => {
+  await openApp(page, { snapshot: makeDailyDoseSnapshot() });
+  await expect(page.getByRole('heading', { name: 'Streak' })).toBeVisible();
+
+  await pressButton(page, 'Edit Today');
+  await page.getByRole('switch', { name: 'Streak' }).click();
+  await page.getByRole('switch', { name: 'Compound A' }).click();
+  await expectAccessible(page);
+  await pressButton(page, 'Back');
+
+  const hiddenRow = page.getByRole('button', { name: /^1 hidden/ });
+  await expect(hiddenRow).toContainText('1 still open');
+  await expect(page.getByRole('heading', { name: 'Streak' })).toBeHidden();
+  await expect(getDoseRow(page)).toBeHidden();
+
+  await hiddenRow.click();
+  await getDoseRow(page).click();
+  await pressButton(page, 'Log');
+  await expect(hiddenRow).toContainText('None open');
 });
