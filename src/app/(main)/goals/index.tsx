@@ -23,7 +23,7 @@ function GoalList({ progressList }: { progressList: GoalProgress[] }): ReactElem
       <EmptyState
         illustration="goals"
         title="No goals yet"
-        message="Choose how much you’d like to log each week, and watch the weeks add up."
+        message="Set a weekly logging target. One missed day won’t break your streak."
         action={ADD_GOAL_ACTION}
       />
     );
