@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 
 import { getTrendDomain } from '@/models/health/trend';
 
-import { TrendMarks, type TrendSeries } from './trend-marks';
+import { createDateScale, TrendMarks, type TrendSeries } from './trend-marks';
 
 const WIDTH = 68;
 const HEIGHT = 30;
@@ -14,6 +14,7 @@ const INSET = 3;
 /** A decorative preview of a trend. It renders nothing for fewer than two points. */
 export function Sparkline(series: TrendSeries): ReactElement | null {
   if (series.points.length < 2) return null;
+  const xScale = createDateScale(series.range, INSET, WIDTH - INSET);
   const yScale = scaleLinear(getTrendDomain(series.points, series.measure), [
     HEIGHT - INSET,
     INSET,
@@ -21,7 +22,7 @@ export function Sparkline(series: TrendSeries): ReactElement | null {
   return (
     <View aria-hidden>
       <Svg width={WIDTH} height={HEIGHT}>
-        <TrendMarks {...series} width={WIDTH} getY={yScale} />
+        <TrendMarks {...series} getX={xScale} getY={yScale} />
       </Svg>
     </View>
   );

@@ -1,81 +1,89 @@
 import { scaleLinear } from 'd3-scale';
-import { Fragment, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Text as SvgText } from 'react-native-svg';
+import { useState, type ReactElement } from 'react';
+import Svg from 'react-native-svg';
 
 import { formatAmount } from '@/models/amounts/amount';
+import { formatHealthValue } from '@/models/health/format-health';
 import { isRatedKind } from '@/models/health/health-entry';
 import { convertFromMetric, getHealthUnit } from '@/models/health/health-units';
-import { getTrendDomain } from '@/models/health/trend';
+import { getTrendDomain, type TrendPoint } from '@/models/health/trend';
 import type { UnitSystem } from '@/models/settings/settings';
-import { formatCount } from '@/models/text';
-import { formatDay } from '@/models/time/format-date';
+import { formatCount, joinDetails } from '@/models/text';
+import { formatMonthDay } from '@/models/time/format-date';
+import { addDays, countDaysBetween } from '@/models/time/local-date';
+import { ChartAxes, getYAxisWidth, useAxisFontSize } from '@/ui/components/chart/chart-axes';
+import { ChartCallout } from '@/ui/components/chart/chart-callout';
+import { ChartFrame } from '@/ui/components/chart/chart-frame';
+import { ChartDot } from '@/ui/components/chart/chart-line';
+import { ChartScrubber } from '@/ui/components/chart/chart-scrubber';
 import { useTheme } from '@/ui/theme';
-import { spacing, typography } from '@/ui/tokens';
+import { spacing } from '@/ui/tokens';
 
-import { TrendMarks, type TrendSeries } from './trend-marks';
+import { createDateScale, TrendMarks, type TrendSeries } from './trend-marks';
 
+/** `points` must not be empty. */
 export type TrendChartProps = TrendSeries & { units: UnitSystem };
 
-const HEIGHT = 176;
-const PLOT_TOP = spacing.sm;
-const PLOT_BOTTOM = HEIGHT - spacing.xl;
-const AXIS_WIDTH = 42;
-const TICK_COUNT = 4;
+const HEIGHT = 200;
+const Y_TICK_COUNT = 4;
+const X_TICK_FRACTIONS = [1 / 6, 1 / 2, 5 / 6];
 
-export function TrendChart({ units, ...series }: TrendChartProps): ReactElement {
+function TrendPlot({ units, width, ...series }: TrendChartProps & { width: number }): ReactElement {
   const { measure, points, range } = series;
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
-  const plotWidth = width - AXIS_WIDTH;
+  const fontSize = useAxisFontSize();
+  const [scrubX, setScrubX] = useState<number | null>(null);
+
+  const top = spacing.lg + 2 * fontSize;
+  const bottom = HEIGHT - spacing.md - fontSize;
   const unit = getHealthUnit(measure, units);
   const domain = getTrendDomain(points, measure).map((value) => convertFromMetric(value, unit));
-  const yScale = scaleLinear(domain, [PLOT_BOTTOM, PLOT_TOP]).nice(TICK_COUNT);
-  const ticks = yScale
-    .ticks(TICK_COUNT)
-    .filter((tick) => !isRatedKind(measure) || Number.isInteger(tick));
-  const { fontFamily, fontSize } = typography.caption;
-  const labelProps = { fontFamily, fontSize, fill: colors.textMuted };
+  const yScale = scaleLinear(domain, [bottom, top]).nice(Y_TICK_COUNT);
+  const getY = (metricValue: number): number => yScale(metricValue / unit.metricFactor);
+  const yTicks = yScale
+    .ticks(Y_TICK_COUNT)
+    .filter((tick) => !isRatedKind(measure) || Number.isInteger(tick))
+    .map((tick) => ({ position: yScale(tick), label: formatAmount(tick) }));
+
+  const yLabels = yTicks.map(({ label }) => label);
+  const bounds = { left: getYAxisWidth(yLabels, fontSize), right: width - spacing.sm, top, bottom };
+  const getX = createDateScale(range, bounds.left, bounds.right);
+  const lastDayIndex = countDaysBetween(range.from, range.to);
+  const xTicks = X_TICK_FRACTIONS.map((fraction) => {
+    const date = addDays(range.from, Math.round(fraction * lastDayIndex));
+    return { position: getX(date), label: formatMonthDay(date) };
+  });
+
+  const getDistance = ({ date }: TrendPoint): number => Math.abs(getX(date) - (scrubX ?? width));
+  const { date, value } = points.reduce((nearest, point) =>
+    getDistance(point) < getDistance(nearest) ? point : nearest,
+  );
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Chart of ${formatCount(points.length, 'day')} with entries`}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={styles.chart}
-    >
-      {plotWidth > 0 && (
-        <Svg width={width} height={HEIGHT}>
-          {ticks.map((tick) => (
-            <Fragment key={tick}>
-              <Line
-                x1={0}
-                x2={plotWidth}
-                y1={yScale(tick)}
-                y2={yScale(tick)}
-                stroke={colors.divider}
-              />
-              <SvgText {...labelProps} x={width} y={yScale(tick) + spacing.xs} textAnchor="end">
-                {formatAmount(tick)}
-              </SvgText>
-            </Fragment>
-          ))}
-          <TrendMarks
-            {...series}
-            width={plotWidth}
-            getY={(value) => yScale(value / unit.metricFactor)}
-          />
-          <SvgText {...labelProps} x={0} y={HEIGHT - spacing.xs}>
-            {formatDay(range.from, range.to)}
-          </SvgText>
-          <SvgText {...labelProps} x={plotWidth} y={HEIGHT - spacing.xs} textAnchor="end">
-            {formatDay(range.to, range.from)}
-          </SvgText>
-        </Svg>
-      )}
-    </View>
+    <>
+      <Svg width={width} height={HEIGHT}>
+        <ChartAxes bounds={bounds} xTicks={xTicks} yTicks={yTicks} />
+        <TrendMarks {...series} getX={getX} getY={getY} />
+        <ChartDot point={[getX(date), getY(value)]} color={colors.accent} />
+      </Svg>
+      <ChartCallout
+        text={joinDetails(formatMonthDay(date), formatHealthValue(measure, value, units))}
+        x={getX(date)}
+        chartWidth={width}
+        color={colors.accent}
+        backgroundColor={colors.accentSoft}
+      />
+      <ChartScrubber onScrub={setScrubX} />
+    </>
   );
 }
 
-const styles = StyleSheet.create({ chart: { height: HEIGHT } });
+/** The callout shows the point nearest to the touch, or else the latest one. */
+export function TrendChart(props: TrendChartProps): ReactElement {
+  const label = `Chart of ${formatCount(props.points.length, 'day')} with an entry`;
+  return (
+    <ChartFrame height={HEIGHT} label={label}>
+      {(width) => <TrendPlot {...props} width={width} />}
+    </ChartFrame>
+  );
+}
