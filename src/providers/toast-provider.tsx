@@ -9,7 +9,7 @@ const SCREEN_READER_TIMEOUT_MS = 15_000;
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [request, setRequest] = useState<ToastRequest | null>(null);
-  const api = useMemo(() => ({ showToast: setRequest }), []);
+  const api = useMemo(() => ({ showToast: setRequest, hideToast: () => setRequest(null) }), []);
 
   useEffect(() => {
     if (!request) return;
