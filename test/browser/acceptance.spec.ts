@@ -42,6 +42,18 @@ test('2. two taps log a dose and count the vial down', async ({ page }) => {
   ]);
 });
 
+test('3. the now line reads half a dose after one half-life', async ({ page }) => {
+  const snapshot = makeDailyDoseSnapshot({
+    compounds: [makeCompound({ halfLifeHours: 24 })],
+    doseLogs: [makeDoseLog({ amount: 1, takenAt: '2027-01-06T09:00:00.000Z' })],
+  });
+  await openApp(page, { snapshot, now: '2027-01-07T09:00:00.000Z' });
+
+  await page.getByRole('tab', { name: 'Levels' }).click();
+
+  await expect(page.getByText('Now 0.5 mg', { exact: true })).toBeVisible();
+});
+
 test('4. the only unused site is suggested', async ({ page }) => {
   const doseLogs = SITE_IDS.filter((id) => id !== 'thigh-left').map((siteId) =>
     makeDoseLog({ siteId }),
@@ -80,6 +92,18 @@ test('6. an off-phase compound is hidden from Today', async ({ page }) => {
 
   await expect(page.getByText('No doses are scheduled for today.')).toBeVisible();
   await expect(page.getByText('Compound A')).toHaveCount(0);
+});
+
+test('7. the library shows a half-life and citations offline', async ({ page, context }) => {
+  await openApp(page, { route: '/compounds', snapshot: makeDailyDoseSnapshot() });
+  await context.setOffline(true);
+
+  await pressButton(page, 'Library');
+  await page.getByRole('searchbox').fill('ozempic');
+  await page.getByRole('button', { name: /^Semaglutide/ }).click();
+
+  await expect(page.getByRole('group', { name: 'Half-life' })).toContainText('7 days');
+  await expect(page.getByRole('group', { name: 'Citations' })).toContainText('DailyMed');
 });
 
 test('8. five days of data are too few for the daily note', async ({ page }) => {
