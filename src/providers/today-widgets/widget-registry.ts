@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { TodayWidget } from '@/models/settings/settings';
 
 import { HealthQuickAddWidget } from './health-quick-add-widget';
+import { LevelsNowWidget } from './levels-now-widget';
 import { StreakWidget } from './streak-widget';
 
 /**
@@ -12,4 +13,5 @@ import { StreakWidget } from './streak-widget';
 export const WIDGET_COMPONENTS: Partial<Record<TodayWidget, ComponentType>> = {
   streak: StreakWidget,
   healthQuickAdd: HealthQuickAddWidget,
+  levelsNow: LevelsNowWidget,
 };
