@@ -102,9 +102,19 @@ test('the dose sheet has 16 targets of 44 points at a width of 320 points', asyn
       .getByRole('radiogroup', { name: `Sites on the ${side}` })
       .getByRole('radio');
     await expect(targets).toHaveCount(siteCount);
+    await expect(targets.first()).toBeInViewport();
     const sizes = await targets.evaluateAll((elements) =>
       elements.flatMap((element) => [element.clientWidth, element.clientHeight]),
     );
     expect(Math.min(...sizes)).toBeGreaterThanOrEqual(44);
   }
+});
+
+test('Today’s widget names the next site and opens the map', async ({ page }) => {
+  const settings = makeSettings({ todayWidgets: ['nextSite'] });
+  await openApp(page, { snapshot: { ...snapshot, settings } });
+
+  await page.getByRole('button', { name: 'Next site: Upper left abdomen, Never used' }).click();
+
+  await expect(getSite(page, 'Upper left abdomen')).toHaveAccessibleName(/Suggested/);
 });

@@ -39,9 +39,9 @@ export function formatSiteAccessibleName(site: SiteStatus, today: LocalDate): st
     .join(', ');
 }
 
-/** The text on a site's marker, at most three characters. Empty for a never-used site. */
+/** The text on a site's marker, at most three characters. */
 export function formatMarkerText({ lastUse, isDisabled }: SiteStatus): string {
   if (isDisabled) return 'Off';
-  if (!lastUse) return '';
+  if (!lastUse) return '–';
   return lastUse.dayCount > MAX_DAY_COUNT ? `${MAX_DAY_COUNT}+` : `${lastUse.dayCount}d`;
 }

@@ -6,6 +6,7 @@ import { useSiteStatuses } from '@/hooks/use-sites';
 import { useToday } from '@/hooks/use-today';
 import { listActiveCompounds } from '@/models/protocol/compound-status';
 import { findSuggestedSite } from '@/models/sites/site-status';
+import { Section } from '@/ui/components/base';
 import { NextSiteCard } from '@/ui/components/sites/next-site-card';
 
 /** Renders nothing without an active injected compound, or when every site is disabled. */
@@ -14,5 +15,9 @@ export function NextSiteWidget(): ReactElement | null {
   const compounds = listActiveCompounds(useProtocol(), today);
   const site = findSuggestedSite(useSiteStatuses().data ?? []);
   if (!site || !compounds.some(({ route }) => route === 'injection')) return null;
-  return <NextSiteCard site={site} today={today} onPress={() => router.navigate('/sites')} />;
+  return (
+    <Section title="Next site">
+      <NextSiteCard site={site} today={today} onPress={() => router.navigate('/sites')} />
+    </Section>
+  );
 }

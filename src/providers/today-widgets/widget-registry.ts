@@ -4,6 +4,7 @@ import type { TodayWidget } from '@/models/settings/settings';
 
 import { HealthQuickAddWidget } from './health-quick-add-widget';
 import { LevelsNowWidget } from './levels-now-widget';
+import { NextSiteWidget } from './next-site-widget';
 import { StreakWidget } from './streak-widget';
 
 /**
@@ -14,4 +15,5 @@ export const WIDGET_COMPONENTS: Partial<Record<TodayWidget, ComponentType>> = {
   streak: StreakWidget,
   healthQuickAdd: HealthQuickAddWidget,
   levelsNow: LevelsNowWidget,
+  nextSite: NextSiteWidget,
 };

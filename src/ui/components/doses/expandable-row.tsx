@@ -1,6 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ListRow } from '@/ui/components/base';
+import { SheetScrollContext } from '@/ui/components/overlay/sheet-context';
 import { Icon, type IconName } from '@/ui/icons';
 
 type ExpandableRowProps = {
@@ -19,8 +21,16 @@ export function ExpandableRow({
   ...rowProps
 }: ExpandableRowProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  const rowRef = useRef<View>(null);
+  const scrollToView = useContext(SheetScrollContext);
+
+  // On a small phone, the options would otherwise open below the visible area.
+  function scrollToRow(): void {
+    if (rowRef.current) scrollToView?.(rowRef.current);
+  }
+
   return (
-    <>
+    <View ref={rowRef} collapsable={false}>
       <ListRow
         {...rowProps}
         aria-label={[`${label}: ${rowProps.title}`, rowProps.subtitle].filter(Boolean).join(', ')}
@@ -28,7 +38,9 @@ export function ExpandableRow({
         trailing={<Icon name={isExpanded ? 'collapse' : 'expand'} color="textMuted" />}
         onPress={() => setIsExpanded(!isExpanded)}
       />
-      {isExpanded && renderOptions(() => setIsExpanded(false))}
-    </>
+      {isExpanded && (
+        <View onLayout={scrollToRow}>{renderOptions(() => setIsExpanded(false))}</View>
+      )}
+    </View>
   );
 }

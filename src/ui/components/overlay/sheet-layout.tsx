@@ -1,5 +1,5 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,7 +7,7 @@ import { AppText, IconButton } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
 import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/ui/tokens';
 
-import { SheetContext } from './sheet-context';
+import { SheetContext, SheetScrollContext } from './sheet-context';
 
 export type SheetContentProps = {
   title: string;
@@ -40,6 +40,15 @@ export function SheetLayout({
   const [headerHeight, setHeaderHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+
+  const scrollToView = useCallback((view: View) => {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y, animated: false }),
+    );
+  }, []);
 
   useEffect(() => {
     if (headerHeight > 0 && contentHeight > 0 && footerHeight > 0) {
@@ -82,12 +91,17 @@ export function SheetLayout({
             <IconButton icon="close" label="Close" variant="surface" onPress={onClose} />
           </View>
         </View>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView}>
+        <BottomSheetScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+        >
           <View
+            ref={contentRef}
             style={styles.content}
             onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
           >
-            {children}
+            <SheetScrollContext value={scrollToView}>{children}</SheetScrollContext>
           </View>
         </BottomSheetScrollView>
         <View

@@ -18,8 +18,7 @@ const SITE_OFFSET_Y = 145;
 /** A crop of the figure that shows where one site is. */
 export function SiteThumbnail({ site }: { site: SiteStatus }): ReactElement {
   const styles = useStyles();
-  const { colors, siteColors } = useTheme();
-  const color = site.isSuggested ? siteColors.suggestion : colors.accent;
+  const { accent } = useTheme().colors;
   const { path, center, scaleX } = getSiteGeometry(site);
   const viewBox = {
     x: -CROP_SIZE / 2,
@@ -33,8 +32,8 @@ export function SiteThumbnail({ site }: { site: SiteStatus }): ReactElement {
         <Path
           d={path}
           transform={`scale(${scaleX} 1)`}
-          fill={color}
-          stroke={color}
+          fill={accent}
+          stroke={accent}
           strokeWidth={4}
         />
       </FigureCanvas>
