@@ -86,12 +86,20 @@ test('5. a site used today for one compound is dark and not suggested for anothe
   expect(await readFillUnder(usedSite)).toBe(sitePalettes.light.markers.dark.fill);
 });
 
-test('6. an off-phase compound is hidden from Today', async ({ page }) => {
+test('6. an off-phase compound is hidden from Today, and the calendar marks day 42', async ({
+  page,
+}) => {
   const schedule = makeSchedule({ startDate: '2026-12-08', cycleOnWeeks: 4, cycleOffWeeks: 2 });
   await openApp(page, { snapshot: makeDailyDoseSnapshot({ schedules: [schedule] }) });
 
   await expect(page.getByText('No doses are scheduled for today.')).toBeVisible();
   await expect(page.getByText('Compound A')).toHaveCount(0);
+
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(
+    page.getByRole('button', { name: /On-phase starts: Compound A/ }),
+  ).toHaveAccessibleName(/^Tuesday, January 19\./);
+  await expect(page.getByText('On-phase starts Jan 19')).toBeVisible();
 });
 
 test('7. the library shows a half-life and citations offline', async ({ page, context }) => {

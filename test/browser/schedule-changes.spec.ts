@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { makeCompound, makeSnapshot } from '../support/builders';
 import { makeSteppedProtocol } from '../support/schedule-changes';
 import { expect, openApp, test } from './support';
+import { reopenOnDate } from './support/clock';
 import {
   addCompound,
   chooseOption,
@@ -10,11 +11,6 @@ import {
   getTextbox,
   saveForm,
 } from './support/compound-editor';
-
-async function reopenOnDate(page: Page, date: string, route = '/today') {
-  await page.clock.setSystemTime(`${date}T21:00:00Z`);
-  await page.goto(route);
-}
 
 function getCompoundRow(page: Page) {
   return getButton(page, /^Compound A/);

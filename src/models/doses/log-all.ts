@@ -1,9 +1,7 @@
-import { formatQuantity } from '../amounts/dose-unit';
 import type { ClockReading } from '../change-context';
 import { groupBy } from '../collections';
 import { getDueInstant, type DueDose } from '../protocol/due-doses';
 import { getSiteLabel, type SiteId } from '../sites/site';
-import { joinDetails } from '../text';
 import { formatTime, formatTimeOfDay } from '../time/format-date';
 import { formatDoseVolume } from '../vials/dose-volume';
 import { findVialInUse, isOpenedBy, type Vial } from '../vials/vial';
@@ -60,18 +58,15 @@ export function buildLogAllEntries(
   }));
 }
 
-/** The amount with its time and site, the volume, and an earlier log of today, one per line. */
+/** The volume, the site, the due time and an earlier log of today, one per line. */
 export function formatLogAllEntry({ dose, vial, siteId, todayLog }: LogAllEntry): string {
   const { compound, schedule } = dose;
   // An empty vial gives no volume, because its replacement may be mixed differently.
   const concentrationPerMl = vial?.status === 'active' ? vial.concentrationPerMl : null;
   const lines = [
-    joinDetails(
-      formatQuantity(schedule.doseAmount, compound.doseUnit),
-      formatTimeOfDay(schedule.timeOfDay),
-      compound.route === 'injection' && (siteId ? getSiteLabel(siteId) : 'No site'),
-    ),
     formatDoseVolume(schedule.doseAmount, compound, concentrationPerMl),
+    compound.route === 'injection' && (siteId ? getSiteLabel(siteId) : 'No site'),
+    `Due ${formatTimeOfDay(schedule.timeOfDay)}`,
     todayLog && `Last logged today, ${formatTime(todayLog.takenAt)}`,
   ];
   return lines.filter(Boolean).join('\n');

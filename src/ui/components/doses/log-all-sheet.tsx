@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatQuantity } from '@/models/amounts/dose-unit';
 import type { AgendaDose } from '@/models/doses/agenda';
 import {
   canLogAll,
@@ -10,6 +11,7 @@ import {
 } from '@/models/doses/log-all';
 import { formatCount } from '@/models/text';
 import {
+  AppText,
   Banner,
   Button,
   CheckboxRow,
@@ -68,15 +70,21 @@ export function LogAllSheet({
     <Sheet {...sheetProps} subtitle="Ticked doses are logged as taken now." footer={footer}>
       <ListGroup>
         {entries.map((entry) => {
-          const { key, compound } = entry.dose;
+          const { key, compound, schedule } = entry.dose;
+          const amount = formatQuantity(schedule.doseAmount, compound.doseUnit);
           const details = formatLogAllEntry(entry);
           return (
             <CheckboxRow
               key={key}
-              leading={<CompoundMark color={compound.color} route={compound.route} />}
+              leading={<CompoundMark color={compound.color} route={compound.route} size="small" />}
               title={compound.name}
               subtitle={details}
-              aria-label={`${compound.name}, ${details}`}
+              trailing={
+                <AppText weight="semibold" tabular>
+                  {amount}
+                </AppText>
+              }
+              aria-label={`${compound.name}, ${amount}, ${details}`}
               value={checkedEntries.includes(entry)}
               onChange={() => setUncheckedKeys((keys) => toggleValue(keys, key))}
             />

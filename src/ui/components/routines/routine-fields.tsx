@@ -4,7 +4,14 @@ import type { Routine } from '@/models/protocol/routine';
 import type { CurrentSchedule } from '@/models/routines/current-schedules';
 import type { RoutineFormValues } from '@/models/routines/routine-form';
 import type { LocalDate } from '@/models/time/local-date';
-import { CheckboxRow, ListGroup, Section, SwitchRow, toggleValue } from '@/ui/components/base';
+import {
+  AppText,
+  CheckboxRow,
+  ListGroup,
+  Section,
+  SwitchRow,
+  toggleValue,
+} from '@/ui/components/base';
 import { bindField, DateField, FormCard, TextField, type FormFields } from '@/ui/components/form';
 import { FrequencyFields } from '@/ui/components/schedules/frequency-fields';
 
@@ -67,6 +74,9 @@ export function RoutineFields({
         {frequency === 'everyNDays' && (
           <DateField label="Next due" minimumDate={today} {...bindField(fields, 'nextDate')} />
         )}
+        <AppText variant="caption" color="textMuted">
+          Applies to the schedules that follow the routine. You choose them below.
+        </AppText>
       </FormCard>
       {schedules.length > 0 && (
         <Section title="Schedules" detail={`${members.length} chosen`}>

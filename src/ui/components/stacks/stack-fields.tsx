@@ -3,20 +3,29 @@ import type { ReactElement } from 'react';
 import { groupCompounds } from '@/models/compounds/compound-groups';
 import type { Compound } from '@/models/protocol/compound';
 import type { StackFormValues } from '@/models/stacks/stack-form';
-import { CheckboxRow, CompoundMark, ListGroup, toggleValue } from '@/ui/components/base';
-import { bindField, Field, FormCard, TextField, type FormFields } from '@/ui/components/form';
+import {
+  Banner,
+  CheckboxRow,
+  CompoundMark,
+  ListGroup,
+  Section,
+  toggleValue,
+} from '@/ui/components/base';
+import { bindField, FormCard, TextField, type FormFields } from '@/ui/components/form';
 
 type StackFieldsProps = { fields: FormFields<StackFormValues>; compounds: readonly Compound[] };
 
 export function StackFields({ fields, compounds }: StackFieldsProps): ReactElement {
   const { compoundIds } = fields.values;
+  const membersError = fields.getError('compoundIds');
   const options = groupCompounds(compounds).flatMap((group) => group.data);
   return (
     <>
       <FormCard>
         <TextField label="Name" {...bindField(fields, 'name')} />
       </FormCard>
-      <Field label="Compounds" error={fields.getError('compoundIds')}>
+      <Section title="Compounds" detail={`${compoundIds.length} chosen`}>
+        {membersError && <Banner tone="danger" message={membersError} />}
         <ListGroup>
           {options.map(({ id, name, color, route, archivedAt }) => (
             <CheckboxRow
@@ -29,7 +38,7 @@ export function StackFields({ fields, compounds }: StackFieldsProps): ReactEleme
             />
           ))}
         </ListGroup>
-      </Field>
+      </Section>
     </>
   );
 }

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { buildCalendarMonth } from '@/models/calendar/calendar-month';
+import { formatDayLabel } from '@/models/calendar/format-calendar';
 import type { ChangeContext } from '@/models/change-context';
 import { UserFacingError } from '@/models/errors';
 import {
@@ -15,15 +17,24 @@ import {
   type StepResolution,
 } from '@/models/protocol/dose-steps';
 import { listDueDoses } from '@/models/protocol/due-doses';
+import type { FrequencyRule } from '@/models/protocol/frequency';
 import { findOpenPause } from '@/models/protocol/pause';
 import type { Protocol } from '@/models/protocol/protocol';
+import { assignSchedule, deleteRoutine, saveRoutine } from '@/models/protocol/routine-changes';
 import { scheduleSchema } from '@/models/protocol/schedule';
 import { changeSchedule, setScheduleEnd } from '@/models/protocol/schedule-changes';
 import type { ScheduleChanges } from '@/models/protocol/schedule-details';
 import { getSeries } from '@/models/protocol/series';
-import { addDays } from '@/models/time/local-date';
+import { applyStackChange } from '@/models/protocol/stack-changes';
+import { addDays, toLocalMonth } from '@/models/time/local-date';
 
-import { makeContext } from '../../../support/builders';
+import {
+  makeContext,
+  makeProtocol,
+  makeRoutine,
+  makeSchedule,
+  makeStack,
+} from '../../../support/builders';
 import { makeSteppedProtocol, SERIES_ID as seriesId } from '../../../support/schedule-changes';
 
 const operationArbitrary = fc.record({
@@ -38,10 +49,30 @@ const operationArbitrary = fc.record({
     'resume',
     'archive',
     'unarchive',
+    'saveRoutine',
+    'saveRoutine',
+    'assignRoutine',
+    'deleteRoutine',
+    'saveStack',
+    'saveStack',
+    'deleteStack',
   ),
   elapsedDays: fc.nat(6),
   dayOffset: fc.nat(25),
   rowIndex: fc.nat(8),
+  followsRoutine: fc.boolean(),
+  routineRule: fc.constantFrom<FrequencyRule>(
+    { frequency: 'daily', intervalDays: null, weekdays: null },
+    { frequency: 'everyNDays', intervalDays: 4, weekdays: null },
+    { frequency: 'weekdays', intervalDays: null, weekdays: [2, 6] },
+  ),
+  stack: fc
+    .record({
+      id: fc.constantFrom('stack-a', 'stack-b'),
+      compoundIds: fc.subarray(['compound-a']),
+      active: fc.boolean(),
+    })
+    .map(makeStack),
   changes: fc.constantFrom<ScheduleChanges>(
     { doseAmount: 0.5 },
     { doseAmount: 2 },
@@ -62,12 +93,13 @@ type Operation = typeof operationArbitrary extends fc.Arbitrary<infer Value> ? V
 
 function applyOperation(
   protocol: Protocol,
-  { kind, dayOffset, rowIndex, changes, resolution }: Operation,
+  { kind, dayOffset, rowIndex, changes, resolution, followsRoutine, routineRule, stack }: Operation,
   context: ChangeContext,
 ) {
   const { today } = context;
   const { id, pauses } = protocol.compounds[0]!;
   const from = addDays(today, dayOffset);
+  const routineId = protocol.routines[0]?.id ?? null;
   switch (kind) {
     case 'change':
       return changeSchedule(protocol, { seriesId, from, changes }, context);
@@ -95,6 +127,18 @@ function applyOperation(
       return archiveCompound(protocol, id, today);
     case 'unarchive':
       return unarchiveCompound(protocol, id, today);
+    case 'saveRoutine': {
+      const details = { name: 'Morning', ...routineRule, intervalAnchor: from };
+      return saveRoutine(protocol, routineId, { details, memberChanges: [] }, context);
+    }
+    case 'assignRoutine':
+      return assignSchedule(protocol, { seriesId, routineId, followsRoutine }, context);
+    case 'deleteRoutine':
+      return routineId === null ? protocol : deleteRoutine(protocol, routineId);
+    case 'saveStack':
+      return applyStackChange(protocol, { kind: 'save', stack }, today);
+    case 'deleteStack':
+      return applyStackChange(protocol, { kind: 'delete', stack }, today);
   }
 }
 
@@ -104,7 +148,12 @@ function assertAllTransitions(
 ) {
   fc.assert(
     fc.property(fc.array(operationArbitrary, { minLength: 4, maxLength: 14 }), (operations) => {
-      let protocol = makeSteppedProtocol();
+      let protocol = makeSteppedProtocol(
+        makeProtocol({
+          routines: [makeRoutine()],
+          schedules: [makeSchedule({ routineId: 'routine-a', followsRoutine: true })],
+        }),
+      );
       let today = '2027-01-07';
       for (const operation of operations) {
         today = addDays(today, operation.elapsedDays);
@@ -131,6 +180,18 @@ function listPastDoses(protocol: Protocol, today: string) {
     ],
   );
 }
+
+function listPastDayLabels(protocol: Protocol, today: string) {
+  const month = toLocalMonth(addDays(today, -1));
+  const view = buildCalendarMonth(protocol, { logs: [], skips: [] }, month, today);
+  return view.dates.filter((date) => date < today).map((_, index) => formatDayLabel(view, index));
+}
+
+it('never alters an earlier day of the calendar', () => {
+  assertAllTransitions((before, after, today) => {
+    expect(listPastDayLabels(after, today)).toEqual(listPastDayLabels(before, today));
+  });
+});
 
 it('never alters what an earlier day shows', () => {
   assertAllTransitions((before, after, today) => {
