@@ -16,7 +16,7 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
       testEnvironment: '<rootDir>/test/jest/node-environment.js',
-      transform: expoPreset.transform,
+      transform: { '\\.m?[jt]sx?$': expoPreset.transform['\\.[jt]sx?$'] },
       // These packages are published only as ES modules.
       transformIgnorePatterns: ['/node_modules/(?!(d3-[a-z-]+|internmap|expo)/)'],
     },

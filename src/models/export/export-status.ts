@@ -17,6 +17,6 @@ export function formatExportStatus(
     joinDetails(
       lastExportAt && `Last exported ${formatInstant(lastExportAt)}`,
       lastBackupAt && `Last backed up ${formatInstant(lastBackupAt)}`,
-    ) || 'Not exported or backed up yet'
+    ) || 'No export or backup yet'
   );
 }

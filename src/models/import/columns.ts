@@ -1,6 +1,6 @@
 import { parseNumber } from '../amounts/parse-number';
 import { isDateCell } from './cells/date-cell';
-import { findUnit } from './cells/quantity-cell';
+import { findUnit, isSyringeUnit } from './cells/quantity-cell';
 import { splitWords } from './cells/words';
 import {
   APP_SOURCES,
@@ -14,6 +14,7 @@ import type { ColumnMapping, ImportTable } from './types';
 
 const SAMPLE_ROW_COUNT = 200;
 const QUALIFIER_WORD_PATTERN = /^(kg|lbs?|utc|units)$/;
+const COUNTER_NAMES = ['shot', 'injection', 'item'];
 const KNOWN_NAMES = new Set(Object.values(COMMON_NAMES).flat());
 
 /** "Dose (mcg)" has the `fullName` "dose mcg", the `name` "dose" and the `qualifier` "mcg". */
@@ -32,7 +33,7 @@ export function parseHeader(text: string): Header {
   }
   const words = fullName.split(' ');
   const index = words.findIndex((word) => findUnit(word) || QUALIFIER_WORD_PATTERN.test(word));
-  if (index < 0) return { fullName, name: fullName, qualifier: '' };
+  if (index < 1) return { fullName, name: fullName, qualifier: '' };
   const name = words.slice(0, index).join(' ').replace(/ in$/, '');
   return { fullName, name, qualifier: words.slice(index).join(' ') };
 }
@@ -54,10 +55,10 @@ export function listSampleValues({ rows }: ImportTable, columnIndex: number): st
 }
 
 /** Rules out "Day" that counts days, "Shot" that counts shots and "Units" on a syringe. */
-function canHoldField(values: string[], field: ImportField): boolean {
+function canHoldField({ name }: Header, values: string[], field: ImportField): boolean {
   if (values.length === 0) return true;
   if (field === 'date') return values.some(isDateCell);
-  if (field !== 'unit' && field !== 'compound') return true;
+  if (field !== 'unit' && !COUNTER_NAMES.includes(name)) return true;
   return values.some((value) => parseNumber(value).status === 'invalid');
 }
 
@@ -80,19 +81,25 @@ export function detectColumns(table: ImportTable): ColumnMapping {
   const headers = table.headers.map(parseHeader);
   const samples = headers.map((_, index) => listSampleValues(table, index));
 
+  function findNamedColumn(field: ImportField, knownNames: string[]): number | undefined {
+    const indexes = knownNames.flatMap((knownName) =>
+      headers.flatMap(({ name, fullName }, index) =>
+        [name, fullName].includes(knownName) ? index : [],
+      ),
+    );
+    const candidates = indexes.filter((index) =>
+      canHoldField(headers[index]!, samples[index]!, field),
+    );
+    // Prefers "Dose (mg)" to "Dose (units)".
+    return candidates.find((index) => !isSyringeUnit(headers[index]!.qualifier)) ?? candidates[0];
+  }
+
   function findColumnIndex(field: ImportField): number | undefined {
-    if (columnIndexes) {
-      const index = columnIndexes[field];
-      return index !== undefined && index < 0 ? headers.length + index : index;
-    }
-    return [...(columnNames?.[field] ?? []), ...COMMON_NAMES[field]]
-      .map((knownName) =>
-        headers.findIndex(
-          ({ name, fullName }, index) =>
-            (name === knownName || fullName === knownName) && canHoldField(samples[index]!, field),
-        ),
-      )
-      .find((index) => index >= 0);
+    const sourceNames = columnNames?.[field] ?? [];
+    if (!columnIndexes) return findNamedColumn(field, [...sourceNames, ...COMMON_NAMES[field]]);
+    const index = columnIndexes[field];
+    if (index === undefined) return undefined;
+    return findNamedColumn(field, sourceNames) ?? (index < 0 ? headers.length + index : index);
   }
 
   let columns: ColumnMapping = {};

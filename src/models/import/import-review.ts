@@ -51,14 +51,9 @@ export function collectImportRecords(
     );
   if (hasOpenQuestions(plan) || !compounds.every((compound) => compound !== undefined)) return null;
 
-  const siteFreeIds = new Set(
-    compounds.filter(({ route }) => route !== 'injection').map(({ id }) => id),
-  );
   return {
     compounds,
-    doseLogs: plan.doses.map(({ log }) =>
-      siteFreeIds.has(log.compoundId) ? { ...log, siteId: null } : log,
-    ),
+    doseLogs: plan.doses.map(({ log }) => log),
     healthEntries: plan.weights.map(({ entry }) => entry),
   };
 }

@@ -1,15 +1,21 @@
 import type { DoseUnit } from '../amounts/dose-unit';
 import { groupBy, sortBy } from '../collections';
-import { findLibraryEntryByName } from '../library/library';
+import { findLibraryEntryByName, listLibraryEntries } from '../library/library';
+import type { LibraryEntry } from '../library/library-entry';
 import type { Compound, Route } from '../protocol/compound';
 import type { CompoundDraft, DoseRow } from './types';
 
-/** Equal for spellings that differ only in case, spaces, dashes or a trademark sign. */
+/** Equal for spellings that differ only in case, spaces, dashes, a final period or a trademark sign. */
 export function getNameKey(name: string): string {
   return name
-    .replace(/[\s\-\u2010-\u2015\u200b®™]/g, '')
+    .replace(/[\s\-\u2010-\u2015\u200b®™]|\.$/g, '')
     .normalize('NFKC')
     .toLowerCase();
+}
+
+/** Matches the main name only, never an alias. */
+function findEntryByNameKey(nameKey: string): LibraryEntry | undefined {
+  return listLibraryEntries().find((entry) => getNameKey(entry.name) === nameKey);
 }
 
 /** Returns the most frequent non-null value, the earliest on a tie. */
@@ -27,10 +33,8 @@ function findMostFrequent<Value>(values: readonly (Value | null)[]): Value | und
 export function listMatchingCompounds(name: string, compounds: readonly Compound[]): Compound[] {
   const nameKey = getNameKey(name);
   let matches = compounds.filter((compound) => getNameKey(compound.name) === nameKey);
-  const entry = findLibraryEntryByName(name);
-  if (matches.length === 0 && entry && getNameKey(entry.name) === nameKey) {
-    matches = compounds.filter(({ libraryRef }) => libraryRef === entry.id);
-  }
+  const entry = matches.length === 0 ? findEntryByNameKey(nameKey) : undefined;
+  if (entry) matches = compounds.filter(({ libraryRef }) => libraryRef === entry.id);
   const currentFirst = sortBy(matches, ({ archivedAt }) => archivedAt ?? '');
   return sortBy(currentFirst, ({ deletedAt }) => deletedAt ?? '');
 }
@@ -49,13 +53,14 @@ export function createCompoundDraft(
   { id, color }: Pick<Compound, 'id' | 'color'>,
 ): CompoundDraft {
   const name = findMostFrequent(rows.map((row) => row.name))!;
-  const entry = findLibraryEntryByName(name);
+  const sameNameEntry = findEntryByNameKey(getNameKey(name));
+  const entry = sameNameEntry ?? findLibraryEntryByName(name);
   // The fallback is never stored: without a unit, an unanswered question blocks the import.
   const doseUnit = findMostFrequent(rowUnits) ?? 'mg';
   const statedHalfLife = findMostFrequent(rows.map(({ halfLifeHours }) => halfLifeHours));
   return {
     id,
-    name: entry && getNameKey(entry.name) === getNameKey(name) ? entry.name : name,
+    name: sameNameEntry?.name ?? name,
     libraryRef: entry?.id ?? null,
     isCustom: !entry,
     halfLifeHours: statedHalfLife ?? entry?.halfLifeHours ?? null,

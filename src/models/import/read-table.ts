@@ -4,6 +4,7 @@ import { UserFacingError } from '../errors';
 import { isDateCell } from './cells/date-cell';
 import { countKnownHeaders, detectSource } from './columns';
 import { checkRowCount } from './limits';
+import { repairUnquotedRows } from './repair-unquoted-rows';
 import { SPREADSHEET_SOURCE } from './sources';
 import type { ImportTable, TableRow } from './types';
 
@@ -11,7 +12,6 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 64 * 1024;
 const HEADER_SEARCH_ROW_COUNT = 50;
 const MAX_COLUMN_COUNT = 200;
-const UTC_INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 /** `decodeText` refuses this character, so as the quote character it disables quoting. */
 const NUL = '\0';
 
@@ -82,29 +82,6 @@ function findHeader(text: string): HeaderCandidate {
   );
 }
 
-/** Rejoins the note, third from last, where bare line breaks or delimiters split it. */
-function repairUnquotedRows(rows: TableRow[], columnCount: number, delimiter: string): TableRow[] {
-  const noteIndex = columnCount - 3;
-  const joinedRows: TableRow[] = [];
-  for (const { line, cells } of rows) {
-    const previousCells = joinedRows.at(-1)?.cells;
-    const isContinuation =
-      previousCells !== undefined &&
-      previousCells.length > noteIndex &&
-      !UTC_INSTANT_PATTERN.test(previousCells.at(-2) ?? '') &&
-      cells.length <= noteIndex;
-    if (isContinuation)
-      previousCells.push(`${previousCells.pop()}\n${cells[0]}`, ...cells.slice(1));
-    else joinedRows.push({ line, cells: [...cells] });
-  }
-  return joinedRows.map(({ line, cells }) => {
-    const hasSplitNote = cells.length > columnCount && UTC_INSTANT_PATTERN.test(cells.at(-2)!);
-    if (!hasSplitNote) return { line, cells };
-    const note = cells.slice(noteIndex, -2).join(delimiter);
-    return { line, cells: [...cells.slice(0, noteIndex), note, ...cells.slice(-2)] };
-  });
-}
-
 /**
  * Decodes a CSV file and finds its delimiter, header and source.
  *
@@ -119,9 +96,9 @@ export function readTable(bytes: Uint8Array): ImportTable {
   }
   const { delimiter, row: headerRow } = findHeader(text);
   const source = detectSource(headerRow.cells);
-  // A spreadsheet that saves an unquoted export again adds valid quotes, so those are tried first.
-  let parsed = parseRows(text, delimiter);
-  if (source.isUnquoted && parsed.malformedLine !== null) parsed = parseRows(text, delimiter, NUL);
+  // Another delimiter or a leading quote means that a spreadsheet has saved the file again.
+  const isUnquoted = delimiter === source.unquotedDelimiter && !text.startsWith('"');
+  const parsed = parseRows(text, delimiter, isUnquoted ? NUL : '"');
   if (parsed.malformedLine !== null) {
     throw new UserFacingError(
       `Line ${parsed.malformedLine} has a stray quotation mark. Remove it, or save the file again from your spreadsheet app.`,
@@ -134,9 +111,9 @@ export function readTable(bytes: Uint8Array): ImportTable {
   let headers = headerRow.cells
     .slice(0, MAX_COLUMN_COUNT)
     .map((cell) => (hasHeader ? cell.trim() : ''));
-  if (source.isUnquoted) {
+  if (isUnquoted) {
     headers = headers.slice(0, headers.findLastIndex(Boolean) + 1);
-    rows = repairUnquotedRows(rows, headers.length, delimiter);
+    rows = repairUnquotedRows(rows, headers, delimiter);
   }
   checkRowCount(rows.length);
   if (rows.length === 0) throw new UserFacingError('This file has column names but no rows.');

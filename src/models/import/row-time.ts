@@ -6,6 +6,8 @@ import { quoteCell, RowError } from './row-error';
 import type { RowTime, RowValues } from './types';
 
 const DEFAULT_TIME = '12:00';
+/** The end of "08:00-09:00" would otherwise parse as a UTC offset. */
+const TIME_RANGE_PATTERN = /^[\d:.]+\s?([ap]m)?\s?-\s?[\d:.]+\s?([ap]m)?$/i;
 
 export type RowContext = ClockReading & {
   /** The result of `resolveDates`. */
@@ -34,6 +36,7 @@ function readStatedDate({ date: text }: RowValues, dates: RowContext['dates']): 
 /** The time column takes precedence, because spreadsheets append midnight to plain dates. */
 function getTimeText({ date, time }: RowValues): string {
   if (time === '' || isDayPart(time)) return splitDateTime(date).timeText;
+  if (TIME_RANGE_PATTERN.test(time)) throw new RowError(`${quoteCell(time)} isn’t a single time.`);
   const { dateText, timeText } = splitDateTime(time);
   return /\d/.test(dateText) && timeText !== '' ? timeText : time;
 }
@@ -59,10 +62,11 @@ export function readRowTime(values: RowValues, context: RowContext): RowTime {
   if (instant > now) {
     throw new RowError(`${quoteCell(`${values.date} ${values.time}`.trim())} is in the future.`);
   }
+  // A timestamp in UTC says nothing about where the dose was taken. Any other offset does.
+  const isUtcTimestamp = offset === 'Z' || (offset === '+00:00' && offsetText !== '');
   return {
     takenAt: instant.toISOString(),
-    // `Z` says nothing about where the dose was taken; a numeric offset does.
-    localDate: offset === 'Z' ? toLocalDate(instant) : date,
+    localDate: isUtcTimestamp ? toLocalDate(instant) : date,
     hasTime: true,
     sourceTime: `${date}T${time.slice(0, 5)}${offset}`,
   };

@@ -23,10 +23,13 @@ export type ImportSource = {
   headerPattern: RegExp;
   /** Normalized header names by field, best first. They take precedence over `COMMON_NAMES`. */
   columnNames?: Partial<Record<ImportField, string[]>>;
-  /** Fixed positions, for translated headers. A negative index counts from the last column. */
+  /**
+   * The source's only fields, with the index to use if a header is translated. A negative index
+   * counts from the last column.
+   */
   columnIndexes?: Partial<Record<ImportField, number>>;
-  /** The exporter never quotes, so a note may contain bare delimiters and line breaks. */
-  isUnquoted?: boolean;
+  /** Set if the exporter never quotes, so that a note may contain this delimiter or a line break. */
+  unquotedDelimiter?: string;
 };
 
 /** Normalized header names by field, best first: English, then German, French and Spanish. */
@@ -65,8 +68,14 @@ export const APP_SOURCES: readonly ImportSource[] = [
   },
   {
     label: 'MedTimer export',
-    headerPattern: /iso ?8601[^,]*,[^,]*iso ?8601[^,]*$/,
+    headerPattern: /iso ?8601.*iso ?8601/,
+    columnNames: {
+      compound: ['name'],
+      amount: ['dosage'],
+      note: ['notes'],
+      date: ['taken iso 8601'],
+    },
     columnIndexes: { compound: 1, amount: 2, note: -3, date: -1 },
-    isUnquoted: true,
+    unquotedDelimiter: ';',
   },
 ];

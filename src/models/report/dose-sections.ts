@@ -91,5 +91,6 @@ export function* renderDoseList({ protocol, logs }: ReportData): Task<Html> {
       renderTable([{ title: formatMonthYear(month), width: '17%' }, { title: 'Doses' }], rows),
     );
   }
-  return renderSection('Every dose', NO_DOSES_MESSAGE, tables.length > 0 && tables);
+  const lead = buildHtml`<p class="lead muted">Times are in the time zone where this report was created.</p>`;
+  return renderSection('Every dose', NO_DOSES_MESSAGE, tables.length > 0 && [lead, tables]);
 }

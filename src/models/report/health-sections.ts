@@ -33,7 +33,7 @@ function renderWeights(points: readonly WeightPoint[], unitLabel: string): Html 
       buildHtml`<li><span class="muted">${formatDate(date)}</span> ${formatWeight(value)}</li>`,
   );
   return buildHtml`
-    <p>
+    <p class="lead">
       From ${renderPoint(first)} to ${renderPoint(last)}: a change of
       <b>${change > 0 && '+'}${formatWeight(change)}</b> over ${formatCount(points.length, 'entry', 'entries')}.
     </p>

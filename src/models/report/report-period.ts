@@ -4,7 +4,7 @@ export const REPORT_PERIODS = [
   { value: 30, label: '30 days' },
   { value: 90, label: '90 days' },
   { value: 365, label: '1 year' },
-  { value: 'all', label: 'Everything' },
+  { value: 'all', label: 'All' },
 ] as const;
 export type ReportPeriod = (typeof REPORT_PERIODS)[number]['value'];
 

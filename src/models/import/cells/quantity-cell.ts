@@ -27,13 +27,17 @@ export function findUnit(text: string): DoseUnit | undefined {
   );
 }
 
+export function isSyringeUnit(text: string): boolean {
+  return SYRINGE_UNIT_PATTERN.test(text);
+}
+
 /** Returns `null` for empty text. */
 export function parseUnit(text: string): DoseUnit | null {
   if (text === '') return null;
   const unit = findUnit(text);
   if (unit) return unit;
   throw new RowError(
-    SYRINGE_UNIT_PATTERN.test(text)
+    isSyringeUnit(text)
       ? `${quoteCell(text)} can mean marks on a syringe or pen. Give the amount in mg, mcg, mL or IU.`
       : `${quoteCell(text)} isn’t a unit that Ebbline knows.`,
   );

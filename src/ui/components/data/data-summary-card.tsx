@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DataSummary } from '@/models/snapshot/data-summary';
-import { formatCount, joinDetails } from '@/models/text';
+import { formatCount } from '@/models/text';
 import { AppText, Card } from '@/ui/components/base';
 import { Illustration } from '@/ui/illustrations';
 import { spacing } from '@/ui/tokens';
@@ -17,11 +17,11 @@ export function DataSummaryCard({ summary, exportStatus }: DataSummaryCardProps)
         <AppText weight="semibold">{exportStatus}</AppText>
         {summary && (
           <AppText variant="caption" color="textMuted">
-            {joinDetails(
+            {[
               formatCount(summary.compoundCount, 'compound'),
               formatCount(summary.doseLogCount, 'dose'),
               formatCount(summary.healthEntryCount, 'health entry', 'health entries'),
-            )}
+            ].join('\n')}
           </AppText>
         )}
       </View>

@@ -51,12 +51,14 @@ function CompoundInputFields({
           onChange={(halfLifeUnit) => onChange({ ...input, halfLifeUnit })}
         />
       </FieldRow>
-      <SegmentedField
-        label="Route"
-        options={ROUTE_OPTIONS}
-        value={input.route}
-        onChange={(route) => onChange({ ...input, route })}
-      />
+      {compound.route === 'other' && (
+        <SegmentedField
+          label="Route"
+          options={ROUTE_OPTIONS}
+          value={input.route}
+          onChange={(route) => onChange({ ...input, route })}
+        />
+      )}
     </View>
   );
 }
@@ -69,12 +71,8 @@ function formatSubtitle({ compound, isNew, doseCount }: PlannedCompound): string
       count,
       deletedAt ? 'Deleted, with its history kept' : archivedAt && 'Archived',
     );
-  return joinDetails(
-    count,
-    halfLifeHours === null
-      ? 'Not in the library'
-      : formatCompoundFacts({ ...compound, halfLifeHours }),
-  );
+  if (halfLifeHours === null) return joinDetails(count, 'Not in the library');
+  return `${count}\n${formatCompoundFacts({ ...compound, halfLifeHours })}`;
 }
 
 type ImportCompoundsProps = {

@@ -36,14 +36,11 @@ function PreviewListRow({ row, units }: { row: PreviewRow; units: UnitSystem }):
     );
   }
   const { localDate, takenAt, siteId, amount } = row.log;
+  const timeText = joinDetails(formatDate(localDate), formatTime(takenAt));
   return (
     <ListRow
       title={row.compound.name}
-      subtitle={joinDetails(
-        formatDate(localDate),
-        formatTime(takenAt),
-        siteId && getSiteLabel(siteId),
-      )}
+      subtitle={siteId ? `${timeText}\n${getSiteLabel(siteId)}` : timeText}
       value={formatQuantity(amount, row.compound.doseUnit)}
     />
   );

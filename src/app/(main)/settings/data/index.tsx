@@ -40,10 +40,7 @@ export default function DataRoute(): ReactElement {
     <Screen title="Your data" onBack={() => navigateBack('/settings')} footer={footer}>
       <DataSummaryCard summary={summary} exportStatus={exportStatus} />
       <UndoReplacementBanner />
-      <Section
-        title="Export"
-        description="Files are made on this phone and go only where you send them."
-      >
+      <Section title="Export" description="Files go only where you send them.">
         <ListGroup>
           <ListRow
             icon="export"
@@ -83,7 +80,7 @@ export default function DataRoute(): ReactElement {
           <ListRow
             icon="import"
             title="Import doses"
-            subtitle="From a spreadsheet, Shotsy or MedTimer"
+            subtitle="From a spreadsheet or another app"
             disabled={isBusy}
             onPress={() => router.push('/settings/data/import')}
           />

@@ -1,0 +1,62 @@
+import { makeCompound, makeDoseLog, makeHealthEntry, makeSnapshot } from '../support/builders';
+import {
+  expect,
+  expectAccessible,
+  openApp,
+  readStoredEntries,
+  readStoredSnapshot,
+  test,
+} from './support';
+import { pressButton } from './support/dose-sheet';
+import { chooseFile, downloadFile } from './support/files';
+
+const NAME = '<b>Café</b>';
+const SNAPSHOT = makeSnapshot({
+  compounds: [makeCompound({ name: NAME })],
+  doseLogs: [makeDoseLog()],
+  healthEntries: [makeHealthEntry()],
+});
+
+test('export, delete all data and restore leaves everything equal', async ({ page }) => {
+  await openApp(page, { route: '/settings', sample: 'week' });
+  const expected = await readStoredSnapshot(page);
+  await page.getByRole('button', { name: 'No export or backup yet' }).click();
+  await expectAccessible(page);
+
+  await pressButton(page, 'Delete all data');
+  const file = await downloadFile(page, 'Export first');
+  await pressButton(page, 'Back');
+  await page.getByRole('button', { name: 'Last exported today' }).click();
+  await pressButton(page, 'Delete all data');
+  await pressButton(page, 'Delete everything');
+  await expect(page).toHaveURL(/\/welcome/);
+  await expect.poll(() => readStoredEntries(page)).toEqual([]);
+
+  await pressButton(page, 'I understand and accept');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Restore or import');
+  await chooseFile(page, 'Restore from a file', file);
+  await pressButton(page, 'Replace data');
+
+  await expect(page.getByText('Data restored')).toBeVisible();
+  expect(await readStoredSnapshot(page)).toEqual(expected);
+});
+
+test('the CSV files and the report keep a name as text', async ({ page, allowedErrors }) => {
+  // The print frame's sandbox blocks the clock script that Playwright injects into every frame.
+  allowedErrors.push(/Blocked script execution in 'about:srcdoc'/);
+  await openApp(page, { route: '/settings/data', snapshot: SNAPSHOT });
+
+  const doseFile = await downloadFile(page, 'Export doses');
+  expect(doseFile.name).toBe('ebbline-doses-2027-01-07.csv');
+  expect(doseFile.buffer.toString()).toContain(`${NAME},0.25,mg`);
+  const healthFile = await downloadFile(page, 'Export health entries');
+  expect(healthFile.buffer.toString()).toContain('Weight,80,kg');
+
+  await page.getByRole('button', { name: 'Report for a clinician' }).click();
+  await page.getByRole('radio', { name: '30 days' }).click();
+  await expectAccessible(page);
+  await pressButton(page, 'Create PDF');
+  const report = page.getByTitle('ebbline-report-2026-12-09-to-2027-01-07.pdf').contentFrame();
+  await expect(report.locator('body')).toContainText(`${NAME} 0.25 mg`);
+});
