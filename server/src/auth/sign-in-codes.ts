@@ -1,7 +1,6 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 
 import { and, eq, lt } from 'drizzle-orm';
-import { z } from 'zod';
 
 import type { Database } from '../database/connection';
 import { computeExpiry, isUnexpired } from '../database/expiry';
@@ -14,14 +13,6 @@ import { acquireQuota, consumeQuota, recordQuotaUsage, type Quota } from './rate
 const CODE_LENGTH = 8;
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_FAILURES_PER_CODE = 5;
-
-export const signInBodySchema = z.object({
-  email: z.string().trim().toLowerCase().max(254).pipe(z.email()),
-  code: z
-    .string()
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
-    .optional(),
-});
 
 function createCodeMail(email: string, code: string): Mail {
   return {

@@ -2,7 +2,7 @@ import formBody from '@fastify/formbody';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 
 import { deleteAccountByEmail } from '../auth/accounts';
-import { signInBodySchema } from '../auth/sign-in-codes';
+import { signInBodySchema } from '../auth/sign-in-body';
 import { ApiError, reportError } from '../errors';
 import { renderCodePage, renderDeletedPage, renderEmailPage } from './deletion-pages';
 import type { RouteDependencies } from './route-dependencies';

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
 import { createSession } from '../auth/accounts';
-import { signInBodySchema } from '../auth/sign-in-codes';
+import { signInBodySchema } from '../auth/sign-in-body';
 import { ApiError } from '../errors';
 import { parseInput } from '../parse-input';
 import type { RouteDependencies } from './route-dependencies';

@@ -1,0 +1,113 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, renderHook } from '@testing-library/react-native';
+import type { PropsWithChildren } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { useAccount } from '@/hooks/use-account';
+import { useBackupActions } from '@/hooks/use-backup-actions';
+import { DatabaseContext } from '@/hooks/use-database';
+import { DialogContext } from '@/hooks/use-dialog';
+import { ServicesContext } from '@/hooks/use-services';
+import { ToastContext } from '@/hooks/use-toast';
+import { getBackupStatus } from '@/models/backup/backup-link';
+import type { Session } from '@/models/backup/session';
+import { BackupSync } from '@/providers/backup-sync';
+import { createQueryClient } from '@/providers/query-client';
+import type { Services } from '@/services/services';
+import { readBackupState } from '@/storage/backup-link-repository';
+
+import { createTestId, makeHealthEntry } from './builders';
+import { FakeBackupServer } from './fake-backup-server';
+import { openPopulatedDatabase } from './populated-database';
+
+export const SESSION = { email: 'user@example.com', token: 'token' };
+export const MINUTE_MS = 60_000;
+
+export function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Launches the backup hooks and `BackupSync`, signed in and with data. Requires fake timers. */
+export async function launchSignedInApp() {
+  const { database } = await openPopulatedDatabase();
+  const server = new FakeBackupServer();
+  const showToast = jest.fn();
+  const dialog = {
+    requestChoice: jest.fn().mockResolvedValue(null),
+    requestConfirmation: jest.fn().mockResolvedValue(true),
+  };
+  let storedSession: Session | null = SESSION;
+  const services = {
+    backupApi: server.api,
+    haptics: { playSuccess: jest.fn() },
+    sessionStore: {
+      loadSession: async () => storedSession,
+      saveSession: async (session: Session) => void (storedSession = session),
+      clearSession: async () => void (storedSession = null),
+    },
+  };
+
+  const appStateListeners = new Set<(state: AppStateStatus) => void>();
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+
+  async function mountApp() {
+    const queryClient = createQueryClient();
+    function Providers({ children }: PropsWithChildren) {
+      return (
+        <QueryClientProvider client={queryClient}>
+          <ServicesContext value={services as unknown as Services}>
+            <DatabaseContext value={database}>
+              <DialogContext value={dialog}>
+                <ToastContext value={{ showToast }}>
+                  <BackupSync />
+                  {children}
+                </ToastContext>
+              </DialogContext>
+            </DatabaseContext>
+          </ServicesContext>
+        </QueryClientProvider>
+      );
+    }
+    const rendered = await renderHook(() => ({ ...useAccount(), ...useBackupActions() }), {
+      wrapper: Providers,
+    });
+    await advanceTime(0);
+    await advanceTime(2000);
+    return rendered;
+  }
+
+  let mounted = await mountApp();
+  return {
+    database,
+    server,
+    dialog,
+    showToast,
+    getHooks: () => mounted.result.current,
+    backUpData: () => act(() => mounted.result.current.backUpData()),
+    restoreData: () => act(() => mounted.result.current.restoreData()),
+    readStatus: () =>
+      database.read((reader) => getBackupStatus(readBackupState(reader, SESSION.email))),
+    getServerBackup: () => server.backupsByToken.get(SESSION.token),
+    setServerBackup(snapshot: unknown) {
+      const savedAt = '2027-01-01T00:00:00.000Z';
+      server.backupsByToken.set(SESSION.token, { savedAt, revision: 7, snapshot });
+    },
+    changeData: () =>
+      database.write((transaction) =>
+        transaction.changeRecords('healthEntries', {
+          put: [makeHealthEntry({ id: createTestId() })],
+        }),
+      ),
+    async setAppState(state: AppStateStatus) {
+      await act(async () => appStateListeners.forEach((listener) => listener(state)));
+      await advanceTime(0);
+    },
+    async restartApp() {
+      await mounted.unmount();
+      mounted = await mountApp();
+    },
+  };
+}
