@@ -1,11 +1,19 @@
 import { SITE_IDS } from '@/models/sites/site';
 import { sitePalettes } from '@/ui/tokens/site-colors';
 
-import { makeCompound, makeDoseLog, makeSchedule, makeVial } from '../support/builders';
+import { generateSample } from '../../dev/samples/generate-sample';
+import {
+  makeCompound,
+  makeDoseLog,
+  makeSchedule,
+  makeSnapshot,
+  makeVial,
+} from '../support/builders';
 import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
 import { makeEntrySeries, makeLogSeries } from '../support/health-series';
 import { makeReminderSnapshot } from '../support/reminder-snapshots';
-import { expect, openApp, readStoredSnapshot, test } from './support';
+import { DEFAULT_NOW, expect, openApp, readStoredSnapshot, test } from './support';
+import { openSignedIn, testWithServer } from './support/account';
 import { getDoseRow, openDoseSheet, pressButton } from './support/dose-sheet';
 import { readFillUnder } from './support/site-map';
 import { advanceClockTo, getNotification, openWithReminders } from './support/notifications';
@@ -168,4 +176,26 @@ test('11. a reminder names the compound at 08:00, and only in the on-phase', asy
   await expect(getNotification(page)).toHaveCount(0);
   await advanceClockTo(page, '2027-01-15T08:00Z');
   await expect(getNotification(page)).toContainText('Compound A');
+});
+
+testWithServer('12. a new phone restores everything', async ({ page, browser, server }) => {
+  const sample = generateSample('week', new Date(DEFAULT_NOW));
+  const schedules = sample.schedules.map((schedule) => ({ ...schedule, reminderOn: true }));
+  await openSignedIn(page, server, { ...sample, schedules });
+  await pressButton(page, 'Back up now');
+  await expect(page.getByText('Everything is backed up')).toBeVisible();
+
+  const newPhone = await browser.newPage();
+  await openSignedIn(newPhone, server, makeSnapshot());
+  await pressButton(newPhone, 'Restore');
+  await pressButton(newPhone, 'Replace data');
+  await expect(newPhone.getByText('Everything is backed up')).toBeVisible();
+
+  // Each phone stores its daily notes after a delay.
+  await expect(async () => {
+    expect(await readStoredSnapshot(newPhone)).toEqual(await readStoredSnapshot(page));
+  }).toPass();
+  await pressButton(newPhone, 'Back');
+  await expect(newPhone.getByText(/^Set through/)).toBeVisible();
+  await newPhone.close();
 });

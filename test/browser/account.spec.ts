@@ -84,7 +84,7 @@ test('an empty phone shows both sides before it replaces a backup', async ({
   await sendRequest(server, 'PUT /backup', { token, body });
   const readBackup = async () => (await sendRequest(server, 'GET /backup', { token })).body;
 
-  await openSignedIn(page, server, makeSnapshot({ compounds: [] }));
+  await openSignedIn(page, server, makeSnapshot());
   await pressButton(page, 'Back up now');
   await expect(page.getByRole('group', { name: 'On this phone now' })).toContainText('0 compounds');
   await expect(page.getByRole('group', { name: 'In your backup' })).toContainText(
