@@ -25,12 +25,15 @@ export function useAccountActions(): AccountActions {
   const updateSettings = useUpdateSettings();
   const isBusy = useIsMutating({ mutationKey: MUTATION_KEYS.accountTask }) > 0;
 
-  const deletion = useAccountTask(async ({ api, session }) => {
-    await api.deleteAccount(session.token);
-    await signOut();
-    updateSettings({ lastBackupAt: null });
-    showToast({ message: 'Account deleted' });
-  });
+  const deletion = useAccountTask(
+    async ({ api, session }) => {
+      await api.deleteAccount(session.token);
+      await signOut();
+      updateSettings({ lastBackupAt: null });
+      showToast({ message: 'Account deleted' });
+    },
+    { signedOutMessage: 'You were signed out. Sign in again to delete your account.' },
+  );
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await requestConfirmation({

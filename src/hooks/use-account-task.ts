@@ -9,10 +9,16 @@ import { useDatabase } from './use-database';
 import { useServices } from './use-services';
 import { useToast } from './use-toast';
 
+type AccountTaskOptions = {
+  mutationKey?: MutationKey;
+  /** Replaces the default toast for a rejected token. */
+  signedOutMessage?: string;
+};
+
 /** Runs `task` for the signed-in account, and never for a guest. A rejected token signs out. */
 export function useAccountTask(
   task: (context: AccountContext) => Promise<void>,
-  mutationKey: MutationKey = MUTATION_KEYS.accountTask,
+  { mutationKey = MUTATION_KEYS.accountTask, signedOutMessage }: AccountTaskOptions = {},
 ): UseMutationResult<void, Error, void> {
   const { backupApi } = useServices();
   const database = useDatabase();
@@ -26,7 +32,7 @@ export function useAccountTask(
     } catch (error) {
       if (!(error instanceof SessionExpiredError)) throw error;
       await signOut();
-      showToast({ message: error.message });
+      showToast({ message: signedOutMessage ?? error.message });
     }
   }
 

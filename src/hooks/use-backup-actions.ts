@@ -13,6 +13,7 @@ import {
 } from '@/storage/backup-link-repository';
 import { uploadBackup, type AccountContext } from '@/storage/backup-upload';
 import type { ProgressListener } from '@/storage/engine/write-entries';
+import type { Transfer } from '@/ui/components/account/transfer-progress';
 
 import { readClock } from './clock';
 import { MUTATION_KEYS } from './query-keys';
@@ -21,8 +22,6 @@ import { useConflictChoice } from './use-conflict-choice';
 import { useReplaceData } from './use-replace-data';
 import { useServices } from './use-services';
 import { useToast } from './use-toast';
-
-type Transfer = { label: string; progress: number };
 
 type BackupActions = {
   backUpData: () => Promise<void>;
@@ -44,14 +43,12 @@ export function useBackupActions(): BackupActions {
     runTransfer: (onProgress: ProgressListener) => Promise<Result>,
   ): Promise<Result> {
     const onProgress: ProgressListener = (progress) => setTransfer({ label, progress });
-    onProgress(0);
+    setTransfer({ label, progress: null });
     return runTransfer(onProgress).finally(() => setTransfer(null));
   }
 
   function downloadBackup({ api, session }: AccountContext): Promise<BackupDownload | null> {
-    return trackTransfer('Downloading your backup', (onProgress) =>
-      api.getBackup(session.token, onProgress),
-    );
+    return trackTransfer('Downloading your backup', () => api.getBackup(session.token));
   }
 
   async function uploadData(context: AccountContext): Promise<void> {
@@ -92,20 +89,23 @@ export function useBackupActions(): BackupActions {
     if (choice === 'overwrite') await overwriteBackup(context, backup.revision);
   }
 
-  const backupTask = useAccountTask(async (context) => {
-    const { database, session } = context;
-    await database.write((transaction) => ensureBackupLink(transaction, session.email));
-    try {
-      await uploadData(context);
-    } catch (error) {
-      if (error instanceof BackupConflictError) return resolveConflict(context);
-      // The pending status already tells the user that the upload will be retried.
-      const state = await database.read((reader) => readBackupState(reader, session.email));
-      const willRetry =
-        error instanceof ServerUnavailableError && getBackupStatus(state) === 'pending';
-      if (!willRetry) throw error;
-    }
-  }, MUTATION_KEYS.backupUpload);
+  const backupTask = useAccountTask(
+    async (context) => {
+      const { database, session } = context;
+      await database.write((transaction) => ensureBackupLink(transaction, session.email));
+      try {
+        await uploadData(context);
+      } catch (error) {
+        if (error instanceof BackupConflictError) return resolveConflict(context);
+        // The pending status already tells the user that the upload will be retried.
+        const state = await database.read((reader) => readBackupState(reader, session.email));
+        const willRetry =
+          error instanceof ServerUnavailableError && getBackupStatus(state) === 'pending';
+        if (!willRetry) throw error;
+      }
+    },
+    { mutationKey: MUTATION_KEYS.backupUpload },
+  );
 
   const restoreTask = useAccountTask(async (context) => {
     const backup = await downloadBackup(context);

@@ -10,10 +10,10 @@ import { useDialog } from './use-dialog';
 
 type ConflictChoice = 'restore' | 'overwrite' | null;
 
-const RESTORE_CHOICE = { value: 'restore', label: 'Restore the backup' } as const;
+const RESTORE_CHOICE = { value: 'restore', label: 'Restore to this phone' } as const;
 const OVERWRITE_CHOICE = {
   value: 'overwrite',
-  label: 'Replace the backup',
+  label: 'Overwrite the backup',
   variant: 'danger',
 } as const;
 
@@ -40,16 +40,16 @@ export function useConflictChoice(): (backup: BackupDownload) => Promise<Conflic
     const backupSummary = summarizeBackup(backup);
     if (!backupSummary) {
       return requestChoice({
-        title: 'Replace the damaged backup?',
+        title: 'Overwrite the damaged backup?',
         message:
-          'Your account holds a backup that can’t be read. Replacing it with this phone’s data can’t be undone.',
+          'Your account holds a backup that can’t be read. Overwriting it with this phone’s data can’t be undone.',
         choices: [OVERWRITE_CHOICE],
       });
     }
     return requestChoice({
       title: 'Which data do you want to keep?',
       message:
-        'Your backup may hold entries that aren’t on this phone. Replacing it can’t be undone.',
+        'Your backup may hold entries that aren’t on this phone. Overwriting it can’t be undone.',
       children: (
         <DataComparison
           local={await database.read(readDataSummary)}

@@ -27,11 +27,14 @@ export function BackupSync(): null {
   const { email, isLoading } = useAccount();
   const { showToast } = useToast();
 
-  const backupTask = useAccountTask(async (context) => {
-    const { now } = readClock();
-    const state = await database.read((reader) => readBackupState(reader, email));
-    if (isAutomaticBackupDue(state, now)) await uploadBackup(context, now);
-  }, MUTATION_KEYS.backupUpload);
+  const backupTask = useAccountTask(
+    async (context) => {
+      const { now } = readClock();
+      const state = await database.read((reader) => readBackupState(reader, email));
+      if (isAutomaticBackupDue(state, now)) await uploadBackup(context, now);
+    },
+    { mutationKey: MUTATION_KEYS.backupUpload },
+  );
 
   function readStatus(): Promise<BackupStatus> {
     return database.read((reader) => getBackupStatus(readBackupState(reader, email)));

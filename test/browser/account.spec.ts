@@ -92,7 +92,7 @@ test('an empty phone shows both sides before it replaces a backup', async ({
   );
   expect(await readBackup()).toMatchObject(body);
 
-  await pressButton(page, 'Replace the backup');
+  await pressButton(page, 'Overwrite the backup');
   await expect(page.getByText('Everything is backed up')).toBeVisible();
   expect((await readBackup()).snapshot.compounds).toEqual([]);
 });

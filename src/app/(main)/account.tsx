@@ -11,8 +11,8 @@ import { SignInFlow } from '@/providers/sign-in-flow';
 import { UndoReplacementBanner } from '@/providers/undo-replacement-banner';
 import { AccountSection } from '@/ui/components/account/account-section';
 import { BackupCard } from '@/ui/components/account/backup-card';
+import { TransferProgress } from '@/ui/components/account/transfer-progress';
 import { Banner, EmptyState, LoadingState, Screen } from '@/ui/components/base';
-import { TaskProgress } from '@/ui/components/data/task-progress';
 
 function SignedInContent({ email }: { email: string }): ReactElement {
   const summary = useBackupSummary();
@@ -28,7 +28,7 @@ function SignedInContent({ email }: { email: string }): ReactElement {
         onBackUp={backUpData}
         onRestore={restoreData}
       />
-      {transfer && <TaskProgress {...transfer} />}
+      {transfer && <TransferProgress {...transfer} />}
       {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
       <UndoReplacementBanner />
       <AccountSection

@@ -34,6 +34,6 @@ export interface BackupApi {
    */
   putBackup(token: string, upload: BackupUpload, onProgress?: TransferListener): Promise<number>;
   /** Resolves to `null` if the account has no backup. */
-  getBackup(token: string, onProgress?: TransferListener): Promise<BackupDownload | null>;
+  getBackup(token: string): Promise<BackupDownload | null>;
   deleteAccount(token: string): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import type { AxiosInstance, AxiosProgressEvent, AxiosRequestConfig, AxiosResponse } from 'axios';
+import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
 import { z } from 'zod';
 
 import {
@@ -34,10 +34,6 @@ function parseResponse<Body>(
   const body = bodySchema.safeParse(response.data);
   if (response.status === expectedStatus && body.success) return body.data;
   throw new ServerUnavailableError({ cause: `Unexpected response, status ${response.status}.` });
-}
-
-function getFraction({ progress = 0 }: AxiosProgressEvent): number {
-  return Math.min(Math.max(progress, 0), 1);
 }
 
 /** `client` must have the address of the server as its `baseURL`. */
@@ -98,20 +94,15 @@ export function createHttpBackupApi(client: AxiosInstance): BackupApi {
         // Do not compress it here: Android removes the header from a request with a binary body.
         headers: { 'Content-Encoding': 'gzip' },
         data: upload,
-        onUploadProgress: (event) => onProgress?.(getFraction(event)),
+        onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
       });
       if (response.status === 409) throw new BackupConflictError();
       if (response.status === 413) throw new BackupTooLargeError();
       return parseResponse(response, 200, revisionBodySchema).revision;
     },
 
-    async getBackup(token, onProgress) {
-      const response = await sendRequest({
-        method: 'GET',
-        url: '/backup',
-        token,
-        onDownloadProgress: (event) => onProgress?.(getFraction(event)),
-      });
+    async getBackup(token) {
+      const response = await sendRequest({ method: 'GET', url: '/backup', token });
       if (noBackupBodySchema.safeParse(response.data).success) return null;
       return parseResponse(response, 200, backupBodySchema);
     },
