@@ -1,13 +1,10 @@
 import type { Task } from '@/models/task';
 
+import { yieldToEventLoop } from './yield-to-event-loop';
+
 const TIME_SLICE_MS = 40;
 
 type TaskOptions = { onProgress?: (fraction: number) => void; signal?: AbortSignal };
-
-/** Lets pending input events and renders run. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** Returns a function that reports progress and yields, at most once per `TIME_SLICE_MS`. */
 export function createTimeSlicer(

@@ -10,6 +10,6 @@ export const TodayWidgets = memo(function TodayWidgets(): ReactNode {
   const enabledNames = useDeferredValue(useSettings().todayWidgets, []);
   return TODAY_WIDGETS.filter((name) => enabledNames.includes(name)).map((name) => {
     const Widget = WIDGET_COMPONENTS[name];
-    return Widget && <Widget key={name} />;
+    return <Widget key={name} />;
   });
 });

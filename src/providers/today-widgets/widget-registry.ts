@@ -11,7 +11,7 @@ import { StreakWidget } from './streak-widget';
  * A widget takes no props, reads its own data and renders one `Section`, or `null` if it has
  * nothing to show. Widgets appear in the order of `TODAY_WIDGETS`.
  */
-export const WIDGET_COMPONENTS: Partial<Record<TodayWidget, ComponentType>> = {
+export const WIDGET_COMPONENTS: Record<TodayWidget, ComponentType> = {
   streak: StreakWidget,
   healthQuickAdd: HealthQuickAddWidget,
   levelsNow: LevelsNowWidget,
