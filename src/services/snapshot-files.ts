@@ -1,5 +1,7 @@
+import { decodeUtf8 } from '@/models/decode-utf8';
 import { checkSnapshotSize, parseSnapshotText } from '@/models/snapshot/parse-snapshot';
 import type { Snapshot } from '@/models/snapshot/snapshot';
+import { InvalidSnapshotError } from '@/models/snapshot/snapshot-errors';
 import { toLocalDate } from '@/models/time/local-date';
 
 import type { FileService } from './file-service';
@@ -14,8 +16,11 @@ export async function pickSnapshotFile(files: FileService): Promise<Snapshot | n
   const file = await files.pickFile();
   if (!file) return null;
   checkSnapshotSize(file.byteCount);
-  // Expo installs TextDecoder on Hermes. It drops a leading byte order mark.
-  return parseSnapshotText(new TextDecoder().decode(await file.readBytes()));
+  const text = decodeUtf8(await file.readBytes());
+  if (text === null) {
+    throw new InvalidSnapshotError('This isn’t an Ebbline backup, or it wasn’t saved as UTF-8.');
+  }
+  return parseSnapshotText(text);
 }
 
 /** Opens the share sheet with `snapshot` as `<namePrefix>-<export date>.json`. */

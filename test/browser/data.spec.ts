@@ -1,4 +1,5 @@
 import { makeCompound, makeDoseLog, makeHealthEntry, makeSnapshot } from '../support/builders';
+import { makeReminderSnapshot } from '../support/reminder-snapshots';
 import {
   expect,
   expectAccessible,
@@ -9,6 +10,7 @@ import {
 } from './support';
 import { pressButton } from './support/dose-sheet';
 import { chooseFile, downloadFile } from './support/files';
+import { advanceClockTo, getNotification, openWithReminders } from './support/notifications';
 
 const NAME = '<b>Café</b>';
 const SNAPSHOT = makeSnapshot({
@@ -40,6 +42,20 @@ test('export, delete all data and restore leaves everything equal', async ({ pag
 
   await expect(page.getByText('Data restored')).toBeVisible();
   expect(await readStoredSnapshot(page)).toEqual(expected);
+});
+
+test('deleting all data cancels reminders', async ({ page }) => {
+  await openWithReminders(page, makeReminderSnapshot());
+  await page.getByRole('button', { name: 'Export, import and delete' }).click();
+  await pressButton(page, 'Delete all data');
+  await pressButton(page, 'Delete everything');
+  await expect.poll(() => readStoredEntries(page)).toEqual([]);
+
+  await page.clock.runFor(5000);
+  await advanceClockTo(page, '2027-01-07T08:00Z');
+
+  await expect(getNotification(page)).toHaveCount(0);
+  expect(await readStoredEntries(page)).toEqual([]);
 });
 
 test('the CSV files and the report keep a name as text', async ({ page, allowedErrors }) => {

@@ -1,7 +1,9 @@
 import Papa from 'papaparse';
 
+import { decodeUtf8 } from '../decode-utf8';
 import { UserFacingError } from '../errors';
 import { isDateCell } from './cells/date-cell';
+import { splitWords } from './cells/words';
 import { countKnownHeaders, detectSource } from './columns';
 import { checkRowCount } from './limits';
 import { repairUnquotedRows } from './repair-unquoted-rows';
@@ -18,20 +20,13 @@ const NUL = '\0';
 type ParsedRows = { rows: TableRow[]; malformedLine: number | null };
 type HeaderCandidate = { delimiter: string; row: TableRow; score: number };
 
-function createEncodingError(): UserFacingError {
-  return new UserFacingError(
-    'This file isn’t UTF-8 text. In your spreadsheet app, save it as “CSV UTF-8”, then choose that file.',
-  );
-}
-
 function decodeText(bytes: Uint8Array): string {
-  let text: string;
-  try {
-    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw createEncodingError();
+  const text = decodeUtf8(bytes);
+  if (text === null || text.includes(NUL)) {
+    throw new UserFacingError(
+      'This file isn’t UTF-8 text. In your spreadsheet app, save it as “CSV UTF-8”, then choose that file.',
+    );
   }
-  if (text.includes(NUL)) throw createEncodingError();
   return text.replace(/\r\n?/g, '\n');
 }
 
@@ -82,6 +77,22 @@ function findHeader(text: string): HeaderCandidate {
   );
 }
 
+/** A second table may have other columns or units, so its rows must not use the first header. */
+function checkSingleTable(rows: readonly TableRow[], headerRow: TableRow): void {
+  const getSignature = ({ cells }: TableRow): string => splitWords(cells.join()).join();
+  const minimumKnownCount = countKnownHeaders(headerRow.cells) > 2 ? 3 : 2;
+  const otherHeader = rows.find(
+    (row) =>
+      !row.cells.some((cell) => /^\s*\d/.test(cell)) &&
+      countKnownHeaders(row.cells.slice(0, MAX_COLUMN_COUNT)) >= minimumKnownCount &&
+      getSignature(row) !== getSignature(headerRow),
+  );
+  if (!otherHeader) return;
+  throw new UserFacingError(
+    `Line ${Math.max(otherHeader.line, headerRow.line)} starts a second table with other columns. Save each table as its own file.`,
+  );
+}
+
 /**
  * Decodes a CSV file and finds its delimiter, header and source.
  *
@@ -104,6 +115,8 @@ export function readTable(bytes: Uint8Array): ImportTable {
       `Line ${parsed.malformedLine} has a stray quotation mark. Remove it, or save the file again from your spreadsheet app.`,
     );
   }
+
+  checkSingleTable(parsed.rows, headerRow);
 
   const hasHeader = !headerRow.cells.some(isDateCell);
   const firstDataLine = hasHeader ? headerRow.line + 1 : 1;

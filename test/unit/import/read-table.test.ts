@@ -14,6 +14,11 @@ test.each([
   ['an empty file', Buffer.from(''), 'No columns'],
   ['a header alone', Buffer.from(HEADER), 'no rows'],
   ['an unclosed quote', Buffer.from(`${HEADER}${ROW}2026-11-25,A,1,"oh\n${ROW}`), 'Line 3'],
+  [
+    'a second table in another unit',
+    Buffer.from(HEADER + ROW + HEADER.replace('mg', 'mcg') + ROW),
+    'Line 3 starts a second table',
+  ],
   ['too many rows', Buffer.from(HEADER + ROW.repeat(MAX_ROW_COUNT + 1)), '100,000 rows'],
 ])('refuses %s', (_name, bytes, message) => {
   expect(() => readTable(bytes)).toThrow(message);
@@ -47,4 +52,8 @@ test('skips a row that an unquoted decimal comma has split', async () => {
   const { skippedRows } = await planCsv(`${HEADER}${ROW}2026-11-26,A,1,5,`);
 
   expect(skippedRows).toEqual([{ line: 3, reason: expect.stringContaining('more cells') }]);
+});
+
+test('reads past a repeated header', async () => {
+  expect((await planCsv(HEADER + ROW + HEADER + ROW)).doses).toHaveLength(2);
 });
