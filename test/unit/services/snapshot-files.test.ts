@@ -25,6 +25,18 @@ test('a file with a byte order mark and non-ASCII text is read unchanged', async
   expect(await pickSnapshotFile(files)).toEqual(snapshot);
 });
 
+test('a file in another encoding is refused', async () => {
+  const snapshot = makeSnapshot({ compounds: [makeCompound({ name: 'Caféine' })] });
+  const bytes = Buffer.from(JSON.stringify(snapshot), 'latin1');
+  const files = makeFileService({
+    name: 'a.json',
+    byteCount: bytes.length,
+    readBytes: async () => bytes,
+  });
+
+  await expect(pickSnapshotFile(files)).rejects.toThrow('UTF-8');
+});
+
 test('an oversized file is refused before it is read', async () => {
   const readBytes = jest.fn();
   const files = makeFileService({ name: 'a.json', byteCount: MAX_SNAPSHOT_BYTES + 1, readBytes });

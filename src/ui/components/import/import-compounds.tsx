@@ -65,14 +65,15 @@ function CompoundInputFields({
 
 function formatSubtitle({ compound, isNew, doseCount }: PlannedCompound): string {
   const { halfLifeHours, deletedAt, archivedAt } = compound;
-  const count = formatCount(doseCount, 'dose');
+  const count = doseCount > 0 ? formatCount(doseCount, 'dose') : null;
   if (!isNew)
     return joinDetails(
       count,
       deletedAt ? 'Deleted, with its history kept' : archivedAt && 'Archived',
     );
   if (halfLifeHours === null) return joinDetails(count, 'Not in the library');
-  return `${count}\n${formatCompoundFacts({ ...compound, halfLifeHours })}`;
+  const facts = formatCompoundFacts({ ...compound, halfLifeHours });
+  return count ? `${count}\n${facts}` : facts;
 }
 
 type ImportCompoundsProps = {
