@@ -2,7 +2,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 
 import type { ChangeContext } from '@/models/change-context';
 import type { Protocol } from '@/models/protocol/protocol';
-import { updateSchedules } from '@/storage/schedule-repository';
+import { updateProtocol } from '@/storage/protocol-repository';
 
 import { useStoreMutation } from './use-store-mutation';
 
@@ -11,13 +11,13 @@ export type ScheduleUpdate = {
   successMessage: string;
 };
 
-/** Commits a pure update of the protocol, which may remove schedule rows, with an Undo toast. */
+/** Commits a pure update of the protocol, with an Undo toast. */
 export function useScheduleMutation(
   errorDisplay?: 'toast' | 'caller',
 ): UseMutationResult<void, Error, ScheduleUpdate> {
   return useStoreMutation(
     (transaction, { update }: ScheduleUpdate, context) =>
-      updateSchedules(transaction, (protocol) => update(protocol, context)),
+      updateProtocol(transaction, (protocol) => update(protocol, context)),
     { errorDisplay, getSuccessMessage: ({ successMessage }) => successMessage },
   );
 }

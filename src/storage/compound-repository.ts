@@ -13,7 +13,6 @@ import { hasRecordedAmounts, readCompoundRecords } from './compound-view-reposit
 import { changeDoseLogs } from './dose-log-repository';
 import type { Transaction } from './engine/transaction';
 import { readCompound, updateProtocol } from './protocol-repository';
-import { updateSchedules } from './schedule-repository';
 import { addVial } from './vial-repository';
 
 export async function createCompound(
@@ -116,7 +115,7 @@ export async function deleteCompound(
   }
   const skips = await readCompoundRecords(transaction, 'doseSkips', compoundId);
   await transaction.changeRecords('doseSkips', { remove: skips });
-  await updateSchedules(transaction, (protocol) =>
+  await updateProtocol(transaction, (protocol) =>
     removeCompound(protocol, { compoundId, keepRecord: keepLogs }, today),
   );
 }

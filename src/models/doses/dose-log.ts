@@ -14,6 +14,7 @@ export const doseLogSchema = z.object({
   id: idSchema,
   compoundId: idSchema,
   vialId: idSchema.nullable().default(null),
+  /** May refer to a removed row while stored; `readSnapshot` then clears it. */
   scheduleId: idSchema.nullable().default(null),
   amount: positiveAmountSchema,
   takenAt: instantSchema,

@@ -4,7 +4,7 @@ import { checkIntegrity } from '@/models/snapshot/check-integrity';
 import type { Snapshot } from '@/models/snapshot/snapshot';
 import { deleteCompound, editCompound } from '@/storage/compound-repository';
 import type { Transaction } from '@/storage/engine/transaction';
-import { updateSchedules } from '@/storage/schedule-repository';
+import { updateProtocol } from '@/storage/protocol-repository';
 
 import {
   makeCompound,
@@ -102,20 +102,17 @@ describe('deleteCompound', () => {
   });
 });
 
-describe('updateSchedules', () => {
-  it('relinks an early log when its planned step is removed', async () => {
+describe('removing a planned step', () => {
+  it('exports its early log with the due dose and without the removed scheduleId', async () => {
     const schedules = [...makeSteppedProtocol().schedules];
     const step = schedules[1]!;
-    const doseLogs = [
-      makeDoseLog({ scheduleId: step.id, seriesId: SERIES_ID, dueDate: step.startDate }),
-    ];
+    const dueLink = { seriesId: SERIES_ID, dueDate: step.startDate };
+    const doseLogs = [makeDoseLog({ scheduleId: step.id, ...dueLink })];
     const snapshot = await commitChange(
       { ...scheduledSnapshot, schedules, doseLogs },
       (transaction) =>
-        updateSchedules(transaction, (protocol) =>
-          removePlannedStep(protocol, step, makeContext()),
-        ),
+        updateProtocol(transaction, (protocol) => removePlannedStep(protocol, step, makeContext())),
     );
-    expect(snapshot.doseLogs).toMatchObject([{ scheduleId: 'schedule-a' }]);
+    expect(snapshot.doseLogs).toMatchObject([{ scheduleId: null, ...dueLink }]);
   });
 });
