@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useDoseSheet } from '@/hooks/use-dose-sheet';
 import { useProtocol } from '@/hooks/use-protocol';
 import { useSettings } from '@/hooks/use-settings';
-import { useToast } from '@/hooks/use-toast';
 import { useToday } from '@/hooks/use-today';
 import type { HealthEntry, HealthKind } from '@/models/health/health-entry';
 import type { LocalDate } from '@/models/time/local-date';
@@ -34,7 +33,6 @@ export function DayContent({ view, onShowToday }: DayContentProps): ReactElement
   const { units } = useSettings();
   const { compounds } = useProtocol();
   const { openDoseSheet } = useDoseSheet();
-  const { hideToast } = useToast();
   const [request, setRequest] = useState<SheetRequest | null>(null);
   const [openCount, setOpenCount] = useState(0);
   const [isOpen, setIsOpen] = useState(false);
@@ -45,8 +43,6 @@ export function DayContent({ view, onShowToday }: DayContentProps): ReactElement
   const doseRowCount = agenda.doses.length + agenda.otherLogs.length;
 
   function openSheet(nextRequest: SheetRequest): void {
-    // The previous entry's Undo button would otherwise overlap the sheet's controls.
-    hideToast();
     setRequest(nextRequest);
     setOpenCount(openCount + 1);
     setIsOpen(true);

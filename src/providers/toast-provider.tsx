@@ -1,15 +1,24 @@
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { ToastContext, type ToastRequest } from '@/hooks/use-toast';
-import { Toast } from '@/ui/components/overlay';
+import { SheetOpenListenerContext, Toast } from '@/ui/components/overlay';
 
 const TIMEOUT_MS = 6000;
 const SCREEN_READER_TIMEOUT_MS = 15_000;
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [request, setRequest] = useState<ToastRequest | null>(null);
-  const api = useMemo(() => ({ showToast: setRequest, hideToast: () => setRequest(null) }), []);
+  const api = useMemo(() => ({ showToast: setRequest }), []);
+  // A toast renders above sheets, where a tap meant for a new sheet could press its Undo.
+  const hideToast = useCallback(() => setRequest(null), []);
 
   useEffect(() => {
     if (!request) return;
@@ -27,7 +36,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ToastContext value={api}>
-      {children}
+      <SheetOpenListenerContext value={hideToast}>{children}</SheetOpenListenerContext>
       {request && (
         <Toast
           message={request.message}

@@ -50,6 +50,15 @@ test.describe('a due dose', () => {
     await expect(getDoseRow(page)).toHaveAccessibleName(/10 mg left.*open$/);
   });
 
+  test('hides its Undo toast when a sheet opens', async ({ page }) => {
+    const undoButton = page.getByRole('button', { name: 'Undo' });
+    await pressButton(page, 'Log');
+    await expect(undoButton).toBeVisible();
+    await pressButton(page, 'Record another dose');
+    await expect(page.getByRole('dialog', { name: 'Which compound?' })).toBeVisible();
+    expect(await undoButton.count()).toBe(0);
+  });
+
   test('corrects the vial when its log is edited and deleted', async ({ page }) => {
     await pressButton(page, 'Log');
     await openDoseSheet(page);

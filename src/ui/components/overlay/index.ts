@@ -1,3 +1,4 @@
 export * from './dialog';
 export * from './sheet';
+export { SheetOpenListenerContext } from './sheet-context';
 export * from './toast';

@@ -5,6 +5,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import {
   useCallback,
+  useContext,
   useEffect,
   useMemo,
   useRef,
@@ -20,6 +21,7 @@ import { createStyles } from '@/ui/theme';
 import { motion, radii, spacing } from '@/ui/tokens';
 
 import { SheetBackdrop } from './sheet-backdrop';
+import { SheetOpenListenerContext } from './sheet-context';
 import { SheetLayout, type SheetContentProps } from './sheet-layout';
 import { usePortalContent } from './use-portal-content';
 
@@ -43,6 +45,7 @@ export function Sheet(props: SheetProps): ReactElement {
 function SheetModal({ isOpen, onClose, ...contentProps }: SheetProps): ReactElement {
   const topInset = useSafeAreaInsets().top + spacing.md;
   const maxHeight = useWindowDimensions().height - topInset;
+  const notifyOpen = useContext(SheetOpenListenerContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const onCloseRef = useRef(onClose);
@@ -53,6 +56,10 @@ function SheetModal({ isOpen, onClose, ...contentProps }: SheetProps): ReactElem
   useEffect(() => {
     onCloseRef.current = onClose;
   }, [onClose]);
+
+  useEffect(() => {
+    if (isOpen) notifyOpen?.();
+  }, [isOpen, notifyOpen]);
 
   const requestClose = useCallback(() => {
     if (isPresentedRef.current) onCloseRef.current();
