@@ -27,7 +27,7 @@ export function SectionHeader({
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="label" color="textMuted" tabular>
+          <AppText variant="label" color="textMuted">
             {detail}
           </AppText>
         ) : null}

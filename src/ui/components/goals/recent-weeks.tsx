@@ -36,7 +36,6 @@ export function RecentWeeks({ progress, today }: RecentWeeksProps): ReactElement
         <AppText
           variant="caption"
           color="textMuted"
-          tabular
           maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         >
           {loggedCount}
