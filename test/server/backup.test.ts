@@ -42,6 +42,16 @@ describe('storage', () => {
     await fc.assert(property, { numRuns: 20, examples: [['\u0000'], ['\ud800']] });
   });
 
+  test.each([
+    ['reordered fields', Object.fromEntries(Object.entries(makeUpload('stored')).reverse())],
+    ['an unknown field', { ...makeUpload('stored'), revision: 9 }],
+    ['indentation', Buffer.from(JSON.stringify(makeUpload('stored'), null, 2))],
+  ])('an upload with %s produces the same download', async (_name, body) => {
+    const { savedAt, snapshot } = makeUpload('stored');
+    await putBackup(body);
+    expect((await getBackup()).body).toEqual({ savedAt, revision: 1, snapshot });
+  });
+
   test('a gzip body is accepted', async () => {
     await putBackup(gzipSync(JSON.stringify(makeUpload('compressed'))), GZIP_HEADERS);
     expect((await getBackup()).body.snapshot.note).toBe('compressed');

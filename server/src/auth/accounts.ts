@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 
 import { and, eq } from 'drizzle-orm';
 
-import type { Database } from '../database/connection';
+import { runTransaction, type Database } from '../database/connection';
 import { computeExpiry, isUnexpired } from '../database/expiry';
 import { accounts, sessions } from '../database/schema';
 
@@ -14,7 +14,7 @@ export type Session = typeof sessions.$inferSelect;
 /** Creates the account of `email` if it does not exist, and returns a new token for it. */
 export async function createSession(database: Database, email: string): Promise<string> {
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     // Unlike DO NOTHING, DO UPDATE returns the existing row.
     const [account] = await transaction
       .insert(accounts)

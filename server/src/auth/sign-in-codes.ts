@@ -2,7 +2,7 @@ import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 
 import { and, eq, lt } from 'drizzle-orm';
 
-import type { Database } from '../database/connection';
+import { runTransaction, type Database } from '../database/connection';
 import { computeExpiry, isUnexpired } from '../database/expiry';
 import { signInCodes } from '../database/schema';
 import { ApiError } from '../errors';
@@ -44,7 +44,7 @@ export class SignInCodeService {
       failureCount: 0,
       expiresAt: computeExpiry(CODE_LIFETIME_MINUTES),
     };
-    await this.database.transaction(async (transaction) => {
+    await runTransaction(this.database, async (transaction) => {
       await consumeQuota(transaction, { limitName: 'mailsPerEmail', subject: emailHmac });
       await transaction
         .insert(signInCodes)
@@ -65,7 +65,7 @@ export class SignInCodeService {
     const hasAttemptsLeft = lt(signInCodes.failureCount, MAX_FAILURES_PER_CODE);
     const failureQuota: Quota = { limitName: 'failuresPerEmail', subject: emailHmac };
 
-    return this.database.transaction(async (transaction) => {
+    return runTransaction(this.database, async (transaction) => {
       await acquireQuota(transaction, failureQuota);
       const [storedCode] = await transaction
         .select()
@@ -87,7 +87,7 @@ export class SignInCodeService {
 
   private consumeClientQuota(clientAddress: string): Promise<void> {
     const subject = this.computeHmac(getClientNetwork(clientAddress));
-    return this.database.transaction((transaction) =>
+    return runTransaction(this.database, (transaction) =>
       consumeQuota(transaction, { limitName: 'requestsPerClient', subject }),
     );
   }

@@ -16,11 +16,12 @@ const ZLIB_CHUNK_BYTES = 1024 * 1024;
 const gzip = promisify(zlib.gzip);
 const gunzip = promisify(zlib.gunzip);
 
-const uploadSchema = z.object({
+const uploadSchema = z.looseObject({
   savedAt: z.iso.datetime({ offset: true }),
   baseRevision: z.int().nonnegative().lt(MAX_REVISION).nullable().default(null),
   snapshot: z.looseObject({ format: z.literal('ebbline'), version: z.int().positive() }),
 });
+type Upload = z.infer<typeof uploadSchema>;
 
 export type RawUpload = { body: Buffer; contentEncoding: string };
 
@@ -49,12 +50,29 @@ function parseJson(bytes: Buffer): unknown {
   }
 }
 
+/**
+ * Builds the response of `GET /backup`. If the request has exactly the documented fields in their
+ * documented order, the snapshot's bytes are copied, which is much faster than serializing them.
+ */
+function encodeResponse(upload: Upload, requestBytes: Buffer, revision: number): Buffer {
+  const { savedAt, baseRevision, snapshot, ...unknownFields } = upload;
+  const requestPrefix = `{"savedAt":"${savedAt}","baseRevision":${baseRevision},"snapshot":`;
+  const hasExpectedPrefix =
+    requestBytes.toString('utf8', 0, requestPrefix.length) === requestPrefix;
+  if (!hasExpectedPrefix || Object.keys(unknownFields).length > 0) {
+    return Buffer.from(JSON.stringify({ savedAt, revision, snapshot }));
+  }
+  const responsePrefix = `{"savedAt":"${savedAt}","revision":${revision},"snapshot":`;
+  return Buffer.concat([Buffer.from(responsePrefix), requestBytes.subarray(requestPrefix.length)]);
+}
+
 /** Validates an upload and encodes the response that `GET /backup` will send for it. */
-export async function prepareBackup(upload: RawUpload): Promise<PreparedBackup> {
-  const input = parseJson(await decompressBody(upload));
-  const { savedAt, baseRevision, snapshot } = parseInput(uploadSchema, input);
+export async function prepareBackup(rawUpload: RawUpload): Promise<PreparedBackup> {
+  const requestBytes = await decompressBody(rawUpload);
+  const upload = parseInput(uploadSchema, parseJson(requestBytes));
+  const { baseRevision } = upload;
   const revision = (baseRevision ?? 0) + 1;
-  const body = Buffer.from(JSON.stringify({ savedAt, revision, snapshot }));
+  const body = encodeResponse(upload, requestBytes, revision);
   const options = { level: zlib.constants.Z_BEST_SPEED, chunkSize: ZLIB_CHUNK_BYTES };
   const gzipBody = await gzip(body, options);
   return { baseRevision, revision, gzipBody, bodyHash: hash('sha256', body) };

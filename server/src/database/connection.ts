@@ -29,6 +29,19 @@ export function openDatabase(databaseUrl: string): Database {
   return drizzle(createPool(databaseUrl, QUERY_TIMEOUT_MS));
 }
 
+/** Use instead of `database.transaction`, which leaks its connection if BEGIN fails. */
+export async function runTransaction<Result>(
+  database: Database,
+  change: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle(client).transaction(change);
+  } finally {
+    client.release();
+  }
+}
+
 /** Applies pending migrations under an advisory lock, so instances can start concurrently. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const pool = createPool(databaseUrl);
