@@ -11,17 +11,15 @@ type LibrarySourceNoteProps = { entry: LibraryEntry; onUnlink: () => void };
 export function LibrarySourceNote({ entry, onUnlink }: LibrarySourceNoteProps): ReactElement {
   const cautions = formatCautions(entry);
   const midpointNote = entry.isMidpoint ? `, the middle of ${formatHalfLifeRange(entry)}` : '';
-  const sentences = [
-    `${entry.name}: ${formatDuration(entry.halfLifeHours)}${midpointNote}.`,
-    entry.measuredOn,
+  const paragraphs = [
+    `${entry.name}: ${formatDuration(entry.halfLifeHours)}${midpointNote}. ${entry.measuredOn} Not reviewed by a clinician.`,
     cautions?.message,
-    'Not reviewed by a clinician.',
   ];
   return (
     <Banner
       tone={cautions ? 'warning' : 'accent'}
       title={cautions?.title ?? 'Half-life in the library'}
-      message={sentences.filter(Boolean).join(' ')}
+      message={paragraphs.filter(Boolean).join('\n\n')}
       action={{ label: 'Unlink from library', onPress: onUnlink }}
     />
   );
