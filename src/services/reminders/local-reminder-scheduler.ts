@@ -37,10 +37,16 @@ type RecordsUpdate = (records: ReminderRecords) => ReminderRecords;
 
 const EMPTY_PLAN: ReminderPlan = { notifications: [], scheduledThrough: null };
 
-/** Android delivers an inexact alarm up to an hour late, and replanning must not cancel it. */
+/** The largest difference between two UTC offsets. */
+const MAX_DELIVERY_DELAY_MS = 26 * MS_PER_HOUR;
+
+/**
+ * A notification can be pending after its `fireAt`, and replanning must not cancel it: Android
+ * delays inexact alarms, and iOS moves a calendar trigger when the time zone changes.
+ */
 function isAwaitingDelivery({ fireAt }: NotificationPayload, now: Date): boolean {
   const delayMs = now.getTime() - Date.parse(fireAt);
-  return delayMs >= 0 && delayMs <= MS_PER_HOUR;
+  return delayMs >= 0 && delayMs <= MAX_DELIVERY_DELAY_MS;
 }
 
 function omitItem(items: readonly ReminderItem[], scheduleId: string): ReminderItem[] {

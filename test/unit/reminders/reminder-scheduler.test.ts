@@ -210,13 +210,28 @@ describe('Android alarms', () => {
 
     expect(app.system.writeCount).toBe(app.system.listAlarms().length);
   });
+});
 
-  it('are not cancelled while the system delays their delivery', async () => {
-    const app = await createSyncedHarness('android');
-    jest.setSystemTime(new Date('2027-01-07T08:20'));
+describe('a notification that is still pending after its time', () => {
+  it.each([
+    ['an inexact alarm is late', 'android', '08:20'],
+    ['a time zone change has postponed its trigger', 'ios', '13:00'],
+  ] as const)('is kept when %s', async (_cause, platform, time) => {
+    const app = await createSyncedHarness(platform);
+    jest.setSystemTime(new Date(`${TODAY}T${time}`));
 
     await app.syncReminders();
 
     expect(app.listAlarmTimes()[0]).toBe('2027-01-07T08:00');
+  });
+
+  it('is cancelled when its dose is logged', async () => {
+    const app = await createSyncedHarness('android');
+    jest.setSystemTime(new Date(`${TODAY}T08:20`));
+
+    await app.logDueDose(TODAY);
+    await app.syncReminders();
+
+    expect(app.listAlarmTimes()[0]).toBe('2027-01-08T08:00');
   });
 });
