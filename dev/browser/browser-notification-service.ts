@@ -1,6 +1,10 @@
 import { sortBy } from '@/models/collections';
-import type { PermissionState, ReminderNotification } from '@/models/reminders/reminder';
-import type { NotificationResponse, NotificationService } from '@/services/notification-service';
+import type {
+  NotificationResponse,
+  PermissionState,
+  ReminderNotification,
+} from '@/models/reminders/reminder';
+import type { NotificationService } from '@/services/notification-service';
 
 import { showNotificationBanner } from './notification-banner';
 import { NOTIFICATION_STORAGE_KEYS as KEYS } from './notification-storage-keys';

@@ -7,7 +7,12 @@ import { browserFileService } from './browser-file-service';
 import { createBrowserNotificationService } from './browser-notification-service';
 import { indexedDbStore } from './indexed-db-store';
 
+function getTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 export function createBrowserServices(): Services {
+  const launchTimeZone = getTimeZone();
   return {
     keyValueStore: indexedDbStore,
     sessionStore: browserSessionStore,
@@ -17,7 +22,7 @@ export function createBrowserServices(): Services {
     files: browserFileService,
     notifications: createBrowserNotificationService(),
     runtime: {
-      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+      hasTimeZoneChanged: () => getTimeZone() !== launchTimeZone,
       reloadApp: async () => location.reload(),
     },
     controls: browserControls,

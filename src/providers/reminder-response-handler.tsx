@@ -1,7 +1,7 @@
 import { router, useSegments } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
 
 import { useDoseSheet } from '@/hooks/use-dose-sheet';
+import { useNotificationResponses } from '@/hooks/use-notification-responses';
 import { useProtocol } from '@/hooks/use-protocol';
 import { useReminders } from '@/hooks/use-reminders';
 import { useServices } from '@/hooks/use-services';
@@ -9,7 +9,6 @@ import { useToast } from '@/hooks/use-toast';
 import { findDueDose } from '@/models/reminders/open-doses';
 import type { NotificationPayload } from '@/models/reminders/reminder';
 import { formatTime } from '@/models/time/format-date';
-import type { NotificationResponse } from '@/services/notification-service';
 
 /** Handles a tap on a reminder or on its snooze action, including one that launched the app. */
 export function ReminderResponseHandler(): null {
@@ -40,15 +39,10 @@ export function ReminderResponseHandler(): null {
     }
   }
 
-  const handleResponse = useEffectEvent(({ action, payload }: NotificationResponse) => {
+  useNotificationResponses(({ action, payload }) => {
     if (action === 'snooze') void snoozeReminder(payload);
     else openReminder(payload);
   });
-
-  useEffect(
-    () => notifications.subscribeToResponses((response) => handleResponse(response)),
-    [notifications],
-  );
 
   return null;
 }

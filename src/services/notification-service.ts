@@ -1,10 +1,9 @@
 import type {
   NotificationPayload,
+  NotificationResponse,
   PermissionState,
   ReminderNotification,
 } from '@/models/reminders/reminder';
-
-export type NotificationResponse = { action: 'open' | 'snooze'; payload: NotificationPayload };
 
 /** The operating system's local notifications. */
 export interface NotificationService {

@@ -3,7 +3,12 @@ import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
 import { makeMultiReminderSnapshot, makeReminderSnapshot } from '../support/reminder-snapshots';
 import { expect, expectAccessible, openApp, readStoredSnapshot, test } from './support';
 import { getDoseRow, openDoseSheet, pressButton } from './support/dose-sheet';
-import { advanceClockTo, getNotification, openWithReminders } from './support/notifications';
+import {
+  advanceClockTo,
+  changeSystemTimeZone,
+  getNotification,
+  openWithReminders,
+} from './support/notifications';
 
 test('the first reminder requests permission and offers exact alarms', async ({ page }) => {
   const route = '/settings/reminders?notifications=android';
@@ -110,4 +115,17 @@ test('a snoozed reminder fires again after a relaunch', async ({ page }) => {
   await advanceClockTo(page, '2027-01-07T08:15Z');
 
   await expect(getNotification(page)).toContainText('Compound A');
+});
+
+test('a reminder tapped in a new time zone opens its dose after the reload', async ({ page }) => {
+  await openWithReminders(page, makeReminderSnapshot());
+  await advanceClockTo(page, '2027-01-07T08:00Z');
+  await changeSystemTimeZone(page, 'Europe/Berlin');
+
+  await Promise.all([
+    page.waitForEvent('load'),
+    getNotification(page).getByText('Compound A').click(),
+  ]);
+
+  await expect(page.getByRole('dialog', { name: 'Compound A' })).toBeVisible();
 });

@@ -20,7 +20,7 @@ jest.mock(
 jest.mock('react-native', () => ({
   Platform: jest.requireActual('./fake-expo-notifications').fakePlatform,
 }));
-jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'app.ebbline' } } }));
+jest.mock('expo-application', () => ({ applicationId: 'app.ebbline' }));
 jest.mock('expo-intent-launcher', () => ({
   ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
   startActivityAsync: jest.fn(),

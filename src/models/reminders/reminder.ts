@@ -37,6 +37,13 @@ export const notificationPayloadSchema = z.object({
 });
 export type NotificationPayload = z.infer<typeof notificationPayloadSchema>;
 
+/** A tap on a notification, or on its snooze action. */
+export const notificationResponseSchema = z.object({
+  action: z.enum(['open', 'snooze']),
+  payload: notificationPayloadSchema,
+});
+export type NotificationResponse = z.infer<typeof notificationResponseSchema>;
+
 export type ReminderNotification = NotificationPayload & { title: string; body: string };
 
 export type ReminderStatus = {

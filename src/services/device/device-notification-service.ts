@@ -1,4 +1,4 @@
-import Constants from 'expo-constants';
+import { applicationId } from 'expo-application';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
@@ -6,12 +6,13 @@ import { Linking, Platform } from 'react-native';
 import {
   notificationPayloadSchema,
   type NotificationPayload,
+  type NotificationResponse,
   type PermissionState,
   type ReminderNotification,
 } from '@/models/reminders/reminder';
 import { SNOOZE_LABEL } from '@/models/reminders/snooze';
 
-import type { NotificationResponse, NotificationService } from '../notification-service';
+import type { NotificationService } from '../notification-service';
 
 const CHANNEL_ID = 'reminders';
 const DOSE_CATEGORY_ID = 'dose';
@@ -128,7 +129,7 @@ export function createDeviceNotificationService(): NotificationService {
     openSystemSettings: () => Linking.openSettings(),
     async openExactAlarmSettings() {
       await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
-        data: `package:${Constants.expoConfig?.android?.package}`,
+        data: `package:${applicationId}`,
       });
     },
     async listPending() {

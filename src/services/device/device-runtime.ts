@@ -3,7 +3,18 @@ import { getCalendars } from 'expo-localization';
 
 import type { Runtime } from '../runtime';
 
-export const deviceRuntime: Runtime = {
-  getTimeZone: () => getCalendars()[0].timeZone,
-  reloadApp: () => reloadAppAsync(),
-};
+function getTimeZone(): string | null {
+  return getCalendars()[0].timeZone;
+}
+
+export function createDeviceRuntime(): Runtime {
+  const launchTimeZone = getTimeZone();
+  let pendingReload: Promise<void> | undefined;
+  return {
+    hasTimeZoneChanged: () => getTimeZone() !== launchTimeZone,
+    reloadApp() {
+      pendingReload ??= reloadAppAsync();
+      return pendingReload;
+    },
+  };
+}

@@ -9,7 +9,7 @@ import { deviceControls } from './device-controls';
 import { createDeviceFileService } from './device-file-service';
 import { deviceHaptics } from './device-haptics';
 import { createDeviceNotificationService } from './device-notification-service';
-import { deviceRuntime } from './device-runtime';
+import { createDeviceRuntime } from './device-runtime';
 import { deviceSessionStore } from './device-session-store';
 
 export function createDeviceServices(): Services {
@@ -23,7 +23,7 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     files: createDeviceFileService(),
     notifications: createDeviceNotificationService(),
-    runtime: deviceRuntime,
+    runtime: createDeviceRuntime(),
     controls: deviceControls,
   };
 }

@@ -18,3 +18,11 @@ export async function advanceClockTo(page: Page, time: string) {
   await page.clock.setSystemTime(time);
   await page.clock.runFor(1000);
 }
+
+/** Makes the page report `timeZone` as the system's zone until it reloads. `Date` is unaffected. */
+export async function changeSystemTimeZone(page: Page, timeZone: string) {
+  await page.evaluate((timeZone) => {
+    const options = { ...Intl.DateTimeFormat().resolvedOptions(), timeZone };
+    Intl.DateTimeFormat.prototype.resolvedOptions = () => options;
+  }, timeZone);
+}
