@@ -2,7 +2,6 @@ import type { Compound } from '@/models/protocol/compound';
 import {
   archiveCompound,
   pauseCompound,
-  resolveCompoundDoseSteps,
   resumeCompound,
   unarchiveCompound,
 } from '@/models/protocol/compound-changes';
@@ -18,7 +17,6 @@ import { useDialog } from './use-dialog';
 import { useScheduleMutation } from './use-schedule-mutation';
 import { useStepResolution } from './use-step-resolution';
 import { useStoreMutation } from './use-store-mutation';
-import { useToday } from './use-today';
 
 type StatusChange = (protocol: Protocol, compoundId: string, today: LocalDate) => Protocol;
 
@@ -32,7 +30,6 @@ type CompoundActions = {
 
 export function useCompoundActions(compound: Compound): CompoundActions {
   const { id: compoundId, name, archivedAt, pauses } = compound;
-  const today = useToday();
   const { requestChoice } = useDialog();
   const requestStepResolution = useStepResolution();
   const statusMutation = useScheduleMutation();
@@ -47,40 +44,27 @@ export function useCompoundActions(compound: Compound): CompoundActions {
     });
   }
 
-  async function restartCompound(
-    change: StatusChange,
-    from: LocalDate,
-    successMessage: string,
-  ): Promise<void> {
-    const resolution = await requestStepResolution(compound, from);
-    if (!resolution) return;
-    statusMutation.mutate({
-      update: (protocol, context) =>
-        resolveCompoundDoseSteps(
-          change(protocol, compoundId, context.today),
-          { compoundId, from, resolution },
-          context,
-        ),
+  async function restartCompound(change: StatusChange, successMessage: string): Promise<void> {
+    const update = await requestStepResolution(
+      (protocol, today) => change(protocol, compoundId, today),
       successMessage,
-    });
+    );
+    if (update) statusMutation.mutate(update);
   }
 
   function getRestartAction(): ButtonAction | null {
-    const pause = findOpenPause(pauses, 'manual');
     if (archivedAt !== null) {
-      // An open pause spans the archived days, so the steps are resolved once, on resuming.
-      const from = pause ? today : archivedAt;
       return {
         label: 'Bring back',
         icon: 'undo',
-        onPress: () => restartCompound(unarchiveCompound, from, `${name} is back`),
+        onPress: () => restartCompound(unarchiveCompound, `${name} is back`),
       };
     }
-    if (!pause) return null;
+    if (!findOpenPause(pauses, 'manual')) return null;
     return {
       label: 'Resume',
       icon: 'resume',
-      onPress: () => restartCompound(resumeCompound, pause.from, `${name} resumed`),
+      onPress: () => restartCompound(resumeCompound, `${name} resumed`),
     };
   }
 

@@ -1,5 +1,3 @@
-import { resolveCompoundDoseSteps } from '@/models/protocol/compound-changes';
-import type { StepResolution } from '@/models/protocol/dose-steps';
 import type { Stack } from '@/models/protocol/stack';
 import {
   applyStackChange,
@@ -7,15 +5,12 @@ import {
   type StackChange,
 } from '@/models/protocol/stack-changes';
 import { formatStackEffects } from '@/models/stacks/format-stack';
-import type { LocalDate } from '@/models/time/local-date';
 
 import { useDialog } from './use-dialog';
 import { useProtocol } from './use-protocol';
 import { useScheduleMutation, type ScheduleUpdate } from './use-schedule-mutation';
 import { useStepResolution } from './use-step-resolution';
 import { useToday } from './use-today';
-
-type StepRequest = { compoundId: string; from: LocalDate; resolution: StepResolution };
 
 /** A promise of a boolean resolves to false if the user cancels a question. */
 type StackActions = {
@@ -33,25 +28,14 @@ export function useStackActions(): StackActions {
   const mutation = useScheduleMutation();
   const formMutation = useScheduleMutation('caller');
 
-  /** Asks about the dose steps of each resuming compound. Resolves to `null` on cancel. */
-  async function prepareUpdate(
+  function prepareUpdate(
     change: StackChange,
     successMessage: string,
   ): Promise<ScheduleUpdate | null> {
-    const stepRequests: StepRequest[] = [];
-    for (const { compound, from } of getStackEffects(protocol, change, today).closedPauses) {
-      const resolution = await requestStepResolution(compound, from);
-      if (!resolution) return null;
-      stepRequests.push({ compoundId: compound.id, from, resolution });
-    }
-    return {
+    return requestStepResolution(
+      (currentProtocol, date) => applyStackChange(currentProtocol, change, date),
       successMessage,
-      update: (storedProtocol, context) =>
-        stepRequests.reduce(
-          (result, request) => resolveCompoundDoseSteps(result, request, context),
-          applyStackChange(storedProtocol, change, context.today),
-        ),
-    };
+    );
   }
 
   async function saveStack(stack: Stack): Promise<boolean> {

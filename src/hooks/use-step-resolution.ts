@@ -1,40 +1,40 @@
-import type { Compound } from '@/models/protocol/compound';
-import { listCompoundDoseSteps } from '@/models/protocol/compound-changes';
 import type { StepResolution } from '@/models/protocol/dose-steps';
 import { formatDoseStep } from '@/models/protocol/format-schedule';
+import type { Protocol } from '@/models/protocol/protocol';
+import { listResumptions, resolveResumption, type Resumption } from '@/models/protocol/resumption';
 import { formatCount } from '@/models/text';
-import { countDaysBetween, type LocalDate } from '@/models/time/local-date';
+import type { LocalDate } from '@/models/time/local-date';
 
 import { useDialog } from './use-dialog';
 import { useProtocol } from './use-protocol';
+import type { ScheduleUpdate } from './use-schedule-mutation';
 import { useToday } from './use-today';
 
-type RequestStepResolution = (
-  compound: Compound,
-  pausedFrom: LocalDate,
-) => Promise<StepResolution | null>;
+type PrepareUpdate = (
+  applyChange: (protocol: Protocol, today: LocalDate) => Protocol,
+  successMessage: string,
+) => Promise<ScheduleUpdate | null>;
 
 /**
- * Returns the function that asks what happens to a resuming compound's dose steps from `pausedFrom`
- * on. It resolves to `keep` without asking if no step is affected, and to `null` on cancel.
+ * Returns the function that asks about the dose steps of each compound that `applyChange` resumes.
+ * It resolves to the update that applies the change and the answers, or to `null` on cancel.
  */
-export function useStepResolution(): RequestStepResolution {
+export function useStepResolution(): PrepareUpdate {
   const protocol = useProtocol();
   const today = useToday();
   const { requestChoice } = useDialog();
 
-  return async (compound, pausedFrom) => {
-    const steps = listCompoundDoseSteps(protocol, compound.id, pausedFrom);
-    const dayCount = countDaysBetween(pausedFrom, today);
-    if (steps.length === 0 || dayCount <= 0) return { action: 'keep' };
-
+  function requestResolution(resumption: Resumption): Promise<StepResolution | null> {
+    const { compound, dayCount, steps, hasEndDate } = resumption;
     const duration = formatCount(dayCount, 'day');
-    const stepLines = steps.map((step) => formatDoseStep(step, compound.doseUnit, today));
+    const lines = [
+      `${compound.name} was paused for ${duration}. You planned:`,
+      ...steps.map((step) => formatDoseStep(step, compound.doseUnit, today)),
+    ];
+    if (hasEndDate) lines.push('A shift moves the end date too.');
     return requestChoice<StepResolution>({
       title: 'What about your planned steps?',
-      message: [`${compound.name} was paused for ${duration}. You planned:`, ...stepLines].join(
-        '\n',
-      ),
+      message: lines.join('\n'),
       choices: [
         { value: { action: 'keep' }, label: 'Keep the dates', variant: 'secondary' },
         {
@@ -45,5 +45,23 @@ export function useStepResolution(): RequestStepResolution {
         { value: { action: 'drop' }, label: 'Drop the steps', variant: 'secondary' },
       ],
     });
+  }
+
+  return async (applyChange, successMessage) => {
+    const answers: { resumption: Resumption; resolution: StepResolution }[] = [];
+    for (const resumption of listResumptions(protocol, applyChange(protocol, today), today)) {
+      const resolution = await requestResolution(resumption);
+      if (!resolution) return null;
+      answers.push({ resumption, resolution });
+    }
+    return {
+      successMessage,
+      update: (storedProtocol, context) =>
+        answers.reduce(
+          (result, { resumption, resolution }) =>
+            resolveResumption(result, resumption, resolution, context),
+          applyChange(storedProtocol, context.today),
+        ),
+    };
   };
 }

@@ -1,13 +1,8 @@
-import type { ChangeContext } from '../change-context';
-import { sortBy } from '../collections';
 import { UserFacingError } from '../errors';
 import type { LocalDate } from '../time/local-date';
 import type { Compound } from './compound';
-import { listDoseSteps, resolveDoseSteps, type StepResolution } from './dose-steps';
 import { closePause, openPause } from './pause';
 import { findCompound, type Protocol } from './protocol';
-import type { Schedule } from './schedule';
-import { groupSeries } from './series';
 
 export function updateCompound(
   protocol: Protocol,
@@ -56,31 +51,6 @@ export function unarchiveCompound(
     const archivedPauses = openPause(pauses, 'archive', archivedAt);
     return { archivedAt: null, pauses: closePause(archivedPauses, 'archive', today) };
   });
-}
-
-/** Lists the dose steps of all of a compound's series from `from` on, earliest first. */
-export function listCompoundDoseSteps(
-  protocol: Protocol,
-  compoundId: string,
-  from: LocalDate,
-): Schedule[] {
-  const allSeries = [...groupSeries(protocol, compoundId).values()];
-  return sortBy(
-    allSeries.flatMap((series) => listDoseSteps(series, from)),
-    (step) => step.startDate,
-  );
-}
-
-/** Applies `resolveDoseSteps` to all of a compound's series. */
-export function resolveCompoundDoseSteps(
-  protocol: Protocol,
-  { compoundId, ...request }: { compoundId: string; from: LocalDate; resolution: StepResolution },
-  context: ChangeContext,
-): Protocol {
-  return [...groupSeries(protocol, compoundId).keys()].reduce(
-    (result, seriesId) => resolveDoseSteps(result, { seriesId, ...request }, context),
-    protocol,
-  );
 }
 
 /** Removes a compound's schedules and stack memberships, and its record unless `keepRecord`. */

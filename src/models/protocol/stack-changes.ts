@@ -1,18 +1,12 @@
 import type { LocalDate } from '../time/local-date';
 import type { Compound } from './compound';
 import { isCompoundRunning } from './due-doses';
-import { findOpenPause } from './pause';
 import type { Protocol } from './protocol';
-import { isStoppedByStacks, syncStackPause, type Stack } from './stack';
+import { syncStackPause, type Stack } from './stack';
 
 export type StackChange = { kind: 'save'; stack: Stack } | { kind: 'delete'; stack: Stack };
 
-export type StackEffects = {
-  startedCompounds: Compound[];
-  stoppedCompounds: Compound[];
-  /** Includes compounds that remain paused or archived for another reason. */
-  closedPauses: { compound: Compound; from: LocalDate }[];
-};
+export type StackEffects = { startedCompounds: Compound[]; stoppedCompounds: Compound[] };
 
 function getChangedStacks(stacks: readonly Stack[], { kind, stack }: StackChange): Stack[] {
   const otherStacks = stacks.filter(({ id }) => id !== stack.id);
@@ -37,16 +31,12 @@ export function getStackEffects(
   today: LocalDate,
 ): StackEffects {
   const stacks = getChangedStacks(protocol.stacks, change);
-  const effects: StackEffects = { startedCompounds: [], stoppedCompounds: [], closedPauses: [] };
+  const effects: StackEffects = { startedCompounds: [], stoppedCompounds: [] };
   for (const compound of protocol.compounds) {
     const wasRunning = isCompoundRunning(compound, today);
     const isRunning = isCompoundRunning(syncStackPause(compound, stacks, today), today);
     if (!wasRunning && isRunning) effects.startedCompounds.push(compound);
     if (wasRunning && !isRunning) effects.stoppedCompounds.push(compound);
-    const pause = findOpenPause(compound.pauses, 'stack');
-    if (pause && !isStoppedByStacks(compound.id, stacks)) {
-      effects.closedPauses.push({ compound, from: pause.from });
-    }
   }
   return effects;
 }
