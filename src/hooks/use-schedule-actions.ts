@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import type { ScheduleChangeMode } from '@/models/compounds/schedule-change-form';
 import type { Compound } from '@/models/protocol/compound';
 import { removePlannedStep } from '@/models/protocol/dose-steps';
 import { formatDoseStep } from '@/models/protocol/format-schedule';
@@ -15,8 +16,7 @@ import { useScheduleMutation } from './use-schedule-mutation';
 import { useToday } from './use-today';
 
 type ScheduleActions = {
-  openChangeForm: (row: Schedule) => void;
-  openStepForm: (row: Schedule) => void;
+  openChangeForm: (row: Schedule, mode: ScheduleChangeMode) => void;
   openStepOptions: (row: Schedule) => Promise<void>;
   requestEnd: (row: Schedule) => Promise<void>;
 };
@@ -27,12 +27,8 @@ export function useScheduleActions(compound: Compound): ScheduleActions {
   const { requestChoice } = useDialog();
   const { mutate } = useScheduleMutation();
 
-  function openChangeForm(row: Schedule): void {
-    router.push(getCompoundRoute(compound.id, 'schedule', { scheduleId: row.id }));
-  }
-
-  function openStepForm(row: Schedule): void {
-    router.push(getCompoundRoute(compound.id, 'schedule', { scheduleId: row.id, mode: 'step' }));
+  function openChangeForm(row: Schedule, mode: ScheduleChangeMode): void {
+    router.push(getCompoundRoute(compound.id, 'schedule', { scheduleId: row.id, mode }));
   }
 
   async function openStepOptions(row: Schedule): Promise<void> {
@@ -46,7 +42,7 @@ export function useScheduleActions(compound: Compound): ScheduleActions {
       title: formatDoseStep(row, compound.doseUnit, today),
       choices,
     });
-    if (choice === 'change') openChangeForm(row);
+    if (choice === 'change') openChangeForm(row, 'editStep');
     if (choice === 'remove') {
       mutate({
         update: (current, context) => removePlannedStep(current, row, context),
@@ -76,5 +72,5 @@ export function useScheduleActions(compound: Compound): ScheduleActions {
     });
   }
 
-  return { openChangeForm, openStepForm, openStepOptions, requestEnd };
+  return { openChangeForm, openStepOptions, requestEnd };
 }

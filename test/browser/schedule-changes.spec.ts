@@ -111,6 +111,14 @@ test.describe('with steps planned for January 15 and February 1', () => {
     await expect(getTimeline(page)).toContainText(/0.25 mgNow.*Jan 25 – Feb 10/);
   });
 
+  test('a planned step can be moved to another day', async ({ page }) => {
+    await getButton(page, 'Options for 0.5 mg from Jan 15').click();
+    await getButton(page, 'Change step').click();
+    await page.getByLabel('Applies from').fill('2027-01-22');
+    await saveForm(page);
+    await expect(getTimeline(page)).toContainText(/Jan 1 – Jan 21.*0.5 mg.*Jan 22 – Jan 31/);
+  });
+
   test('a planned step can be removed', async ({ page }) => {
     await getButton(page, 'Options for 0.5 mg from Jan 15').click();
     await getButton(page, 'Remove step').click();

@@ -4,7 +4,13 @@ import { formatAmount } from '../amounts/amount';
 import { createNumberTextSchema } from '../amounts/number-text-schema';
 import { parseNumber } from '../amounts/parse-number';
 import type { ChangeContext } from '../change-context';
-import { listDoseSteps, resolveDoseSteps, type StepResolution } from '../protocol/dose-steps';
+import {
+  getEarliestStartDate,
+  listDoseSteps,
+  movePlannedStep,
+  resolveDoseSteps,
+  type StepResolution,
+} from '../protocol/dose-steps';
 import { dayCountSchema } from '../protocol/frequency';
 import type { Protocol } from '../protocol/protocol';
 import type { Routine } from '../protocol/routine';
@@ -25,12 +31,19 @@ import {
   type ScheduleFormValues,
 } from './schedule-form';
 
+/**
+ * - `change` applies the edited fields from the chosen date.
+ * - `addStep` starts with an empty dose, and sets only the dose.
+ * - `editStep` moves a planned row to the chosen date, then applies the edited fields.
+ */
+export const scheduleChangeModeSchema = z.enum(['change', 'addStep', 'editStep']).catch('change');
+export type ScheduleChangeMode = z.infer<typeof scheduleChangeModeSchema>;
+
 export type ScheduleChangeSource = {
   series: Series;
   /** The row that prefills the form. Only the fields that the user changes from it are applied. */
   row: Schedule;
-  /** A dose step starts with an empty dose, and always sets the dose. */
-  isDoseStep: boolean;
+  mode: ScheduleChangeMode;
   today: LocalDate;
 };
 
@@ -41,22 +54,26 @@ export type ScheduleChangeValues = ScheduleFormValues & {
 };
 
 export type ScheduleEdit = ScheduleChange &
-  Pick<Schedule, 'endDate' | 'reminderOn'> & { resolution: StepResolution };
+  Pick<Schedule, 'endDate' | 'reminderOn'> & {
+    resolution: StepResolution;
+    /** The planned row that moves to `from`, if any. */
+    movedRowId: string | null;
+  };
 
 export function getScheduleChangeValues({
   series,
   row,
-  isDoseStep,
+  mode,
   today,
 }: ScheduleChangeSource): ScheduleChangeValues {
   const firstDate = getLaterDate(row.startDate, today);
   const { startDate: lastStartDate, endDate } = series.at(-1) ?? row;
   const nextFreeDate = addDays(getLaterDate(lastStartDate, today), 1);
   const stepDate = getEarlierDate(nextFreeDate, endDate ?? nextFreeDate);
-  const values = getScheduleValues(isDoseStep ? stepDate : firstDate, row);
+  const values = getScheduleValues(mode === 'addStep' ? stepDate : firstDate, row);
   return {
     ...values,
-    doseAmount: isDoseStep ? '' : values.doseAmount,
+    doseAmount: mode === 'addStep' ? '' : values.doseAmount,
     endDate,
     restartsCycle: false,
     restartsInterval: false,
@@ -66,7 +83,24 @@ export function getScheduleChangeValues({
 
 /** Returns `source` with the row that a change from `date` modifies. */
 export function getSourceOn(source: ScheduleChangeSource, date: LocalDate): ScheduleChangeSource {
+  if (source.mode === 'editStep') return source;
   return { ...source, row: findRowFrom(source.series, date) ?? source.row };
+}
+
+/** A step moves between its adjacent rows; any other change applies within the series. */
+export function getChangeDateLimits({ series, row, mode, today }: ScheduleChangeSource): {
+  minimumDate: LocalDate;
+  maximumDate?: LocalDate;
+} {
+  return mode === 'editStep'
+    ? {
+        minimumDate: getEarliestStartDate(series, row, today),
+        maximumDate: row.endDate ?? undefined,
+      }
+    : {
+        minimumDate: getLaterDate(today, series[0]?.startDate ?? today),
+        maximumDate: series.at(-1)?.endDate ?? undefined,
+      };
 }
 
 /** Sets the change date. Each field that the user has not edited takes its value on that date. */
@@ -75,7 +109,7 @@ export function setChangeDate(
   values: ScheduleFormValues,
   startDate: LocalDate,
 ): Partial<ScheduleFormValues> {
-  if (source.isDoseStep) return { startDate };
+  if (source.mode !== 'change') return { startDate };
   const oldValues = getScheduleValues(values.startDate, source.row);
   const newValues = getScheduleValues(startDate, getSourceOn(source, startDate).row);
   const uneditedNames = (Object.keys(oldValues) as (keyof ScheduleFormValues)[]).filter(
@@ -84,17 +118,17 @@ export function setChangeDate(
   return Object.fromEntries(uneditedNames.map((name) => [name, newValues[name]]));
 }
 
-export function getPrefilledDose({ row, isDoseStep }: ScheduleChangeSource): string | undefined {
-  return isDoseStep ? undefined : formatAmount(row.doseAmount);
+export function getPrefilledDose({ row, mode }: ScheduleChangeSource): string | undefined {
+  return mode === 'addStep' ? undefined : formatAmount(row.doseAmount);
 }
 
 function listStepsAfterDose(
-  { series, row, isDoseStep }: ScheduleChangeSource,
+  { series, row, mode }: ScheduleChangeSource,
   doseAmount: number,
   from: LocalDate,
 ): Schedule[] {
-  const setsDose = isDoseStep || doseAmount !== row.doseAmount;
-  return setsDose ? listDoseSteps(series, addDays(from, 1)) : [];
+  const setsDose = mode === 'addStep' || doseAmount !== row.doseAmount;
+  return setsDose ? listDoseSteps(series, addDays(getLaterDate(from, row.startDate), 1)) : [];
 }
 
 /** Lists the dose steps that the user must keep, shift or drop because `values` changes the dose. */
@@ -119,7 +153,7 @@ export function createScheduleChangeSchema(
   source: ScheduleChangeSource,
   routines: readonly Routine[],
 ): z.ZodType<ScheduleEdit> {
-  const { row, isDoseStep, today } = source;
+  const { row, mode, today } = source;
   const optionsSchema = z.object({
     startDate: z.string().refine((date) => date >= today, PAST_DATE_MESSAGE),
     restartsCycle: z.boolean(),
@@ -141,10 +175,11 @@ export function createScheduleChangeSchema(
         return z.NEVER;
       }
 
-      const changes = isDoseStep ? { doseAmount } : diffSchedule(row, input);
+      const changes = mode === 'addStep' ? { doseAmount } : diffSchedule(row, input);
       if (input.restartsCycle) changes.cycleAnchor = from;
       if (input.restartsInterval && !input.followsRoutine) changes.intervalAnchor = from;
-      return { seriesId: row.seriesId, from, changes, endDate, reminderOn, resolution };
+      const movedRowId = mode === 'editStep' && from !== row.startDate ? row.id : null;
+      return { seriesId: row.seriesId, from, changes, endDate, reminderOn, resolution, movedRowId };
     });
 }
 
@@ -153,8 +188,12 @@ export function applyScheduleEdit(
   edit: ScheduleEdit,
   context: ChangeContext,
 ): Protocol {
-  const { seriesId, from, endDate, reminderOn, resolution } = edit;
-  let result = setScheduleEnd(protocol, seriesId, endDate, context);
+  const { seriesId, from, endDate, reminderOn, resolution, movedRowId } = edit;
+  let result = protocol;
+  if (movedRowId !== null) {
+    result = movePlannedStep(result, { id: movedRowId, seriesId, startDate: from }, context);
+  }
+  result = setScheduleEnd(result, seriesId, endDate, context);
   result = resolveDoseSteps(result, { seriesId, from: addDays(from, 1), resolution }, context);
   result = changeSchedule(result, edit, context);
   return setScheduleReminder(result, seriesId, reminderOn);

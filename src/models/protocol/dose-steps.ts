@@ -1,10 +1,17 @@
 import type { ChangeContext } from '../change-context';
 import { UserFacingError } from '../errors';
-import { addDays, type LocalDate } from '../time/local-date';
+import { addDays, getLaterDate, type LocalDate } from '../time/local-date';
 import type { Protocol } from './protocol';
 import type { Schedule } from './schedule';
 import { diffSchedule, DOSING_FIELDS, ROUTINE_FIELDS } from './schedule-details';
-import { hasSameFields, mergeRows, splitSeries, updateSeries, type Series } from './series';
+import {
+  endsBefore,
+  hasSameFields,
+  mergeRows,
+  splitSeries,
+  updateSeries,
+  type Series,
+} from './series';
 
 export type StepResolution = { action: 'keep' | 'drop' } | { action: 'shift'; dayCount: number };
 
@@ -86,5 +93,42 @@ export function removePlannedStep(
       rows.push({ ...row, ...Object.fromEntries(revertedFields) });
     }
     return mergeRedundantRows(rows, step.startDate);
+  });
+}
+
+/** Returns the earliest date to which `step` can move without replacing the row before it. */
+export function getEarliestStartDate(series: Series, step: Schedule, today: LocalDate): LocalDate {
+  const previousRow = series[series.indexOf(step) - 1];
+  return previousRow ? getLaterDate(addDays(previousRow.startDate, 1), today) : today;
+}
+
+/** Moves the start of a future row, and with it each cycle or interval that counts from it. */
+export function movePlannedStep(
+  protocol: Protocol,
+  { id, seriesId, startDate }: Pick<Schedule, 'id' | 'seriesId' | 'startDate'>,
+  { today }: ChangeContext,
+): Protocol {
+  return updateSeries(protocol, seriesId, (series) => {
+    const stepIndex = series.findIndex((row) => row.id === id);
+    const step = series[stepIndex];
+    if (!step || step.startDate < today) {
+      throw new UserFacingError('Only a step that hasn’t started can be moved.');
+    }
+    if (startDate < getEarliestStartDate(series, step, today) || endsBefore(step, startDate)) {
+      throw new UserFacingError('Choose a day between the steps before and after this one.');
+    }
+
+    const moveDate = (date: LocalDate): LocalDate => (date === step.startDate ? startDate : date);
+    return series.map((row, index) => {
+      if (index === stepIndex - 1) return { ...row, endDate: addDays(startDate, -1) };
+      if (index < stepIndex) return row;
+      return {
+        ...row,
+        startDate: moveDate(row.startDate),
+        enteredOn: getEarlierDate(row.enteredOn, today),
+        cycleAnchor: moveDate(row.cycleAnchor),
+        intervalAnchor: row.followsRoutine ? row.intervalAnchor : moveDate(row.intervalAnchor),
+      };
+    });
   });
 }

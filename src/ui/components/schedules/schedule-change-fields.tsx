@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatUnit, type DoseUnit } from '@/models/amounts/dose-unit';
 import {
+  getChangeDateLimits,
   getPrefilledDose,
   listAffectedSteps,
   setChangeDate,
@@ -11,7 +12,6 @@ import {
 import { getCycleLength } from '@/models/protocol/cycle';
 import { formatDoseStep } from '@/models/protocol/format-schedule';
 import type { Routine } from '@/models/protocol/routine';
-import { getLaterDate } from '@/models/time/local-date';
 import { AppText, Section } from '@/ui/components/base';
 import {
   bindField,
@@ -112,19 +112,22 @@ function RestartFields({
 
 export function ScheduleChangeFields(props: ScheduleChangeFieldsProps): ReactElement {
   const { fields, source, doseUnit, routines } = props;
-  const { series, isDoseStep, today } = source;
+  const isNewStep = source.mode === 'addStep';
   return (
     <>
       <FormCard>
         <DateField
           label="Applies from"
-          hint="Earlier days stay as they are."
-          minimumDate={getLaterDate(today, series[0]?.startDate ?? today)}
-          maximumDate={series.at(-1)?.endDate ?? undefined}
+          hint={
+            source.mode === 'editStep'
+              ? 'Choose another day to move this step.'
+              : 'Earlier days stay as they are.'
+          }
+          {...getChangeDateLimits(source)}
           {...bindField(fields, 'startDate')}
           onChange={(date) => fields.setValues(setChangeDate(source, fields.values, date))}
         />
-        {isDoseStep ? (
+        {isNewStep ? (
           <NumberField
             label="Dose"
             unit={formatUnit(doseUnit)}
@@ -140,7 +143,7 @@ export function ScheduleChangeFields(props: ScheduleChangeFieldsProps): ReactEle
           />
         )}
       </FormCard>
-      {!isDoseStep && <RestartFields {...props} />}
+      {!isNewStep && <RestartFields {...props} />}
       <LaterStepsSection {...props} />
     </>
   );

@@ -4,6 +4,7 @@ import {
   applyScheduleEdit,
   createScheduleChangeSchema,
   getScheduleChangeValues,
+  getSourceOn,
   setChangeDate,
   type ScheduleChangeValues,
 } from '@/models/compounds/schedule-change-form';
@@ -20,7 +21,7 @@ import {
 const TODAY = '2027-01-07';
 
 function openForm({ schedules }: Protocol, overrides: Partial<ScheduleChangeValues>) {
-  const source = { series: schedules, row: schedules[0]!, isDoseStep: false, today: TODAY };
+  const source = { series: schedules, row: schedules[0]!, mode: 'change' as const, today: TODAY };
   return {
     source,
     schema: createScheduleChangeSchema(source, []),
@@ -96,4 +97,55 @@ it('restarts the cycle on request', () => {
     TODAY,
     '2027-01-17',
   ]);
+});
+
+describe('editing a planned step', () => {
+  function saveStep(
+    protocol: Protocol,
+    rowIndex: number,
+    startDate: string,
+    overrides: Partial<ScheduleChangeValues> = {},
+  ) {
+    const series = protocol.schedules;
+    const source = { series, row: series[rowIndex]!, mode: 'editStep' as const, today: TODAY };
+    const initialValues = getScheduleChangeValues(source);
+    const edit = createScheduleChangeSchema(getSourceOn(source, startDate), []).parse({
+      ...initialValues,
+      ...setChangeDate(source, initialValues, startDate),
+      ...overrides,
+    });
+    return applyScheduleEdit(protocol, edit, makeContext());
+  }
+
+  it.each([TODAY, '2027-01-15', '2027-01-31'])('moves it to %s', (startDate) => {
+    expect(listStepDoses(saveStep(makeSteppedProtocol(), 1, startDate))).toEqual([
+      ['2027-01-01', 0.25],
+      [startDate, 0.5],
+      ['2027-02-01', 1],
+    ]);
+  });
+
+  it('changes its date and its dose together', () => {
+    const protocol = saveStep(makeSteppedProtocol(), 2, '2027-01-25', { doseAmount: '0.75' });
+    expect(listStepDoses(protocol).slice(2)).toEqual([['2027-01-25', 0.75]]);
+  });
+
+  it.each([
+    [1, '2027-02-01'],
+    [2, '2027-01-15'],
+  ])('rejects moving row %i onto the adjacent step of %s', (rowIndex, startDate) => {
+    expect(() => saveStep(makeSteppedProtocol(), rowIndex, startDate)).toThrow('between the steps');
+  });
+
+  it('moves the cycle and the interval with the start of a schedule', () => {
+    const schedule = makeSchedule({
+      startDate: '2027-01-20',
+      frequency: 'everyNDays',
+      intervalDays: 3,
+      cycleOnDays: 4,
+      cycleOffDays: 30,
+    });
+    const protocol = saveStep(makeProtocol({ schedules: [schedule] }), 0, '2027-01-10');
+    expect(listDueDates(protocol, TODAY, '2027-01-31')).toEqual(['2027-01-10', '2027-01-13']);
+  });
 });

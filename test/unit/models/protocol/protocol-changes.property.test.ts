@@ -12,6 +12,7 @@ import {
 } from '@/models/protocol/compound-changes';
 import { getCyclePosition } from '@/models/protocol/cycle';
 import {
+  movePlannedStep,
   removePlannedStep,
   resolveDoseSteps,
   type StepResolution,
@@ -44,6 +45,7 @@ const operationArbitrary = fc.record({
     'change',
     'end',
     'resolve',
+    'move',
     'remove',
     'pause',
     'resume',
@@ -107,6 +109,10 @@ function applyOperation(
       return setScheduleEnd(protocol, seriesId, addDays(from, -1), context);
     case 'resolve':
       return resolveDoseSteps(protocol, { seriesId, from, resolution }, context);
+    case 'move': {
+      const row = protocol.schedules[rowIndex % protocol.schedules.length]!;
+      return movePlannedStep(protocol, { ...row, startDate: from }, context);
+    }
     case 'remove':
       return removePlannedStep(
         protocol,

@@ -36,8 +36,7 @@ import { VialsSection } from '@/ui/components/vials/vials-section';
 function SchedulesSection({ compound }: { compound: Compound }): ReactElement {
   const protocol = useProtocol();
   const today = useToday();
-  const { openChangeForm, openStepForm, openStepOptions, requestEnd } =
-    useScheduleActions(compound);
+  const { openChangeForm, openStepOptions, requestEnd } = useScheduleActions(compound);
   const timelines = buildTimelines(protocol, compound.id, today);
   return (
     <Section
@@ -56,8 +55,8 @@ function SchedulesSection({ compound }: { compound: Compound }): ReactElement {
           compound={compound}
           routineName={protocol.routines.find(({ id }) => id === timeline.row.routineId)?.name}
           today={today}
-          onChange={() => openChangeForm(timeline.row)}
-          onAddStep={() => openStepForm(timeline.row)}
+          onChange={() => openChangeForm(timeline.row, 'change')}
+          onAddStep={() => openChangeForm(timeline.row, 'addStep')}
           onEnd={() => requestEnd(timeline.row)}
           onOpenStepOptions={openStepOptions}
         />

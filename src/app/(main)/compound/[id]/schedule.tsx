@@ -11,6 +11,8 @@ import {
   createScheduleChangeSchema,
   getScheduleChangeValues,
   getSourceOn,
+  scheduleChangeModeSchema,
+  type ScheduleChangeMode,
   type ScheduleChangeSource,
 } from '@/models/compounds/schedule-change-form';
 import { createScheduleFormSchema, getScheduleValues } from '@/models/compounds/schedule-form';
@@ -21,6 +23,12 @@ import { CompoundBoundary, MissingRecordScreen } from '@/providers/compound-boun
 import { FormCard, FormScreen } from '@/ui/components/form';
 import { ScheduleChangeFields } from '@/ui/components/schedules/schedule-change-fields';
 import { ScheduleFields } from '@/ui/components/schedules/schedule-fields';
+
+const MODE_TEXTS: Record<ScheduleChangeMode, { title: string; successMessage: string }> = {
+  change: { title: 'Change schedule', successMessage: 'Schedule saved' },
+  addStep: { title: 'New dose step', successMessage: 'Dose step added' },
+  editStep: { title: 'Change step', successMessage: 'Step saved' },
+};
 
 function NewScheduleForm({ compound }: { compound: Compound }): ReactElement {
   const { routines } = useProtocol();
@@ -55,23 +63,19 @@ function ScheduleChangeForm({
   const { routines } = useProtocol();
   const { mutateAsync } = useScheduleMutation('caller');
   const closeForm = (): void => returnToCompound(compound.id);
+  const { title, successMessage } = MODE_TEXTS[source.mode];
   const form = useScreenForm({
     initialValues: getScheduleChangeValues(source),
     schema: ({ startDate }) => createScheduleChangeSchema(getSourceOn(source, startDate), routines),
     onSave: (edit) =>
       mutateAsync({
         update: (protocol, context) => applyScheduleEdit(protocol, edit, context),
-        successMessage: source.isDoseStep ? 'Dose step added' : 'Schedule saved',
+        successMessage,
       }),
     onSaved: closeForm,
   });
   return (
-    <FormScreen
-      title={source.isDoseStep ? 'New dose step' : 'Change schedule'}
-      subtitle={compound.name}
-      form={form}
-      onBack={closeForm}
-    >
+    <FormScreen title={title} subtitle={compound.name} form={form} onBack={closeForm}>
       <ScheduleChangeFields
         fields={form}
         source={getSourceOn(source, form.values.startDate)}
@@ -82,9 +86,9 @@ function ScheduleChangeForm({
   );
 }
 
-/** Adds a schedule. With `scheduleId` it changes that row's series, or adds a dose step to it. */
+/** Adds a schedule. With `scheduleId` it changes that row's series as `mode` specifies. */
 export default function ScheduleRoute(): ReactElement {
-  const { scheduleId, mode } = useLocalSearchParams<{ scheduleId?: string; mode?: 'step' }>();
+  const { scheduleId, mode } = useLocalSearchParams<{ scheduleId?: string; mode?: string }>();
   const protocol = useProtocol();
   const today = useToday();
 
@@ -108,7 +112,7 @@ export default function ScheduleRoute(): ReactElement {
       <ScheduleChangeForm
         key={compound.doseUnit}
         compound={compound}
-        source={{ series, row, isDoseStep: mode === 'step', today }}
+        source={{ series, row, mode: scheduleChangeModeSchema.parse(mode), today }}
       />
     );
   }
