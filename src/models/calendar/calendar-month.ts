@@ -38,11 +38,28 @@ export type CalendarMonth = {
   lanes: CalendarLane[];
 };
 
+/** Lists the logs that answer a dose due in `agendas` or, if taken early or late, outside them. */
+function listAnsweringLogs(
+  protocol: Protocol,
+  history: DoseHistory,
+  agendas: readonly DayAgenda[],
+  today: LocalDate,
+): DoseLog[] {
+  const outsideDates = new Set(history.logs.flatMap((log) => log.dueDate ?? []));
+  for (const { date } of agendas) outsideDates.delete(date);
+  const outsideAgendas = [...outsideDates].flatMap((date) =>
+    buildAgendas(protocol, history, { from: date, to: date }, today),
+  );
+  return [...agendas, ...outsideAgendas].flatMap(({ doses }) =>
+    doses.flatMap(({ log }) => log ?? []),
+  );
+}
+
 /** `answeringLogs` are drawn on their due date, so an early or late log is not drawn twice. */
 function listStatuses(
   { doses, otherLogs }: DayAgenda,
   compoundId: string,
-  answeringLogs: ReadonlySet<DoseLog | null>,
+  answeringLogs: ReadonlySet<DoseLog>,
 ): DoseStatus[] {
   const statuses = doses
     .filter((dose) => dose.compound.id === compoundId)
@@ -69,7 +86,7 @@ export function buildCalendarMonth(
   const range = getMonthRange(month);
   const dayBeforeMonth = addDays(range.from, -1);
   const agendas = buildAgendas(protocol, history, range, today);
-  const answeringLogs = new Set(agendas.flatMap(({ doses }) => doses.map((dose) => dose.log)));
+  const answeringLogs = new Set(listAnsweringLogs(protocol, history, agendas, today));
   const rowsByCompoundId = groupBy(
     protocol.schedules.filter(
       (row) => row.startDate <= range.to && !endsBefore(row, dayBeforeMonth),

@@ -83,6 +83,14 @@ it('shows a late log once, on its due date', () => {
   expect(days.slice(4, 6).map((day) => day.statuses)).toEqual([['logged'], ['missed']]);
 });
 
+it('omits a late log from the month after its due date', () => {
+  const protocol = makeProtocol({ schedules: [makeSchedule({ startDate: '2026-12-01' })] });
+  const logs = [
+    makeDoseLog({ scheduleId: 'schedule-a', dueDate: '2026-12-31', takenAt: '2027-01-01T00:20' }),
+  ];
+  expect(getLaneDay(protocol, '2027-01-01', { logs }).statuses).toEqual(['missed']);
+});
+
 it.each([
   [7, 'Thursday, January 7, today. Off-phase: Compound A'],
   [19, 'Tuesday, January 19. On-phase starts: Compound A. Due: Compound A'],
