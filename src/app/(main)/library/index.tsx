@@ -1,4 +1,12 @@
-import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { openLibraryEntry, openNewCompound } from '@/hooks/library-routes';
@@ -35,13 +43,32 @@ function handleEntryPress({ id }: LibraryEntry): void {
   openLibraryEntry(id);
 }
 
-type ResultListProps = {
-  query: string;
+type CategoryProps = {
   category: LibraryCategory | null;
-  onClearCategory: () => void;
+  onCategoryChange: (category: LibraryCategory | null) => void;
 };
 
-function ResultList({ query, category, onClearCategory }: ResultListProps): ReactElement {
+// The filter and the list are memoized, so that a keystroke first renders only the search field.
+const CategoryFilter = memo(function CategoryFilter({
+  category,
+  onCategoryChange,
+}: CategoryProps): ReactElement {
+  return (
+    <ChipGroup
+      scroll
+      label="Category"
+      options={CATEGORY_OPTIONS}
+      value={category}
+      onChange={onCategoryChange}
+    />
+  );
+});
+
+const ResultList = memo(function ResultList({
+  query,
+  category,
+  onCategoryChange,
+}: CategoryProps & { query: string }): ReactElement {
   const listRef = useRef<FlatList>(null);
   const { hits, isApproximate } = useMemo(() => searchLibrary(query, category), [query, category]);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [hits]);
@@ -78,7 +105,9 @@ function ResultList({ query, category, onClearCategory }: ResultListProps): Reac
           title="No match"
           message={`“${query}” isn’t in ${category ?? 'the library'}.`}
           action={
-            category ? { label: 'Search all categories', onPress: onClearCategory } : customAction
+            category
+              ? { label: 'Search all categories', onPress: () => onCategoryChange(null) }
+              : customAction
           }
         />
       }
@@ -103,7 +132,7 @@ function ResultList({ query, category, onClearCategory }: ResultListProps): Reac
       }
     />
   );
-}
+});
 
 export default function LibraryRoute(): ReactElement {
   const [query, setQuery] = useState('');
@@ -118,19 +147,9 @@ export default function LibraryRoute(): ReactElement {
           value={query}
           onChange={setQuery}
         />
-        <ChipGroup
-          scroll
-          label="Category"
-          options={CATEGORY_OPTIONS}
-          value={category}
-          onChange={setCategory}
-        />
+        <CategoryFilter category={category} onCategoryChange={setCategory} />
       </View>
-      <ResultList
-        query={deferredQuery}
-        category={category}
-        onClearCategory={() => setCategory(null)}
-      />
+      <ResultList query={deferredQuery} category={category} onCategoryChange={setCategory} />
     </Screen>
   );
 }
