@@ -1,6 +1,6 @@
 import type { ChangeContext } from '../change-context';
 import { UserFacingError } from '../errors';
-import { addDays, getLaterDate, type LocalDate } from '../time/local-date';
+import { addDays, getEarlierDate, getLaterDate, type LocalDate } from '../time/local-date';
 import type { Protocol } from './protocol';
 import type { Schedule } from './schedule';
 import { diffSchedule, DOSING_FIELDS, ROUTINE_FIELDS } from './schedule-details';
