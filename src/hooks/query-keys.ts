@@ -28,9 +28,9 @@ export const QUERY_KEYS = {
   siteLogs: (siteId: string, limit: number) => [STORE, 'siteLogs', siteId, limit],
   latestVials: (compoundId: string) => [STORE, 'latestVials', compoundId],
   hasRecordedAmounts: (compoundId: string) => [STORE, 'hasRecordedAmounts', compoundId],
-  nearestOpenDose: (compoundId: string, takenAt: string) => [
+  openDoseOffer: (compoundId: string, takenAt: string) => [
     STORE,
-    'nearestOpenDose',
+    'openDoseOffer',
     compoundId,
     takenAt,
   ],

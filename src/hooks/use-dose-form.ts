@@ -1,11 +1,12 @@
 import {
   createDoseFormSchema,
   getInitialDoseValues,
+  isOfferAccepted,
   type DoseFormResult,
 } from '@/models/doses/dose-form';
 import type { DoseSheetData } from '@/models/doses/dose-sheet';
 import { toInstant } from '@/models/time/local-date';
-import { readNearestOpenDose } from '@/storage/dose-sheet-repository';
+import { readOpenDoseOffer } from '@/storage/dose-sheet-repository';
 import type { DoseFormState } from '@/ui/components/doses/dose-form';
 
 import { QUERY_KEYS } from './query-keys';
@@ -27,15 +28,16 @@ export function useDoseForm(
   });
 
   const isOffSchedule = data.dueDose === null && data.log === null;
-  const { data: nearestOpenDose = null } = useStoreQuery(
-    QUERY_KEYS.nearestOpenDose(data.compound.id, `${values.date}T${values.time}`),
-    (reader) => readNearestOpenDose(reader, data.compound.id, toInstant(values.date, values.time)),
-    { enabled: isOffSchedule, keepPreviousResult: true },
+  const isTimeEdited = values.date !== initialValues.date || values.time !== initialValues.time;
+  const { data: editedTimeOffer = data.initialOffer } = useStoreQuery(
+    QUERY_KEYS.openDoseOffer(data.compound.id, `${values.date}T${values.time}`),
+    (reader) => readOpenDoseOffer(reader, data.compound.id, toInstant(values.date, values.time)),
+    { enabled: isOffSchedule && isTimeEdited, keepPreviousResult: true },
   );
+  const offer = isOffSchedule && isTimeEdited ? editedTimeOffer : data.initialOffer;
 
   function submitDose(details: DoseFormResult): Promise<void> {
-    const chosenDose = nearestOpenDose?.key === values.answeredKey ? nearestOpenDose : null;
-    return saveDose(details, data.dueDose ?? chosenDose);
+    return saveDose(details, offer && isOfferAccepted(offer, values) ? offer.dose : data.dueDose);
   }
 
   return {
@@ -44,7 +46,7 @@ export function useDoseForm(
     getError,
     submitForm,
     initialValues,
-    nearestOpenDose: isOffSchedule ? nearestOpenDose : null,
+    offer,
     hasTypedText: values.amount !== initialValues.amount || values.note !== initialValues.note,
   };
 }

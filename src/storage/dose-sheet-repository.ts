@@ -1,13 +1,14 @@
 import type { ClockReading } from '@/models/change-context';
 import { isAnswered } from '@/models/doses/dose-answers';
 import type { DoseLog } from '@/models/doses/dose-log';
-import type { DoseSheetData, DoseSheetRequest } from '@/models/doses/dose-sheet';
+import type { DoseSheetData, DoseSheetRequest, OpenDoseOffer } from '@/models/doses/dose-sheet';
 import { findNextDose, findPreviousDose } from '@/models/protocol/adjacent-doses';
-import { getDueInstant, type DueDose } from '@/models/protocol/due-doses';
-import type { Protocol } from '@/models/protocol/protocol';
+import { getDueInstant, listDueDoses, type DueDose } from '@/models/protocol/due-doses';
+import { filterByCompound, type Protocol } from '@/models/protocol/protocol';
 import { isScheduleInEffect } from '@/models/protocol/schedule';
 import { suggestSite } from '@/models/sites/site-rotation';
 import { toInstant, toLocalDate, toTimeOfDay, type LocalDate } from '@/models/time/local-date';
+import { listEarlierDoses } from '@/models/today/earlier-doses';
 import type { Vial } from '@/models/vials/vial';
 
 import { readAnswersOn } from './dose-history-repository';
@@ -65,6 +66,48 @@ function findScheduledAmount(
   return new Set(amounts).size === 1 ? amounts[0] : undefined;
 }
 
+async function readOpenDoses(
+  reader: StoreReader,
+  doses: (DueDose | undefined)[],
+): Promise<DueDose[]> {
+  const openDoses: DueDose[] = [];
+  for (const dose of doses) {
+    if (dose && !isAnswered(await readAnswersOn(reader, dose.dueDate), dose)) openDoses.push(dose);
+  }
+  return openDoses;
+}
+
+/**
+ * Reads the unanswered dose closest to `instant`, among those due on its date and the ones just
+ * before and after it. A later day's dose is offered only when that date has no open dose.
+ */
+export async function readOpenDoseOffer(
+  reader: StoreReader,
+  compoundId: string,
+  instant: Date,
+): Promise<OpenDoseOffer | null> {
+  const protocol = filterByCompound(await readProtocol(reader), compoundId);
+  const date = toLocalDate(instant);
+  const candidates = await readOpenDoses(reader, [
+    findPreviousDose(protocol, compoundId, instant),
+    ...listDueDoses(protocol, { from: date, to: date }),
+    findNextDose(protocol, compoundId, instant),
+  ]);
+  const hasOpenDoseOnDate = candidates.some(({ dueDate }) => dueDate === date);
+  const getDistance = (dose: DueDose): number =>
+    Math.abs(getDueInstant(dose).getTime() - instant.getTime());
+  const [dose] = candidates
+    .filter(({ dueDate }) => dueDate <= date || !hasOpenDoseOnDate)
+    .sort((first, second) => getDistance(first) - getDistance(second));
+  if (!dose) return null;
+
+  const earlierDoses = listEarlierDoses(protocol, { now: instant, today: date });
+  return {
+    dose,
+    isDefault: dose.dueDate === date || earlierDoses.some(({ key }) => key === dose.key),
+  };
+}
+
 export async function readDoseSheetData(
   reader: StoreReader,
   request: DoseSheetRequest,
@@ -81,14 +124,18 @@ export async function readDoseSheetData(
   const { disabledSiteIds } = reader.settings;
   const lastLog = summaries.get(compoundId)?.lastLog ?? null;
   const instant = getInitialInstant(request, clock);
+  const initialOffer =
+    request.kind === 'extra' ? await readOpenDoseOffer(reader, compoundId, instant) : null;
+  const answeredDose = initialOffer?.isDefault ? initialOffer.dose : dueDose;
   return {
     compound,
     dueDose,
     log,
     skip,
+    initialOffer,
     initialAmount:
       log?.amount ??
-      dueDose?.schedule.doseAmount ??
+      answeredDose?.schedule.doseAmount ??
       findScheduledAmount(protocol, compoundId, toLocalDate(instant)) ??
       lastLog?.amount ??
       null,
@@ -100,25 +147,4 @@ export async function readDoseSheetData(
     suggestedSiteId:
       compound.route === 'injection' ? suggestSite(lastLogBySite, disabledSiteIds) : null,
   };
-}
-
-/** Of the due doses just before and just after `instant`, reads the closer one that is unanswered. */
-export async function readNearestOpenDose(
-  reader: StoreReader,
-  compoundId: string,
-  instant: Date,
-): Promise<DueDose | null> {
-  const protocol = await readProtocol(reader);
-  const getDistance = (dose: DueDose): number =>
-    Math.abs(getDueInstant(dose).getTime() - instant.getTime());
-  const doses = [
-    findPreviousDose(protocol, compoundId, instant),
-    findNextDose(protocol, compoundId, instant),
-  ]
-    .filter((dose) => dose !== undefined)
-    .sort((first, second) => getDistance(first) - getDistance(second));
-  for (const dose of doses) {
-    if (!isAnswered(await readAnswersOn(reader, dose.dueDate), dose)) return dose;
-  }
-  return null;
 }

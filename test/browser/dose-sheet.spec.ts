@@ -132,6 +132,24 @@ test('a log made off the schedule can answer the nearest open dose', async ({ pa
   ]);
 });
 
+test('a log from the compound page answers the open dose of its date', async ({ page }) => {
+  await openApp(page, { snapshot: makeDailyDoseSnapshot(), route: '/compound/compound-a' });
+
+  await pressButton(page, 'Log a dose');
+  await page.getByLabel('Date', { exact: true }).fill('2027-01-06');
+  await expect(page.getByText(/due yesterday/)).toBeVisible();
+  await pressButton(page, 'Log');
+  await pressButton(page, 'Log a dose');
+  await expect(page.getByText(/due today/)).toBeVisible();
+  await pressButton(page, 'Log');
+
+  await expect(page.getByText('9.5 mg', { exact: true })).toBeVisible();
+  expect((await readStoredSnapshot(page)).doseLogs).toMatchObject([
+    { dueDate: '2027-01-06' },
+    { dueDate: '2027-01-07' },
+  ]);
+});
+
 test('a dose back-dated to before the vial was opened draws nothing', async ({ page }) => {
   await openApp(page, { snapshot: makeDailyDoseSnapshot({ schedules: [] }) });
   await openDoseSheet(page);

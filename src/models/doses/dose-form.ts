@@ -18,7 +18,7 @@ import {
 } from '../time/local-date';
 import { findVialInUse, isOpenedBy, type Vial } from '../vials/vial';
 import type { DoseLog } from './dose-log';
-import type { DoseSheetData } from './dose-sheet';
+import type { DoseSheetData, OpenDoseOffer } from './dose-sheet';
 
 export type DoseFormValues = {
   amount: string;
@@ -27,8 +27,8 @@ export type DoseFormValues = {
   siteId: SiteId | null;
   vialId: string | null;
   note: string;
-  /** For a log made off the schedule, the key of the open dose that the user chose to answer. */
-  answeredKey: string | null;
+  /** Whether the log answers the offered open dose; `null` until the user overrides the default. */
+  answersOffer: boolean | null;
 };
 
 export type DoseFormResult = Pick<DoseLog, 'amount' | 'takenAt' | 'siteId' | 'vialId' | 'note'>;
@@ -43,7 +43,7 @@ export function getInitialDoseValues(data: DoseSheetData): DoseFormValues {
     siteId: log ? log.siteId : data.suggestedSiteId,
     vialId: log ? log.vialId : (findVialInUse(data.vials, compound.id)?.id ?? null),
     note: log?.note ?? '',
-    answeredKey: null,
+    answersOffer: null,
   };
 }
 
@@ -59,6 +59,10 @@ export function findSelectedVial(
   { date, vialId }: Pick<DoseFormValues, 'date' | 'vialId'>,
 ): Vial | undefined {
   return listEligibleVials(data, date).find((vial) => vial.id === vialId);
+}
+
+export function isOfferAccepted(offer: OpenDoseOffer, { answersOffer }: DoseFormValues): boolean {
+  return answersOffer ?? offer.isDefault;
 }
 
 export function createDoseFormSchema(
@@ -77,7 +81,7 @@ export function createDoseFormSchema(
       siteId: siteIdSchema.nullable(),
       vialId: z.string().nullable(),
       note: noteSchema,
-      answeredKey: z.string().nullable(),
+      answersOffer: z.boolean().nullable(),
     })
     .transform((values, context) => {
       // The fields hold whole minutes in the current zone, so untouched ones keep the exact instant.

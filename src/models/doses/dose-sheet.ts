@@ -13,6 +13,13 @@ export type DoseSheetRequest =
   | { kind: 'extra'; compoundId: string; backDate?: LocalDate }
   | { kind: 'edit'; log: DoseLog };
 
+/** The open dose that a log made off the schedule can answer. */
+export type OpenDoseOffer = {
+  dose: DueDose;
+  /** True if the log answers `dose` unless the user declines: Today lists it as open at that time. */
+  isDefault: boolean;
+};
+
 /** Everything the dose sheet shows, read from the store when it opens. */
 export type DoseSheetData = {
   compound: Compound;
@@ -20,6 +27,8 @@ export type DoseSheetData = {
   /** The log being edited. A due dose that is already logged opens its log. */
   log: DoseLog | null;
   skip: DoseSkip | null;
+  /** For a new log without `dueDose`, the offer at `initialTakenAt`. */
+  initialOffer: OpenDoseOffer | null;
   initialAmount: number | null;
   initialTakenAt: string;
   /** The compound's latest log. */

@@ -2,10 +2,14 @@ import type { ReactElement } from 'react';
 
 import { formatQuantity, formatUnit } from '@/models/amounts/dose-unit';
 import { parseNumber } from '@/models/amounts/parse-number';
-import { findSelectedVial, listEligibleVials, type DoseFormValues } from '@/models/doses/dose-form';
-import type { DoseSheetData } from '@/models/doses/dose-sheet';
+import {
+  findSelectedVial,
+  isOfferAccepted,
+  listEligibleVials,
+  type DoseFormValues,
+} from '@/models/doses/dose-form';
+import type { DoseSheetData, OpenDoseOffer } from '@/models/doses/dose-sheet';
 import { formatDueTime } from '@/models/doses/format-dose';
-import type { DueDose } from '@/models/protocol/due-doses';
 import type { LocalDate } from '@/models/time/local-date';
 import { formatDoseVolume } from '@/models/vials/dose-volume';
 import { Banner, ListGroup, SwitchRow } from '@/ui/components/base';
@@ -24,8 +28,7 @@ import { DoseVialRow } from './dose-vial-row';
 
 export type DoseFormState = FormFields<DoseFormValues> & {
   initialValues: DoseFormValues;
-  /** The open dose that a log made off the schedule can answer. */
-  nearestOpenDose: DueDose | null;
+  offer: OpenDoseOffer | null;
 };
 
 export type DoseFormProps = { data: DoseSheetData; form: DoseFormState; today: LocalDate };
@@ -44,7 +47,7 @@ function formatVolume({ data, form }: DoseFormProps): string | undefined {
 
 export function DoseForm(props: DoseFormProps): ReactElement {
   const { data, form, today } = props;
-  const { values, nearestOpenDose, setValues } = form;
+  const { values, offer, setValues } = form;
   const { compound } = data;
   const hasSite = compound.route === 'injection';
   const volumeText = formatVolume(props);
@@ -63,14 +66,14 @@ export function DoseForm(props: DoseFormProps): ReactElement {
         <DateField label="Date" {...bindField(form, 'date')} maximumDate={today} />
         <TimeField label="Time" {...bindField(form, 'time')} />
       </FieldRow>
-      {(nearestOpenDose || hasSite || hasVials) && (
+      {(offer || hasSite || hasVials) && (
         <ListGroup>
-          {nearestOpenDose && (
+          {offer && (
             <SwitchRow
               title="Count as the scheduled dose"
-              subtitle={`${formatQuantity(nearestOpenDose.schedule.doseAmount, compound.doseUnit)} due ${formatDueTime(nearestOpenDose, today)}. Otherwise this is an extra dose.`}
-              value={values.answeredKey === nearestOpenDose.key}
-              onChange={(isOn) => setValues({ answeredKey: isOn ? nearestOpenDose.key : null })}
+              subtitle={`${formatQuantity(offer.dose.schedule.doseAmount, compound.doseUnit)} due ${formatDueTime(offer.dose, today)}. Otherwise this is an extra dose.`}
+              value={isOfferAccepted(offer, values)}
+              onChange={(answersOffer) => setValues({ answersOffer })}
             />
           )}
           {hasSite && (
