@@ -14,9 +14,13 @@ export function createTypedAmount(unit: DoseUnit, prefilledAmount?: number | nul
   return { text, unit, prefilledText: text };
 }
 
+export function isPrefilled({ text, prefilledText }: TypedAmount): boolean {
+  return text === prefilledText;
+}
+
 /** A prefilled amount converts to `unit`. Typed text stays, since the user is naming its unit. */
 export function setTypedUnit(amount: TypedAmount, unit: DoseUnit): TypedAmount {
-  if (amount.text !== amount.prefilledText) return { text: amount.text, unit };
+  if (!isPrefilled(amount)) return { text: amount.text, unit };
   return createTypedAmount(unit, convertAmount(Number(amount.text), amount.unit, unit));
 }
 

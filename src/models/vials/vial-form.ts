@@ -7,6 +7,7 @@ import { parseNumber } from '../amounts/parse-number';
 import {
   createTypedAmount,
   createTypedAmountSchema,
+  isPrefilled,
   type TypedAmount,
 } from '../amounts/typed-amount';
 import {
@@ -78,16 +79,22 @@ export function getStoredVialValues(vial: Vial, doseUnit: DoseUnit): VialFormVal
   };
 }
 
-/** Sets the total. The amounts that are still empty take its unit. */
+/**
+ * Sets the total. The amounts that are still empty take its unit. Editing a stored total clears the
+ * stored concentration, which may have been derived from it.
+ */
 export function setDraftTotal(
   values: VialFormValues,
   totalAmount: TypedAmount,
 ): Partial<VialFormValues> {
   const alignUnit = (amount: TypedAmount): TypedAmount =>
     amount.text === '' ? createTypedAmount(totalAmount.unit) : amount;
+  const isConcentrationStale = isPrefilled(values.concentration) && !isPrefilled(totalAmount);
   return {
     totalAmount,
-    concentration: alignUnit(values.concentration),
+    concentration: isConcentrationStale
+      ? createTypedAmount(totalAmount.unit)
+      : alignUnit(values.concentration),
     remainingAmount: alignUnit(values.remainingAmount),
   };
 }

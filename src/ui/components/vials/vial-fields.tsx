@@ -31,15 +31,15 @@ type VialFieldsProps = {
   fields: FormFields<VialFormValues>;
   doseUnit: DoseUnit;
   today: LocalDate;
-  /** A stored vial's remainder changes by a recount instead. */
-  showRemainder?: boolean;
+  /** True when editing a stored vial, whose remainder changes only by a recount. */
+  isStored?: boolean;
 };
 
 export function VialFields({
   fields,
   doseUnit,
   today,
-  showRemainder = true,
+  isStored = false,
 }: VialFieldsProps): ReactElement {
   const { values, setValues } = fields;
   const concentration = getDraftConcentration(values);
@@ -47,6 +47,11 @@ export function VialFields({
     <>
       <TypedAmountField
         label="Total amount"
+        hint={
+          isStored && values.concentrationSource !== 'none'
+            ? 'If you change this, enter the liquid or the concentration again.'
+            : undefined
+        }
         {...bindField(fields, 'totalAmount')}
         onChange={(totalAmount) => setValues(setDraftTotal(values, totalAmount))}
       />
@@ -80,9 +85,7 @@ export function VialFields({
         <DateField label="Opened" maximumDate={today} {...bindField(fields, 'openedAt')} />
         <TextField label="Label" placeholder="Optional" {...bindField(fields, 'label')} />
       </FieldRow>
-      {showRemainder && (
-        <SwitchField title="Already part-used" {...bindField(fields, 'isPartUsed')} />
-      )}
+      {!isStored && <SwitchField title="Already part-used" {...bindField(fields, 'isPartUsed')} />}
       {values.isPartUsed && (
         <TypedAmountField label="Amount left" {...bindField(fields, 'remainingAmount')} />
       )}

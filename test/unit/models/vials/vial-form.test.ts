@@ -10,6 +10,7 @@ import {
   getNewVialValues,
   getNextVialValues,
   getStoredVialValues,
+  setDraftTotal,
   type VialFormValues,
 } from '@/models/vials/vial-form';
 
@@ -73,6 +74,20 @@ describe('the vial form', () => {
 
   it('converts a prefilled amount when its unit changes', () => {
     expect(setTypedUnit(createTypedAmount('mcg', 5000), 'mg').text).toBe('5');
+  });
+
+  it('requires the concentration again when a stored total is corrected', () => {
+    const values = getStoredVialValues(makeVial({ concentrationPerMl: 5 }), 'mcg');
+    const changes = setDraftTotal(values, { ...values.totalAmount, text: '20' });
+    expect(getFormErrors(schema, { ...values, ...changes })).toEqual({
+      concentration: 'Enter the concentration.',
+    });
+  });
+
+  it('keeps the concentration when a stored total is only shown in another unit', () => {
+    const values = getStoredVialValues(makeVial({ concentrationPerMl: 5 }), 'mcg');
+    const changes = setDraftTotal(values, setTypedUnit(values.totalAmount, 'mg'));
+    expect(schema.parse({ ...values, ...changes }).concentrationPerMl).toBe(5);
   });
 
   it('changes nothing when a stored vial is saved untouched', () => {

@@ -59,7 +59,7 @@ function VialForm({ compound, initialValues, storedVial }: VialFormProps): React
           fields={form}
           doseUnit={compound.doseUnit}
           today={today}
-          showRemainder={!storedVial}
+          isStored={storedVial !== undefined}
         />
       </FormCard>
       {!storedVial && (
