@@ -6,7 +6,8 @@ import { UserFacingError } from '@/models/errors';
 import type { DueDose } from '@/models/protocol/due-doses';
 import { toLocalDate } from '@/models/time/local-date';
 import { OverdrawError } from '@/models/vials/overdraw-error';
-import { getVialNoun, isOpenedBy } from '@/models/vials/vial';
+import { getVialNoun, isOpenedBy, isSpare } from '@/models/vials/vial';
+import { switchToVial } from '@/models/vials/vial-changes';
 import { drawFromVial, refundDraw } from '@/models/vials/vial-draw';
 
 import { readAnswersOn } from './dose-history-repository';
@@ -82,16 +83,16 @@ async function stageLog(
     if (isNewDraw && !isOpenedBy(storedVial, log.localDate)) {
       throw new UserFacingError(`This ${getVialNoun(compound.route)} was opened after that day.`);
     }
-    const { vial, isOverdraw, ...draw } = drawFromVial(storedVial, log, storedLog);
+    // Taking today's dose from a spare switches to it; a correction of the past does not.
+    const isSwitch = isSpare(storedVial) && !storedLog && log.localDate === today;
+    const sourceVial = isSwitch ? switchToVial(storedVial, today) : storedVial;
+    const { vial, isOverdraw, ...draw } = drawFromVial(sourceVial, log, storedLog);
     if (isOverdraw && !allowOverdraw) {
       throw new OverdrawError([
         { compound, doseAmount: log.amount, availableAmount: draw.drawnAmount },
       ]);
     }
-    // Taking today's dose from a spare switches to it; a correction of the past does not.
-    const isSwitch = storedVial.status === 'active' && !storedLog && log.localDate === today;
-    const isInUse = vial.isInUse || isSwitch;
-    await updateVial(transaction, vial.id, () => ({ ...vial, isInUse }));
+    await updateVial(transaction, vial.id, () => vial);
     completeLog = { ...log, ...draw };
   }
   await changeDoseLogs(transaction, { remove: storedLog ? [storedLog] : [], put: [completeLog] });

@@ -37,10 +37,12 @@ export function findVialInUse(vials: readonly Vial[], compoundId: string): Vial 
   return vials.find((vial) => vial.compoundId === compoundId && vial.isInUse);
 }
 
+export function isSpare(vial: Vial): boolean {
+  return vial.status === 'active' && !vial.isInUse;
+}
+
 export function listSpareVials(vials: readonly Vial[], compoundId: string): Vial[] {
-  return vials.filter(
-    (vial) => vial.compoundId === compoundId && vial.status === 'active' && !vial.isInUse,
-  );
+  return vials.filter((vial) => vial.compoundId === compoundId && isSpare(vial));
 }
 
 /** A log draws only from a vial that was opened by the log's date. */

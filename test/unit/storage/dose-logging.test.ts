@@ -82,6 +82,19 @@ describe('vials', () => {
     expect(await getVial(database, 'spare')).toEqual(spare);
   });
 
+  test('a dose from an unused spare opens it on that day', async () => {
+    const database = await openDatabase({
+      vials: [makeVial(), makeVial({ id: 'spare', isInUse: false })],
+    });
+
+    await commitLog(database, { vialId: 'spare' });
+
+    expect(await getVial(database, 'spare')).toMatchObject({
+      isInUse: true,
+      openedAt: '2027-01-07',
+    });
+  });
+
   test('an unscheduled dose is deducted', async () => {
     const database = await openDatabase();
 
