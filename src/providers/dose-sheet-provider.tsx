@@ -1,6 +1,7 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 
 import { useDialog } from '@/hooks/use-dialog';
+import { DISCARD_CONFIRMATION } from '@/hooks/use-discard-guard';
 import { useDoseForm } from '@/hooks/use-dose-form';
 import { DoseSheetContext, type DoseSheetApi } from '@/hooks/use-dose-sheet';
 import { useDoseSheetActions } from '@/hooks/use-dose-sheet-actions';
@@ -19,14 +20,7 @@ function ConnectedDoseSheet({ data, isOpen, onClose }: ConnectedDoseSheetProps):
   const { hasTypedText, submitForm, ...form } = useDoseForm(data, saveDose);
 
   async function requestClose(): Promise<void> {
-    const canClose =
-      !hasTypedText ||
-      (await requestConfirmation({
-        title: 'Discard your changes?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+    const canClose = !hasTypedText || (await requestConfirmation(DISCARD_CONFIRMATION));
     if (canClose) onClose();
   }
 
