@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import { formatUnit, listConvertibleUnits } from '@/models/amounts/dose-unit';
 import { setTypedUnit, type TypedAmount } from '@/models/amounts/typed-amount';
@@ -22,8 +22,10 @@ export function TypedAmountField({
   ...fieldProps
 }: TypedAmountFieldProps): ReactElement {
   const units = listConvertibleUnits(value.unit);
+  // At half width, a unit with `unitSuffix` would clip the digits of an amount such as 10000.
+  const Container = unitSuffix ? Fragment : FieldRow;
   return (
-    <FieldRow>
+    <Container>
       <NumberField
         {...fieldProps}
         unit={`${formatUnit(value.unit)}${unitSuffix}`}
@@ -34,11 +36,11 @@ export function TypedAmountField({
       {units.length > 1 && (
         <SegmentedField
           label={`${fieldProps.label} in`}
-          options={units.map((unit) => ({ value: unit, label: unit }))}
+          options={units.map((unit) => ({ value: unit, label: `${unit}${unitSuffix}` }))}
           value={value.unit}
           onChange={(unit) => onChange(setTypedUnit(value, unit))}
         />
       )}
-    </FieldRow>
+    </Container>
   );
 }

@@ -47,17 +47,17 @@ export function VialFields({
     <>
       <TypedAmountField
         label="Total amount"
-        hint={
-          isStored && values.concentrationSource !== 'none'
-            ? 'If you change this, enter the liquid or the concentration again.'
-            : undefined
-        }
         {...bindField(fields, 'totalAmount')}
         onChange={(totalAmount) => setValues(setDraftTotal(values, totalAmount))}
       />
       {supportsConcentration(doseUnit) && (
         <SegmentedField
           label="Concentration"
+          hint={
+            isStored && values.concentrationSource !== 'none'
+              ? 'If you change the total, enter this again.'
+              : undefined
+          }
           options={CONCENTRATION_OPTIONS}
           {...bindField(fields, 'concentrationSource')}
         />
