@@ -52,8 +52,24 @@ test('an import waits for the date order and a half-life', async ({ page }) => {
   await expectInCalendarAndLevels(page, 'Night blend');
 });
 
+test('a log in syringe units comes in once their amount is typed', async ({ page }) => {
+  const csv =
+    'Date,Compound,Dose\n2027-01-05,Semaglutide,10 units\n2027-01-06,Semaglutide,20 units';
+  await openApp(page, { route: '/settings/data/import', snapshot: makeSnapshot() });
+  await chooseFile(page, 'Choose a CSV file', makeFile('log.csv', csv));
+
+  await page
+    .getByRole('textbox', { name: 'How much Semaglutide is 10 units?' })
+    .pressSequentially('0.25 mg');
+  await pressButton(page, 'Import 2 doses');
+
+  await expect
+    .poll(() => readStoredSnapshot(page))
+    .toMatchObject({ doseLogs: [{ amount: 0.25 }, { amount: 0.5 }] });
+});
+
 test('after a refused file, a column is assigned, imported and undone', async ({ page }) => {
-  const csv = 'Kiedy,Compound,Dose\n2027-01-05,Semaglutide,250 µg\n2027-01-06,Semaglutide,10 units';
+  const csv = 'Kiedy,Compound,Dose\n2027-01-05,Semaglutide,250 µg\n2027-01-06,Semaglutide,a little';
   await openApp(page, { route: '/settings/data/import', snapshot: makeSnapshot() });
   await chooseFile(page, 'Choose a CSV file', makeFile('log.csv', Buffer.from(csv, 'latin1')));
   await expect(page.getByRole('alert')).toContainText('save it as “CSV UTF-8”');

@@ -1,75 +1,135 @@
-import { formatAmount } from '../amounts/amount';
+import {
+  divideAmounts,
+  formatAmount,
+  multiplyAmounts,
+  roundToSignificantDigits,
+} from '../amounts/amount';
 import { DOSE_UNITS, formatQuantity, type DoseUnit } from '../amounts/dose-unit';
+import { parseNumber } from '../amounts/parse-number';
+import { findUnit, isScaleUnit, splitQuantity } from './cells/quantity-cell';
 import { quoteCell } from './row-error';
 import type { DoseRow, ImportAnswers, ImportQuestion } from './types';
 
-// Questions are per compound, because "1.250" mg and "5.000" IU can stand in one file.
+const SCALED_DIGIT_COUNT = 5;
+const SCALE_HINT =
+  'Type the amount with mg, mcg, IU or mL. Other rows are scaled to match, so if the strength changed, import each strength as its own file.';
+const SCALE_ERROR = 'Type a number without a thousands separator, then mg, mcg, IU or mL.';
 
-function getUnitQuestionId(nameKey: string): string {
-  return `unit:${nameKey}`;
+type Quantity = { amount: number; unit: DoseUnit };
+
+type AmountResolver = {
+  /** Returns `null` while a question about the row is unanswered. */
+  resolveQuantity: (row: DoseRow) => Quantity | null;
+  /** The questions that `resolveQuantity` has raised, by id. */
+  questions: Map<string, ImportQuestion>;
+};
+
+function parseTypedQuantity(text: string): Quantity | null {
+  const { numberText, unitText } = splitQuantity(text);
+  const parsed = parseNumber(numberText);
+  const unit = findUnit(unitText);
+  return parsed.status === 'valid' && parsed.value > 0 && unit
+    ? { amount: parsed.value, unit }
+    : null;
 }
 
-function getSeparatorQuestionId(nameKey: string, { numberText }: DoseRow): string {
-  return `${numberText.includes(',') ? 'comma' : 'point'}:${nameKey}`;
+function formatRowAmount(amount: number, { unit }: DoseRow): string {
+  if (unit === null) return formatAmount(amount);
+  return isScaleUnit(unit) ? `${formatAmount(amount)} ${unit}` : formatQuantity(amount, unit);
 }
 
-/** Returns `null` while the row's unit question is unanswered. */
+/** Returns `null` while the row's unit depends on an unanswered question. */
 export function resolveUnit(
   nameKey: string,
-  row: DoseRow,
+  { unit }: DoseRow,
   answers: ImportAnswers,
 ): DoseUnit | null {
-  return (
-    row.unit ?? DOSE_UNITS.find((unit) => unit === answers[getUnitQuestionId(nameKey)]) ?? null
-  );
+  if (isScaleUnit(unit))
+    return parseTypedQuantity(answers[`${unit}:${nameKey}`] ?? '')?.unit ?? null;
+  return unit ?? DOSE_UNITS.find((doseUnit) => doseUnit === answers[`unit:${nameKey}`]) ?? null;
 }
 
-/** Returns `null` while the row's separator question is unanswered. */
-export function resolveAmount(
-  nameKey: string,
-  row: DoseRow,
-  answers: ImportAnswers,
-): number | null {
-  if (row.parsedAmount.status === 'valid') return row.parsedAmount.value;
-  const answer = answers[getSeparatorQuestionId(nameKey, row)];
-  if (answer === undefined) return null;
-  const [decimal, grouped] = row.parsedAmount.readings;
-  return answer === 'decimal' ? decimal.value : grouped.value;
-}
-
-/** Lists what the rows of one compound leave open about their amounts. */
-export function listAmountQuestions(
+/** Resolves the rows of one compound, because "1.250" mg and "5.000" IU can stand in one file. */
+export function createAmountResolver(
   nameKey: string,
   name: string,
-  rows: readonly DoseRow[],
   answers: ImportAnswers,
-): ImportQuestion[] {
+): AmountResolver {
   const questions = new Map<string, ImportQuestion>();
-  function addQuestion(id: string, label: string, options: ImportQuestion['options']): void {
-    if (!questions.has(id)) questions.set(id, { id, label, options, value: answers[id] ?? null });
+  /** By scale unit, the number of marks that its question quotes. */
+  const quotedMarkCounts = new Map<string, number>();
+
+  /** Records the first question on each `topic`, and returns its answer. */
+  function askChoice(
+    topic: string,
+    label: string,
+    options: ImportQuestion['options'],
+  ): string | null {
+    const id = `${topic}:${nameKey}`;
+    const value = answers[id] ?? null;
+    if (!questions.has(id)) questions.set(id, { id, label, options, value });
+    return value;
   }
 
-  const unitlessRow = rows.find(({ unit }) => unit === null);
-  if (unitlessRow) {
-    addQuestion(
-      getUnitQuestionId(nameKey),
-      `Which unit is ${quoteCell(unitlessRow.numberText)} of ${name} in?`,
-      DOSE_UNITS.map((unit) => ({ value: unit, label: unit })),
-    );
-  }
-  for (const row of rows) {
-    if (row.parsedAmount.status !== 'ambiguous') continue;
+  function resolveNumber(row: DoseRow): number | null {
+    if (row.parsedAmount.status === 'valid') return row.parsedAmount.value;
     const [decimal, grouped] = row.parsedAmount.readings;
-    const formatReading = (value: number): string =>
-      row.unit ? formatQuantity(value, row.unit) : formatAmount(value);
-    addQuestion(
-      getSeparatorQuestionId(nameKey, row),
-      `How much ${name} is ${quoteCell(row.numberText)}?`,
-      [
-        { value: 'decimal', label: formatReading(decimal.value) },
-        { value: 'grouped', label: formatReading(grouped.value) },
-      ],
-    );
+    const topic = row.numberText.includes(',') ? 'comma' : 'point';
+    const answer = askChoice(topic, `How much ${name} is ${quoteCell(row.numberText)}?`, [
+      { value: 'decimal', label: formatRowAmount(decimal.value, row) },
+      { value: 'grouped', label: formatRowAmount(grouped.value, row) },
+    ]);
+    if (answer === null) return null;
+    return answer === 'decimal' ? decimal.value : grouped.value;
   }
-  return [...questions.values()];
+
+  function resolveTotal(row: DoseRow): number | null {
+    const amount = resolveNumber(row);
+    if (amount === null || row.count === 1) return amount;
+    const product = multiplyAmounts(amount, row.count);
+    const label = `How much ${name} is ${formatRowAmount(amount, row)} with a count of ${formatAmount(row.count)}?`;
+    const answer = askChoice('count', label, [
+      { value: 'total', label: formatRowAmount(amount, row) },
+      { value: 'each', label: formatRowAmount(product, row) },
+    ]);
+    if (answer === null) return null;
+    return answer === 'each' ? product : amount;
+  }
+
+  function resolveMarks(markCount: number, row: DoseRow): Quantity | null {
+    const id = `${row.unit}:${nameKey}`;
+    const text = answers[id] ?? '';
+    const quantity = parseTypedQuantity(text);
+    if (!questions.has(id)) {
+      quotedMarkCounts.set(id, markCount);
+      questions.set(id, {
+        id,
+        label: `How much ${name} is ${formatRowAmount(markCount, row)}?`,
+        hint: SCALE_HINT,
+        options: null,
+        error: text !== '' && !quantity ? SCALE_ERROR : undefined,
+        value: quantity ? text : null,
+      });
+    }
+    if (!quantity) return null;
+    const amount = divideAmounts(
+      multiplyAmounts(quantity.amount, markCount),
+      quotedMarkCounts.get(id)!,
+    );
+    return { ...quantity, amount: roundToSignificantDigits(amount, SCALED_DIGIT_COUNT) };
+  }
+
+  function resolveQuantity(row: DoseRow): Quantity | null {
+    if (row.unit === null) {
+      const options = DOSE_UNITS.map((unit) => ({ value: unit, label: unit }));
+      askChoice('unit', `Which unit is ${quoteCell(row.numberText)} of ${name} in?`, options);
+    }
+    const amount = resolveTotal(row);
+    if (amount === null) return null;
+    if (isScaleUnit(row.unit)) return resolveMarks(amount, row);
+    const unit = resolveUnit(nameKey, row, answers);
+    return unit && { amount, unit };
+  }
+
+  return { resolveQuantity, questions };
 }

@@ -1,6 +1,5 @@
-import { parseNumber } from '../amounts/parse-number';
 import { isDateCell } from './cells/date-cell';
-import { findUnit, isSyringeUnit } from './cells/quantity-cell';
+import { findScaleUnit, findUnit, splitQuantity } from './cells/quantity-cell';
 import { splitWords } from './cells/words';
 import {
   APP_SOURCES,
@@ -14,6 +13,7 @@ import type { ColumnMapping, ImportTable } from './types';
 
 const SAMPLE_ROW_COUNT = 200;
 const QUALIFIER_WORD_PATTERN = /^(kg|lbs?|utc|units)$/;
+const NUMERAL_PATTERN = /[\d½¼¾]/;
 const COUNTER_NAMES = ['shot', 'injection', 'item'];
 const KNOWN_NAMES = new Set(Object.values(COMMON_NAMES).flat());
 
@@ -22,7 +22,8 @@ type Header = { fullName: string; name: string; qualifier: string };
 
 function normalizeName(text: string): string {
   // Splits camel case, but not a unit such as "mL".
-  return splitWords(text.replace(/([a-z]{2})([A-Z])/g, '$1 $2')).join(' ');
+  const spacedText = text.replace(/([a-z]{2})([A-Z])/g, '$1 $2');
+  return splitWords(spacedText.replace('#', ' number ')).join(' ');
 }
 
 export function parseHeader(text: string): Header {
@@ -33,7 +34,9 @@ export function parseHeader(text: string): Header {
   }
   const words = fullName.split(' ');
   const index = words.findIndex((word) => findUnit(word) || QUALIFIER_WORD_PATTERN.test(word));
-  if (index < 1) return { fullName, name: fullName, qualifier: '' };
+  if (index < 0) return { fullName, name: fullName, qualifier: '' };
+  if (index === 0)
+    return { fullName, name: fullName, qualifier: words.length === 1 ? fullName : '' };
   const name = words.slice(0, index).join(' ').replace(/ in$/, '');
   return { fullName, name, qualifier: words.slice(index).join(' ') };
 }
@@ -54,12 +57,25 @@ export function listSampleValues({ rows }: ImportTable, columnIndex: number): st
   return rows.slice(0, SAMPLE_ROW_COUNT).flatMap(({ cells }) => cells[columnIndex]?.trim() || []);
 }
 
+function hasLetter(text: string): boolean {
+  return splitQuantity(text).unitText !== '';
+}
+
 /** Rules out "Day" that counts days, "Shot" that counts shots and "Units" on a syringe. */
 function canHoldField({ name }: Header, values: string[], field: ImportField): boolean {
   if (values.length === 0) return true;
   if (field === 'date') return values.some(isDateCell);
-  if (field !== 'unit' && !COUNTER_NAMES.includes(name)) return true;
-  return values.some((value) => parseNumber(value).status === 'invalid');
+  if (field === 'amount') return values.some((value) => NUMERAL_PATTERN.test(value));
+  if (field === 'unit') return values.some((value) => /^\D+$/.test(value) && hasLetter(value));
+  return !COUNTER_NAMES.includes(name) || values.some(hasLetter);
+}
+
+/** Orders "Dose (mg)" before "Dose (mL)", "Dose (units)" and "Dose (mg/week)". */
+function rankAmountHeader({ qualifier }: Header): number {
+  const unit = findUnit(qualifier);
+  if (unit === 'mL') return 1;
+  if (unit || qualifier === '') return 0;
+  return findScaleUnit(qualifier) ? 2 : 3;
 }
 
 export function findColumnField(columns: ColumnMapping, columnIndex: number): ImportField | null {
@@ -80,6 +96,7 @@ export function detectColumns(table: ImportTable): ColumnMapping {
   const { columnIndexes, columnNames } = table.source;
   const headers = table.headers.map(parseHeader);
   const samples = headers.map((_, index) => listSampleValues(table, index));
+  let columns: ColumnMapping = {};
 
   function findNamedColumn(field: ImportField, knownNames: string[]): number | undefined {
     const indexes = knownNames.flatMap((knownName) =>
@@ -87,11 +104,20 @@ export function detectColumns(table: ImportTable): ColumnMapping {
         [name, fullName].includes(knownName) ? index : [],
       ),
     );
-    const candidates = indexes.filter((index) =>
-      canHoldField(headers[index]!, samples[index]!, field),
+    const candidates = indexes.filter(
+      (index) =>
+        findColumnField(columns, index) === null &&
+        canHoldField(headers[index]!, samples[index]!, field),
     );
-    // Prefers "Dose (mg)" to "Dose (units)".
-    return candidates.find((index) => !isSyringeUnit(headers[index]!.qualifier)) ?? candidates[0];
+    if (field !== 'amount') return candidates[0];
+    // "Qty" is the amount only if no other column is.
+    const doseIndexes = candidates.filter(
+      (index) => !COMMON_NAMES.count.includes(headers[index]!.fullName),
+    );
+    doseIndexes.sort(
+      (first, second) => rankAmountHeader(headers[first]!) - rankAmountHeader(headers[second]!),
+    );
+    return doseIndexes[0] ?? candidates[0];
   }
 
   function findColumnIndex(field: ImportField): number | undefined {
@@ -102,7 +128,6 @@ export function detectColumns(table: ImportTable): ColumnMapping {
     return findNamedColumn(field, sourceNames) ?? (index < 0 ? headers.length + index : index);
   }
 
-  let columns: ColumnMapping = {};
   for (const field of IMPORT_FIELDS) {
     const index = findColumnIndex(field);
     if (index !== undefined) columns = assignColumn(columns, index, field);

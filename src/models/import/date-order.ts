@@ -1,15 +1,15 @@
 import { mapItems, type Task } from '../task';
-import { formatDate } from '../time/format-date';
+import { formatDate, formatDay } from '../time/format-date';
 import type { LocalDate } from '../time/local-date';
 import {
   DATE_ORDERS,
+  isYearless,
   parseDateReadings,
-  splitDateTime,
   type DateOrder,
   type DateReadings,
 } from './cells/date-cell';
 import { quoteCell } from './row-error';
-import type { ImportAnswers, ImportQuestion, TableRow } from './types';
+import type { ImportAnswers, ImportQuestion } from './types';
 
 const QUESTION_ID = 'dateOrder';
 const ORDER_LABELS: Record<DateOrder, string> = {
@@ -33,14 +33,12 @@ function listDistinctDates(readings: DateReadings): LocalDate[] {
  * Reads a date column in one order. The order is inferred only if it alone fits every date;
  * otherwise the user chooses it.
  */
-export function* resolveDates(
-  rows: readonly TableRow[],
-  columnIndex: number,
+export function* resolveDateOrder(
+  dateTexts: readonly string[],
   answers: ImportAnswers,
 ): Task<ResolvedDates> {
   const readingsByText = new Map<string, DateReadings>();
-  yield* mapItems(rows, ({ cells }) => {
-    const { dateText } = splitDateTime(cells[columnIndex]?.trim() ?? '');
+  yield* mapItems(dateTexts, (dateText) => {
     if (!readingsByText.has(dateText)) readingsByText.set(dateText, parseDateReadings(dateText));
   });
   const entries = [...readingsByText]
@@ -60,7 +58,9 @@ export function* resolveDates(
   const chosenOrder = DATE_ORDERS.find((order) => order === answers[QUESTION_ID]) ?? inferredOrder;
   const options = DATE_ORDERS.flatMap((order) => {
     const date = example.readings[order];
-    return date ? { value: order, label: `${ORDER_LABELS[order]}: ${formatDate(date)}` } : [];
+    if (!date) return [];
+    const dateLabel = isYearless(example.text) ? formatDay(date, date) : formatDate(date);
+    return { value: order, label: `${ORDER_LABELS[order]}: ${dateLabel}` };
   });
   const label = `Which date is ${quoteCell(example.text)}?`;
   return {

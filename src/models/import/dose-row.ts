@@ -1,10 +1,14 @@
-import type { DoseUnit } from '../amounts/dose-unit';
-import { parseNumber } from '../amounts/parse-number';
 import { unescapeFormula } from '../export/csv';
 import { MAX_NAME_LENGTH } from '../field-schemas';
 import { halfLifeHoursSchema, type Route } from '../protocol/compound';
 import { joinDetails } from '../text';
-import { parseUnit, splitNameAndQuantity, splitQuantity } from './cells/quantity-cell';
+import {
+  parseCellNumber,
+  parseUnit,
+  splitNameAndQuantity,
+  splitQuantity,
+  splitRestatement,
+} from './cells/quantity-cell';
 import { findSiteId } from './cells/site-cell';
 import { isDayPart } from './cells/time-cell';
 import { indexSynonyms } from './cells/words';
@@ -16,6 +20,9 @@ const STATUSES = indexSynonyms({
   taken: 'yes y true 1 x ✓ ✔ ✅ taken done complete completed ja wahr oui vrai si sí',
   notTaken: 'no n false 0 skipped missed planned scheduled nein falsch non faux',
 });
+const NOT_SKIPPED_PATTERN = /^(no?|false|0|nein|falsch|non|faux)?$/i;
+const SKIP_REMARK_PATTERN =
+  /^(skip(ped)?|missed|forgot|not taken)( (it|dose|shot))?\s*($|[-–,.:;!(])/i;
 const ROUTES = indexSynonyms<Route>({
   injection: 'injection subq sub-q sq sc subcutaneous im intramuscular',
   oral: 'oral po',
@@ -29,8 +36,18 @@ export function checkTaken(status: string): void {
   if (!meaning) throw new RowError(`${quoteCell(status)} doesn’t say that it was taken.`);
 }
 
+export function checkNotSkipped(text: string): void {
+  if (!NOT_SKIPPED_PATTERN.test(text)) throw new RowError('It’s marked as skipped.');
+}
+
+/** A sheet with prefilled amounts may mark a missed dose in place of its site or note. */
+export function checkNoSkipRemark({ site, note }: RowValues): void {
+  const remark = [site, note].find((text) => SKIP_REMARK_PATTERN.test(text));
+  if (remark) throw new RowError(`It says ${quoteCell(remark)}.`);
+}
+
 /** A unit in the row takes precedence over the header's. Two units in one row must agree. */
-function readUnit(amountSuffix: string, unitCell: string, headerUnit: string): DoseUnit | null {
+function readUnit(amountSuffix: string, unitCell: string, headerUnit: string): DoseRow['unit'] {
   const amountUnit = parseUnit(amountSuffix);
   const columnUnit = parseUnit(unitCell);
   if (amountUnit && columnUnit && amountUnit !== columnUnit) {
@@ -39,8 +56,16 @@ function readUnit(amountSuffix: string, unitCell: string, headerUnit: string): D
   return amountUnit ?? columnUnit ?? parseUnit(headerUnit);
 }
 
+function readCount(text: string): number {
+  if (text === '') return 1;
+  const parsed = parseCellNumber(splitQuantity(text).numberText);
+  if (parsed.status !== 'valid') throw new RowError(`${quoteCell(text)} isn’t a count like 2.`);
+  if (parsed.value === 0) throw new RowError('The count is 0.');
+  return parsed.value;
+}
+
 function readHalfLife(text: string): number | null {
-  const parsed = parseNumber(text);
+  const parsed = parseCellNumber(text);
   if (parsed.status !== 'valid') return null;
   return halfLifeHoursSchema.safeParse(parsed.value).data ?? null;
 }
@@ -53,7 +78,7 @@ export function extractAmount(values: RowValues): RowValues {
 
 /** @throws RowError if `values` do not state one dose in the past. */
 export function readDoseRow(line: number, values: RowValues, context: RowContext): DoseRow {
-  const time = readRowTime(values, context);
+  const time = readRowTime(line, values, context);
   const name = unescapeFormula(values.compound).trim();
   if (name === '') throw new RowError('It names no compound.');
   if (name.length > MAX_NAME_LENGTH) {
@@ -61,10 +86,14 @@ export function readDoseRow(line: number, values: RowValues, context: RowContext
   }
   if (values.amount === '') throw new RowError('It has no amount.');
 
-  const { numberText, unitText } = splitQuantity(values.amount);
-  const parsedAmount = parseNumber(numberText);
+  const { quantityText, restatement } = splitRestatement(values.amount);
+  const { numberText, unitText } = splitQuantity(quantityText);
+  const parsedAmount = parseCellNumber(numberText);
   if (parsedAmount.status === 'empty' || parsedAmount.status === 'invalid' || /\d/.test(unitText)) {
     throw new RowError(`${quoteCell(values.amount)} isn’t an amount like 0.5 or 250 mcg.`);
+  }
+  if (parsedAmount.status === 'valid' && parsedAmount.value === 0) {
+    throw new RowError('The amount is 0.');
   }
   return {
     line,
@@ -72,9 +101,15 @@ export function readDoseRow(line: number, values: RowValues, context: RowContext
     numberText,
     parsedAmount,
     unit: readUnit(unitText, values.unit, context.qualifiers.amount),
+    count: readCount(values.count),
     siteText: values.site,
     siteId: findSiteId(values.site),
-    note: joinDetails(isDayPart(values.time) && values.time, unescapeFormula(values.note)),
+    note: joinDetails(
+      isDayPart(values.time) && values.time,
+      !time.hasTime && values.meridiem,
+      restatement,
+      unescapeFormula(values.note),
+    ),
     route: ROUTES.get(values.route.toLowerCase()) ?? null,
     halfLifeHours: readHalfLife(values.halfLife),
     ...time,

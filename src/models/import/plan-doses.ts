@@ -7,7 +7,7 @@ import { MAX_AMOUNT, MAX_NOTE_LENGTH } from '../field-schemas';
 import { pickCompoundColor, type Compound } from '../protocol/compound';
 import { mapItems, type Task } from '../task';
 import { joinDetails } from '../text';
-import { resolveAmount, resolveUnit } from './amount-questions';
+import { createAmountResolver, resolveUnit } from './amount-questions';
 import { createCompoundDraft, getNameKey, listMatchingCompounds } from './match-compounds';
 import { catchRowError, RowError } from './row-error';
 import type {
@@ -30,7 +30,7 @@ export type CompoundGroup = {
   isNew: boolean;
 };
 
-type DosePlan = Pick<ImportPlan, 'doses' | 'skippedRows'>;
+type DosePlan = Pick<ImportPlan, 'questions' | 'doses' | 'skippedRows'>;
 
 export function groupRowsByName(rows: readonly DoseRow[]): Map<string, DoseRow[]> {
   const names = new Set(rows.map(({ name }) => name));
@@ -78,15 +78,21 @@ export function* planDoses(
   groups: readonly CompoundGroup[],
   { answers, excludedNameKeys }: ImportOptions,
 ): Task<DosePlan> {
-  const plan: DosePlan = { doses: [], skippedRows: [] };
+  const plan: DosePlan = { questions: [], doses: [], skippedRows: [] };
+  const resolvers = new Map(
+    groups.map(({ nameKey, candidates }) => [
+      nameKey,
+      createAmountResolver(nameKey, candidates[0].name, answers),
+    ]),
+  );
   const createLogId = createLogIdGenerator();
 
   function planDose(row: DoseRow, { nameKey, candidates }: CompoundGroup): PlannedDose | null {
     const [{ name, doseUnit }] = candidates;
     if (excludedNameKeys.includes(nameKey)) throw new RowError(`You left out ${name}.`);
-    const unit = resolveUnit(nameKey, row, answers);
-    const statedAmount = resolveAmount(nameKey, row, answers);
-    if (unit === null || statedAmount === null) return null;
+    const quantity = resolvers.get(nameKey)!.resolveQuantity(row);
+    if (quantity === null) return null;
+    const { amount: statedAmount, unit } = quantity;
 
     const compound = candidates.find((candidate) => canConvertUnit(unit, candidate.doseUnit));
     if (!compound) {
@@ -95,7 +101,6 @@ export function* planDoses(
       );
     }
     const amount = convertAmount(statedAmount, unit, compound.doseUnit);
-    if (amount === 0) throw new RowError('The amount is 0.');
     if (amount > MAX_AMOUNT) throw new RowError('The amount is too large.');
 
     const siteId = compound.route === 'injection' ? row.siteId : null;
@@ -128,5 +133,6 @@ export function* planDoses(
       if (dose) plan.doses.push(dose);
     }),
   );
+  plan.questions = [...resolvers.values()].flatMap(({ questions }) => [...questions.values()]);
   return plan;
 }

@@ -2,13 +2,14 @@ import type { ChangeContext } from '../change-context';
 import { groupBy } from '../collections';
 import type { SnapshotLists } from '../snapshot/snapshot';
 import { scaleProgress, type Task } from '../task';
-import { listAmountQuestions } from './amount-questions';
+import { checkAmountInName } from './amount-in-name';
 import { detectColumns } from './columns';
-import { resolveDates } from './date-order';
 import { findDuplicateDoses } from './duplicates';
+import { hasOpenQuestions } from './import-review';
 import { checkTotalSize, countJsonBytes, MAX_COMPOUND_COUNT } from './limits';
 import { groupRowsByName, matchGroups, planDoses } from './plan-doses';
 import { readRows } from './read-rows';
+import { resolveDates } from './resolve-dates';
 import type { ImportOptions, ImportPlan, ImportTable } from './types';
 import { planWeights } from './weights';
 
@@ -48,9 +49,9 @@ export function* planImport(
   baseline: ImportBaseline,
   context: ChangeContext,
 ): Task<ImportPlan> {
-  const { columns, answers, excludedNameKeys } = options;
+  const { columns, answers } = options;
   if (columns.date === undefined) {
-    const columnProblem = 'Choose the column with the dates. Each needs a day, a month and a year.';
+    const columnProblem = 'Choose the column with the dates.';
     return { ...EMPTY_PLAN, columnProblem };
   }
   if ((columns.amount ?? columns.compound ?? columns.weight) === undefined) {
@@ -60,15 +61,19 @@ export function* planImport(
     };
   }
 
-  const { question, dates } = yield* scaleProgress(
-    resolveDates(table.rows, columns.date, answers),
-    0,
-    0.1,
-  );
-  const dateQuestions = question ? [question] : [];
-  if (question?.value === null) return { ...EMPTY_PLAN, questions: dateQuestions };
+  const amountCheck = checkAmountInName(table, options);
+  if (amountCheck.columnProblem) return { ...EMPTY_PLAN, ...amountCheck };
 
-  const fileRows = yield* scaleProgress(readRows(table, options, dates, context), 0.1, 0.6);
+  const dates = yield* scaleProgress(resolveDates(table, options, context.today), 0, 0.1);
+  const fileQuestions = [...amountCheck.questions, ...dates.questions];
+  const pendingPlan = { ...EMPTY_PLAN, questions: fileQuestions };
+  if (hasOpenQuestions(pendingPlan)) return pendingPlan;
+
+  const fileRows = yield* scaleProgress(
+    readRows(table, options, dates.datesByLine, context),
+    0.1,
+    0.6,
+  );
   const rowsByNameKey = groupRowsByName(fileRows.doseRows);
   if (rowsByNameKey.size > MAX_COMPOUND_COUNT) {
     const columnProblem = `This would import more than ${MAX_COMPOUND_COUNT} compounds. Check which column holds their names, or split the file.`;
@@ -76,11 +81,6 @@ export function* planImport(
   }
 
   const groups = matchGroups(rowsByNameKey, answers, baseline.compounds, context.createId);
-  const amountQuestions = groups
-    .filter(({ nameKey }) => !excludedNameKeys.includes(nameKey))
-    .flatMap(({ nameKey, candidates, rows }) =>
-      listAmountQuestions(nameKey, candidates[0].name, rows, answers),
-    );
   const dosePlan = yield* scaleProgress(planDoses(groups, options), 0.6, 0.8);
   const duplicates = yield* scaleProgress(
     findDuplicateDoses(dosePlan.doses, groups, baseline.doseLogs),
@@ -105,7 +105,7 @@ export function* planImport(
   const dosesByNameKey = groupBy(doses, ({ nameKey }) => nameKey);
   return {
     columnProblem: null,
-    questions: [...dateQuestions, ...amountQuestions, ...weightPlan.questions],
+    questions: [...fileQuestions, ...dosePlan.questions, ...weightPlan.questions],
     compounds: groups.map(({ nameKey, candidates, isNew }) => ({
       nameKey,
       compound: candidates[0],

@@ -1,10 +1,16 @@
 import type { ClockReading } from '../change-context';
 import { mapItems, type Task } from '../task';
 import { parseHeader } from './columns';
-import { checkTaken, extractAmount, readDoseRow } from './dose-row';
+import {
+  checkNoSkipRemark,
+  checkNotSkipped,
+  checkTaken,
+  extractAmount,
+  readDoseRow,
+} from './dose-row';
 import { catchRowError, RowError, type SkippedRow } from './row-error';
 import type { RowContext } from './row-time';
-import { IMPORT_FIELDS } from './sources';
+import { IMPORT_FIELDS, SPREADSHEET_SOURCE } from './sources';
 import type {
   ColumnMapping,
   DoseRow,
@@ -56,22 +62,24 @@ function splitSharedCells(cells: string[], columns: ColumnMapping): string[][] {
 
 /** Reads every row into doses, a weight, or the reason why it is skipped. */
 export function* readRows(
-  { headers, rows }: ImportTable,
+  { source, headers, rows }: ImportTable,
   { columns, compoundName }: ImportOptions,
-  dates: RowContext['dates'],
+  datesByLine: RowContext['datesByLine'],
   { now, today }: ClockReading,
 ): Task<FileRows> {
   const doseRows: DoseRow[] = [];
   const weightRows: WeightRow[] = [];
   const skippedRows: SkippedRow[] = [];
   const headerQualifiers = headers.map((header) => parseHeader(header).qualifier);
-  const context = { now, today, dates, qualifiers: getRowValues(headerQualifiers, columns) };
+  const context = { now, today, datesByLine, qualifiers: getRowValues(headerQualifiers, columns) };
   // Some exporters end every data row, but not the header, with a delimiter.
   const minimumCellCount = rows.reduce((count, row) => Math.min(count, row.cells.length), Infinity);
   const expectedCellCount = Math.max(headers.length, minimumCellCount);
 
   function readDose(line: number, values: RowValues): void {
     if (columns.status !== undefined) checkTaken(values.status);
+    checkNotSkipped(values.skipped);
+    if (source === SPREADSHEET_SOURCE) checkNoSkipRemark(values);
     const compound = columns.compound === undefined ? compoundName : values.compound;
     doseRows.push(readDoseRow(line, { ...values, compound }, context));
   }

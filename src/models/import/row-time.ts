@@ -1,33 +1,38 @@
 import type { ClockReading } from '../change-context';
 import { toInstant, toLocalDate, type LocalDate } from '../time/local-date';
-import { isDateCell, splitDateTime } from './cells/date-cell';
-import { isDayPart, parseClockTime, parseUtcOffset, splitTimeZone } from './cells/time-cell';
+import { isDateCell, isYearless, splitDateTime } from './cells/date-cell';
+import {
+  applyDayPart,
+  isDayPart,
+  parseClockTime,
+  parseUtcOffset,
+  splitTimeZone,
+} from './cells/time-cell';
 import { quoteCell, RowError } from './row-error';
-import type { RowTime, RowValues } from './types';
+import type { RowDates, RowTime, RowValues } from './types';
 
 const DEFAULT_TIME = '12:00';
 /** The end of "08:00-09:00" would otherwise parse as a UTC offset. */
 const TIME_RANGE_PATTERN = /^[\d:.]+\s?([ap]m)?\s?-\s?[\d:.]+\s?([ap]m)?$/i;
 
 export type RowContext = ClockReading & {
-  /** The result of `resolveDates`. */
-  dates: Map<string, LocalDate | null>;
+  datesByLine: RowDates['datesByLine'];
   /** The qualifier of each field's header, such as "mcg" in "Dose (mcg)". */
   qualifiers: RowValues;
 };
 
-export function readRowDate(values: RowValues, { dates, today }: RowContext): LocalDate {
-  const date = readStatedDate(values, dates);
-  if (date > today) throw new RowError(`${quoteCell(values.date)} is in the future.`);
+export function readRowDate(line: number, values: RowValues, context: RowContext): LocalDate {
+  const date = readStatedDate(line, values, context);
+  if (date > context.today) throw new RowError(`${quoteCell(values.date)} is in the future.`);
   return date;
 }
 
-function readStatedDate({ date: text }: RowValues, dates: RowContext['dates']): LocalDate {
-  if (text === '') throw new RowError('It has no date on which it was taken.');
-  const date = dates.get(splitDateTime(text).dateText);
+function readStatedDate(line: number, { date: text }: RowValues, context: RowContext): LocalDate {
+  const date = context.datesByLine.get(line);
   if (date) return date;
+  if (text === '') throw new RowError('It has no date on which it was taken.');
   throw new RowError(
-    isDateCell(text)
+    isDateCell(text) && !isYearless(splitDateTime(text).dateText)
       ? `${quoteCell(text)} doesn’t fit the chosen order of day and month.`
       : `${quoteCell(text)} isn’t a date with a day, a month and a year.`,
   );
@@ -42,19 +47,19 @@ function getTimeText({ date, time }: RowValues): string {
 }
 
 /** A time without a UTC offset is in the device's time zone. A row without a time gets noon. */
-export function readRowTime(values: RowValues, context: RowContext): RowTime {
-  const { dates, now, qualifiers } = context;
+export function readRowTime(line: number, values: RowValues, context: RowContext): RowTime {
+  const { now, qualifiers } = context;
   const timeText = getTimeText(values);
   if (timeText === '') {
-    const localDate = readRowDate(values, context);
+    const localDate = readRowDate(line, values, context);
     const noon = toInstant(localDate, DEFAULT_TIME);
     const takenAt = (noon > now ? now : noon).toISOString();
     return { takenAt, localDate, hasTime: false, sourceTime: localDate };
   }
 
-  const date = readStatedDate(values, dates);
-  const { clockText, offsetText } = splitTimeZone(timeText);
-  const time = parseClockTime(/\d$/.test(clockText) ? clockText + values.meridiem : clockText);
+  const date = readStatedDate(line, values, context);
+  const { clockText, offsetText } = splitTimeZone(timeText.replace(/[()]/g, ''));
+  const time = parseClockTime(applyDayPart(clockText, values.meridiem));
   const headerZone = [qualifiers.time, qualifiers.date].find((text) => /^(utc|gmt)/i.test(text));
   const zoneText = offsetText || values.utcOffset || headerZone;
   const offset = zoneText ? parseUtcOffset(zoneText) : '';

@@ -5,6 +5,7 @@ import type { HealthEntry } from '../health/health-entry';
 import type { Compound, Route } from '../protocol/compound';
 import type { SiteId } from '../sites/site';
 import type { LocalDate } from '../time/local-date';
+import type { ScaleUnit } from './cells/quantity-cell';
 import type { SkippedRow } from './row-error';
 import type { ImportField, ImportSource } from './sources';
 
@@ -23,11 +24,17 @@ export type RowValues = Record<ImportField, string>;
 export type ImportQuestion = {
   id: string;
   label: string;
-  options: { value: string; label: string }[];
+  hint?: string;
+  /** `null` if the user types the answer. */
+  options: { value: string; label: string }[] | null;
+  /** Why the typed answer is invalid. */
+  error?: string;
   value: string | null;
 };
 
-/** The chosen option's value by question id. */
+export type RowDates = { questions: ImportQuestion[]; datesByLine: Map<number, LocalDate | null> };
+
+/** The chosen option's value, or the typed text, by question id. */
 export type ImportAnswers = Partial<Record<string, string>>;
 
 /** Everything that the user controls in the preview and that changes which rows are imported. */
@@ -53,7 +60,9 @@ export type DoseRow = RowTime & {
   name: string;
   numberText: string;
   parsedAmount: Extract<ParsedNumber, { status: 'valid' | 'ambiguous' }>;
-  unit: DoseUnit | null;
+  unit: DoseUnit | ScaleUnit | null;
+  /** The value of a column such as "Qty", or 1. */
+  count: number;
   siteText: string;
   siteId: SiteId | null;
   note: string;

@@ -14,7 +14,7 @@ const WEIGHT_UNITS = indexSynonyms({ kg: 'kg kgs kilograms', lb: 'lb lbs pounds'
 type WeightPlan = Pick<ImportPlan, 'questions' | 'weights' | 'skippedRows'>;
 
 export function readWeightRow(line: number, values: RowValues, context: RowContext): WeightRow {
-  const date = readRowDate(values, context);
+  const date = readRowDate(line, values, context);
   const { numberText, unitText } = splitQuantity(values.weight);
   // No body weight is in the thousands, so the separator is always a decimal one.
   const parsed = parseNumber(numberText, numberText);

@@ -38,7 +38,7 @@ describe('date order', () => {
   test('offers a leading two-digit year', async () => {
     const { questions } = await planCsv(`${HEADER}26-11-25,A,1 mg`);
 
-    expect(questions[0]?.options.map(({ value }) => value)).toEqual(['dayFirst', 'yearFirst']);
+    expect(questions[0]?.options?.map(({ value }) => value)).toEqual(['dayFirst', 'yearFirst']);
   });
 });
 

@@ -32,7 +32,18 @@ const MONTHS = indexSynonyms({
   '11': 'nov november novembre noviembre',
   '12': 'dec december dez dezember decembre dic diciembre',
 });
-const IGNORED_WORD_PATTERN = /^((mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?|of|at|de)$/;
+/** Connecting words and the days of the week. */
+const IGNORED_WORD_PATTERNS = [
+  /^(of|at|de)$/,
+  /^(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?$/,
+  /^(mo|di|mi|do|fr|sa|so|mittwoch|(mon|diens|donners|frei|sams|sonn)tag)$/,
+  /^((lun|mar|mercre|jeu|vendre|same)di|dimanche)$/,
+  /^(lunes|martes|miercoles|jueves|viernes|sabado|domingo)$/,
+];
+/** Matches "11/14", "14.11." and "14-Nov", but not a number such as "2.5". */
+const YEARLESS_PATTERN = /[/a-z]|\.$/i;
+/** A leap year, so that February 29 has a reading. */
+const PLACEHOLDER_YEAR = '2000';
 
 function createDate(yearText: string, monthText: string, dayText: string): LocalDate | null {
   if (!/^(\d\d){1,2} \d\d? \d\d?$/.test(`${yearText} ${monthText} ${dayText}`)) return null;
@@ -59,7 +70,17 @@ export function splitDateTime(text: string): { dateText: string; timeText: strin
   return { dateText: text.slice(0, match.index), timeText: text.slice(timeIndex) };
 }
 
-/** Parses a date without a time. A date without a year has no reading. */
+function splitDateWords(text: string): string[] {
+  return splitWords(text.replace(/(\d)(st|nd|rd|th|er)\b/i, '$1')).filter(
+    (word) => !IGNORED_WORD_PATTERNS.some((pattern) => pattern.test(word)),
+  );
+}
+
+export function isYearless(text: string): boolean {
+  return YEARLESS_PATTERN.test(text) && splitDateWords(text).length === 2;
+}
+
+/** Parses a date without a time. If `isYearless(text)`, the caller must replace the year. */
 export function parseDateReadings(text: string): DateReadings {
   const compact = COMPACT_DATE_PATTERN.exec(text);
   if (compact) return createSingleReading(createDate(compact[1]!, compact[2]!, compact[3]!));
@@ -67,9 +88,8 @@ export function parseDateReadings(text: string): DateReadings {
     return createSingleReading(addDays(SERIAL_EPOCH, parseInt(text, 10)));
   if (text.length > MAX_CELL_LENGTH) return createSingleReading(null);
 
-  const words = splitWords(text.replace(/(\d)(st|nd|rd|th|er)\b/i, '$1')).filter(
-    (word) => !IGNORED_WORD_PATTERN.test(word),
-  );
+  const words = splitDateWords(text);
+  if (isYearless(text)) words.push(PLACEHOLDER_YEAR);
   if (words.length !== 3) return createSingleReading(null);
   const [first, second, third] = words as [string, string, string];
 

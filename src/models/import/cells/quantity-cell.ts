@@ -1,6 +1,10 @@
 import type { DoseUnit } from '../../amounts/dose-unit';
+import { parseNumber, type ParsedNumber } from '../../amounts/parse-number';
 import { quoteCell, RowError } from '../row-error';
 import { indexSynonyms } from './words';
+
+/** A mark on a syringe or pen. Only the user knows which amount it stands for. */
+export type ScaleUnit = 'units' | 'clicks' | 'ticks';
 
 const UNITS = indexSynonyms<DoseUnit>({
   mg: 'mg mgs milligram milligrams',
@@ -12,8 +16,17 @@ const UNITS = indexSynonyms<DoseUnit>({
   tablet: 'tablet tablets tab tabs pill pills tablette tabletten',
   drop: 'drop drops tropfen',
 });
-const SYRINGE_UNIT_PATTERN = /^(u|units?|clicks?|ticks?)$/i;
-const QUANTITY_PATTERN = /^([^a-z\u00b5\u03bc\u039c]*)(.*)$/is;
+const SCALE_UNITS = indexSynonyms<ScaleUnit>({
+  units: 'u unit units',
+  clicks: 'click clicks',
+  ticks: 'tick ticks',
+});
+/** Other fractions are invalid, because "5/325" is the strength of a combined tablet. */
+const FRACTIONS = indexSynonyms({ '.25': '1/4 ¼', '.5': '1/2 ½', '.75': '3/4 ¾' });
+const FRACTION_PATTERN = /^(\d*?) ?(\b\d\/\d|[¼½¾])$/;
+const SCIENTIFIC_PATTERN = /^\d([.,]\d+)?e[+-]?\d{1,2}$/i;
+const BRACKETED_SUFFIX_PATTERN = /^([^(]+)\(([^()]+)\)$/;
+const QUANTITY_PATTERN = /^([^a-z\u00b5\u03bc\u039c]*(?:e[+-]?\d+)?)(.*)$/is;
 /** The number has no spaces, so that the digits of a name such as "BPC 157" stay in the name. */
 const TRAILING_QUANTITY_PATTERN = /^(.+?)\s\(?([\d.,]+\s?[a-z\u00b5\u03bc]+)\)?$/i;
 
@@ -27,26 +40,59 @@ export function findUnit(text: string): DoseUnit | undefined {
   );
 }
 
-export function isSyringeUnit(text: string): boolean {
-  return SYRINGE_UNIT_PATTERN.test(text);
+export function findScaleUnit(text: string): ScaleUnit | undefined {
+  return SCALE_UNITS.get(text.toLowerCase());
+}
+
+export function isScaleUnit(unit: DoseUnit | ScaleUnit | null): unit is ScaleUnit {
+  return unit !== null && SCALE_UNITS.has(unit);
 }
 
 /** Returns `null` for empty text. */
-export function parseUnit(text: string): DoseUnit | null {
+export function parseUnit(text: string): DoseUnit | ScaleUnit | null {
   if (text === '') return null;
-  const unit = findUnit(text);
-  if (unit) return unit;
-  throw new RowError(
-    isSyringeUnit(text)
-      ? `${quoteCell(text)} can mean marks on a syringe or pen. Give the amount in mg, mcg, mL or IU.`
-      : `${quoteCell(text)} isn’t a unit that Ebbline knows.`,
-  );
+  const unit = findUnit(text) ?? findScaleUnit(text);
+  if (!unit) throw new RowError(`${quoteCell(text)} isn’t a unit that Ebbline knows.`);
+  return unit;
 }
 
-/** Splits "0.25 mg" at its first letter. */
+/** Extends `parseNumber` with "2.5E-01", "1 1/2" and "½". */
+export function parseCellNumber(text: string): ParsedNumber {
+  if (SCIENTIFIC_PATTERN.test(text))
+    return { status: 'valid', value: Number(text.replace(',', '.')) };
+  const [, integerPart = '', fractionText = ''] = FRACTION_PATTERN.exec(text) ?? [];
+  const decimalPart = FRACTIONS.get(fractionText);
+  return parseNumber(decimalPart ? integerPart + decimalPart : text);
+}
+
+/** Splits "0.25 mg" at its first letter that is not an exponent's. */
 export function splitQuantity(text: string): { numberText: string; unitText: string } {
   const [, numberText = '', unitText = ''] = QUANTITY_PATTERN.exec(text) ?? [];
   return { numberText: numberText.trim(), unitText: unitText.trim() };
+}
+
+function isVolume(text: string): boolean {
+  const { numberText, unitText } = splitQuantity(text);
+  return (
+    numberText !== '' && (findUnit(unitText) === 'mL' || findScaleUnit(unitText) !== undefined)
+  );
+}
+
+/**
+ * Splits "2.5 mg (25 units)". One part must be a volume, because the brackets of
+ * "500 mg (2 tablets)" may multiply the amount.
+ */
+export function splitRestatement(text: string): { quantityText: string; restatement: string } {
+  const [, prefix = '', restatement = ''] = BRACKETED_SUFFIX_PATTERN.exec(text) ?? [];
+  const isRestated =
+    /^\.?\d[^x×]*$/i.test(restatement) && (isVolume(prefix) || isVolume(restatement));
+  return isRestated
+    ? { quantityText: prefix, restatement }
+    : { quantityText: text, restatement: '' };
+}
+
+export function hasTrailingQuantity(text: string): boolean {
+  return TRAILING_QUANTITY_PATTERN.test(text);
 }
 
 /** Splits "Tirzepatide 2.5 mg". Without a trailing quantity, `quantityText` is empty. */

@@ -1,18 +1,34 @@
 import { quoteCell, RowError } from '../row-error';
+import { indexSynonyms, splitWords } from './words';
 
 const SECONDS_PER_DAY = 86_400;
 const CLOCK_PATTERN =
-  /^(\d{1,2})(?:[:.h]?(\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)?)?\s*(?:([ap])\.?\s?(?:m\.?)?|h|uhr)?$/i;
+  /^~?(\d{1,2})(?:[:.h]?(\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)?)?\s*(?:([ap])\.?\s?(?:m\.?)?|h|uhr)?$/i;
 /** "0.25" is either 00:25 or a quarter of a day. */
 const AMBIGUOUS_TIME_PATTERN = /^0\.\d\d$/;
 const DAY_FRACTION_PATTERN = /^0[.,]\d+$/;
 const ZONE_START_PATTERN = /z$|utc|gmt|[+-]\d\d:?\d\d$|[+-]\d\d$/i;
 const OFFSET_PATTERN = /^(?:z|utc|gmt)?\s?(?:([+-])([01]?\d)(?::?([0-5]\d))?)?$/i;
-const DAY_PART_PATTERN = /^([ap]\.?m\.?|morning|noon|midday|afternoon|evening|night|bedtime)$/i;
+const DAY_PART_PATTERN =
+  /\b([ap]\.?m|morning|(after)?noon|midday|evening|night|bed(time)?|waking|fasted|breakfast|lunch|dinner|workout|morgens|mittags|abends|matin|midi|soir|tarde|noche)\b/i;
+const MERIDIEMS = indexSynonyms({
+  am: 'a am morning',
+  pm: 'p pm afternoon evening',
+  night: 'night bedtime',
+});
 
-/** True for a word such as "morning", which names no clock time. */
+/** True for words such as "before bed", which name no clock time. */
 export function isDayPart(text: string): boolean {
-  return DAY_PART_PATTERN.test(text);
+  return !/\d/.test(text) && DAY_PART_PATTERN.test(text);
+}
+
+/** Appends AM or PM to a clock time that lacks it, according to a word such as "Evening". */
+export function applyDayPart(clockText: string, dayPart: string): string {
+  if (dayPart === '' || !/\d$/.test(clockText)) return clockText;
+  const meridiem = MERIDIEMS.get(splitWords(dayPart).join('')) ?? '';
+  if (meridiem !== 'night') return clockText + meridiem;
+  const hour = Number(CLOCK_PATTERN.exec(clockText)?.[1]);
+  return clockText + (hour < 6 || hour === 12 ? 'am' : 'pm');
 }
 
 /** Splits "08:00+01:00" into its clock time and its UTC offset, which may be empty. */

@@ -1,10 +1,40 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { MAX_NAME_LENGTH } from '@/models/field-schemas';
 import { isCompoundNameRequired } from '@/models/import/plan-import';
 import type { ImportOptions, ImportQuestion } from '@/models/import/types';
 import { ChipGroup, Section } from '@/ui/components/base';
 import { Field, FormCard, TextField } from '@/ui/components/form';
+
+type QuestionFieldProps = {
+  question: ImportQuestion;
+  value: string | null;
+  onChange: (value: string) => void;
+};
+
+function QuestionField({ question, value, onChange }: QuestionFieldProps): ReactElement {
+  const { label, hint, error, options } = question;
+  const [blurredValue, setBlurredValue] = useState<string | null>(null);
+  if (options === null) {
+    return (
+      <TextField
+        label={label}
+        hint={hint}
+        error={blurredValue === value ? error : null}
+        onBlur={() => setBlurredValue(value)}
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={value ?? ''}
+        onChange={onChange}
+      />
+    );
+  }
+  return (
+    <Field label={label}>
+      <ChipGroup label={label} options={options} value={value} onChange={onChange} />
+    </Field>
+  );
+}
 
 type ImportQuestionsProps = {
   questions: readonly ImportQuestion[];
@@ -34,14 +64,12 @@ export function ImportQuestions({
           />
         )}
         {questions.map((question) => (
-          <Field key={question.id} label={question.label}>
-            <ChipGroup
-              label={question.label}
-              options={question.options}
-              value={answers[question.id] ?? question.value}
-              onChange={(value) => onChange({ answers: { ...answers, [question.id]: value } })}
-            />
-          </Field>
+          <QuestionField
+            key={question.id}
+            question={question}
+            value={answers[question.id] ?? question.value}
+            onChange={(value) => onChange({ answers: { ...answers, [question.id]: value } })}
+          />
         ))}
       </FormCard>
     </Section>

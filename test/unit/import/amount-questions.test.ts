@@ -1,0 +1,83 @@
+import { planCsv } from '../../support/import-csv';
+
+async function listAmounts(csv: string, answers = {}) {
+  const { doses } = await planCsv(csv, { answers });
+  return doses.map(({ log, compound }) => `${log.amount} ${compound.doseUnit}`);
+}
+
+describe('marks on a syringe', () => {
+  const csv = 'Date,Compound,Dose\n2026-11-24,A,10 units\n2026-11-25,A,15u';
+
+  test('raise one typed question per compound', async () => {
+    expect(await planCsv(csv)).toMatchObject({
+      doses: [],
+      skippedRows: [],
+      questions: [{ label: 'How much A is 10 units?', options: null, value: null }],
+    });
+  });
+
+  test('are scaled by the answer', async () => {
+    expect(await listAmounts(csv, { 'units:a': '250 mcg' })).toEqual(['250 mcg', '375 mcg']);
+  });
+
+  test.each(['250', '0 mg', '1,000 IU', '10 units'])('reject the answer %s', async (answer) => {
+    expect(await planCsv(csv, { answers: { 'units:a': answer } })).toMatchObject({
+      doses: [],
+      questions: [{ value: null, error: expect.any(String) }],
+    });
+  });
+
+  test('are asked apart from the clicks of a pen', async () => {
+    const { questions } = await planCsv(`${csv}\n2026-11-26,A,18 clicks`);
+
+    expect(questions).toMatchObject([{ id: 'units:a' }, { id: 'clicks:a' }]);
+  });
+});
+
+describe('a count beside the amount', () => {
+  const csv = 'Date,Compound,Dose,Qty\n2026-11-25,A,500 mg,2';
+
+  test('raises a question', async () => {
+    expect(await planCsv(csv)).toMatchObject({ doses: [], questions: [{ id: 'count:a' }] });
+  });
+
+  test.each([
+    ['each', '1000 mg'],
+    ['total', '500 mg'],
+  ])('with the answer %s gives %s', async (answer, expected) => {
+    expect(await listAmounts(csv, { 'count:a': answer })).toEqual([expected]);
+  });
+});
+
+describe('a quantity in the name beside unassigned numbers', () => {
+  const csv = 'Date,Peptide,Units\n2026-11-25,Tirzepatide 10mg,25';
+
+  test('is not imported without an answer', async () => {
+    expect(await planCsv(csv)).toMatchObject({ doses: [], questions: [{ id: 'amountInName' }] });
+  });
+
+  test('is the amount if the user confirms it', async () => {
+    expect(await listAmounts(csv, { amountInName: 'yes' })).toEqual(['10 mg']);
+  });
+
+  test('needs an amount column otherwise', async () => {
+    const { columnProblem } = await planCsv(csv, { answers: { amountInName: 'no' } });
+
+    expect(columnProblem).toContain('the amounts');
+  });
+});
+
+test.each(['Dose #', 'Dose (mL)', 'Dose (mg/week)'])(
+  'prefers "Amount (mg)" to %s',
+  async (header) => {
+    expect(await listAmounts(`Date,Compound,${header},Amount (mg)\n2026-11-25,A,1,70`)).toEqual([
+      '70 mg',
+    ]);
+  },
+);
+
+test('prefers the actual dose to the planned dose', async () => {
+  expect(await listAmounts('Date,Compound,Dose (mg),Actual dose (mg)\n2026-11-25,A,1,0.5')).toEqual(
+    ['0.5 mg'],
+  );
+});
