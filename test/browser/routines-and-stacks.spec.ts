@@ -10,19 +10,26 @@ import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
 import { makeSteppedProtocol } from '../support/schedule-changes';
 import { expect, expectAccessible, openApp, readStoredSnapshot, test } from './support';
 import { reopenOnDate } from './support/clock';
-import { chooseOption, getButton, getTextbox, saveForm } from './support/compound-editor';
+import {
+  addCompound,
+  chooseOption,
+  getButton,
+  getTextbox,
+  saveForm,
+} from './support/compound-editor';
 import { getDoseRow } from './support/dose-sheet';
 
 test('eight supplements in a new routine are logged with "Log all"', async ({ page }) => {
-  const ids = Array.from({ length: 8 }, (_, index) => `Supplement ${index + 1}`);
-  const snapshot = makeSnapshot({
-    compounds: ids.map((id) => makeCompound({ id, name: id, route: 'oral' })),
-    schedules: ids.map((id) => makeSchedule({ id, compoundId: id, startDate: '2027-01-07' })),
-  });
-  await openApp(page, { route: '/routines', snapshot });
+  test.slow();
+  const names = Array.from({ length: 8 }, (_, index) => `Supplement ${index + 1}`);
+  await openApp(page, { route: '/compounds', snapshot: makeSnapshot() });
+  for (const name of names) {
+    await addCompound(page, { name, route: 'Oral', schedules: [{ dose: '100' }] });
+  }
+  await getButton(page, /^Routines/).click();
   await getButton(page, 'Add routine').click();
   await getTextbox(page, 'Name').fill('Breakfast');
-  for (const name of ids) await page.getByRole('checkbox', { name }).click();
+  for (const name of names) await page.getByRole('checkbox', { name }).click();
   await saveForm(page);
 
   await reopenOnDate(page, '2027-01-07');
@@ -32,7 +39,7 @@ test('eight supplements in a new routine are logged with "Log all"', async ({ pa
   expect((await readStoredSnapshot(page)).doseLogs).toHaveLength(8);
 
   await reopenOnDate(page, '2027-01-08', '/calendar');
-  await expect(getButton(page, `Thursday, January 7. Logged: ${ids.join(', ')}`)).toBeVisible();
+  await expect(getButton(page, `Thursday, January 7. Logged: ${names.join(', ')}`)).toBeVisible();
 });
 
 test('"Log all" omits an unchecked dose and asks before an overdraw', async ({ page }) => {
@@ -84,8 +91,9 @@ test('a routine is reordered, given a schedule, edited and deleted', async ({ pa
 });
 
 test('a stack switched off for a week leaves no missed days', async ({ page }) => {
-  const schedules = [makeSchedule({ startDate: '2027-01-07' })];
-  await openApp(page, { route: '/stacks', snapshot: makeDailyDoseSnapshot({ schedules }) });
+  await openApp(page, { route: '/compounds', snapshot: makeSnapshot() });
+  await addCompound(page, { name: 'Compound A', schedules: [{ dose: '0.25' }] });
+  await getButton(page, /^Stacks/).click();
   const stackSwitch = page.getByRole('switch', { name: 'Recovery' });
   await getButton(page, 'Add stack').click();
   await getTextbox(page, 'Name').fill('Recovery');

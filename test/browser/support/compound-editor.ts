@@ -11,6 +11,8 @@ export interface ScheduleEntry {
 export interface CompoundEntry {
   name: string;
   halfLifeHours?: string;
+  /** The route's label, such as "Oral". Without it the compound is an injection. */
+  route?: string;
   vialAmount?: string;
   schedules?: ScheduleEntry[];
 }
@@ -46,13 +48,14 @@ async function fillSchedule(group: Locator, { dose, time, weekdays = [], cycle }
   }
 }
 
-/** Fills the open editor with an injection in mg, without saving. */
+/** Fills the open editor with a compound in mg, without saving. */
 export async function fillCompoundEditor(
   page: Page,
-  { name, halfLifeHours = '24', vialAmount, schedules = [] }: CompoundEntry,
+  { name, halfLifeHours = '24', route, vialAmount, schedules = [] }: CompoundEntry,
 ) {
   await getTextbox(page, 'Name').fill(name);
   await getTextbox(page, 'Half-life').fill(halfLifeHours);
+  if (route) await chooseOption(page, 'Route', route);
   for (const [index, schedule] of schedules.entries()) {
     await getButton(page, /^Add schedule/).click();
     await fillSchedule(page.getByRole('group', { name: `Schedule ${index + 1}` }), schedule);
