@@ -82,10 +82,13 @@ export function changeSchedule(
     return (isBaseRowChanged ? splitSeries(series, startDate, context) : series).map((row) => {
       if (row.startDate < startDate) return row;
       const keepsDose = nextStep !== undefined && row.startDate >= nextStep.startDate;
-      return applyChanges(
+      const changedRow = applyChanges(
         row,
         keepsDose ? { ...allChanges, doseAmount: row.doseAmount } : allChanges,
       );
+      const setsDoseToday =
+        row.startDate === context.today && changedRow.doseAmount !== row.doseAmount;
+      return setsDoseToday ? { ...changedRow, enteredOn: context.today } : changedRow;
     });
   });
 }

@@ -34,7 +34,10 @@ export const scheduleSchema = z
     cycleAnchor: localDateSchema.optional(),
     /** A date on which the every-N-days rule matches. */
     intervalAnchor: localDateSchema.optional(),
-    /** The day the user entered the schedule. Earlier days are neither open nor missed. */
+    /**
+     * The day the user entered the schedule, or a dose that applied at once. Earlier days of the row
+     * are neither open nor missed.
+     */
     enteredOn: localDateSchema.optional(),
   })
   .superRefine(checkFrequencyRule)

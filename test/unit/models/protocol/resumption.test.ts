@@ -10,7 +10,12 @@ import { setScheduleEnd } from '@/models/protocol/schedule-changes';
 import { applyStackChange } from '@/models/protocol/stack-changes';
 
 import { makeContext, makeStack } from '../../../support/builders';
-import { listStepDoses, makeSteppedProtocol, SERIES_ID } from '../../../support/schedule-changes';
+import {
+  applyChange,
+  listStepDoses,
+  makeSteppedProtocol,
+  SERIES_ID,
+} from '../../../support/schedule-changes';
 
 const COMPOUND_ID = 'compound-a';
 
@@ -58,4 +63,15 @@ it('does not extend a schedule that ended during the pause', () => {
   const endedProtocol = setScheduleEnd(pausedProtocol, SERIES_ID, '2027-01-19', makeContext());
   const resumedProtocol = applyAndShiftSteps(endedProtocol, 'resume', '2027-01-20');
   expect(resumedProtocol.schedules).toEqual(endedProtocol.schedules);
+});
+
+it('keeps a dose that was changed during the pause, and shifts only the later steps', () => {
+  const pausedProtocol = OPERATIONS.pause(makeSteppedProtocol(), '2027-01-02');
+  const changedProtocol = applyChange(pausedProtocol, '2027-01-07', { doseAmount: 0.1 });
+  expect(listStepDoses(applyAndShiftSteps(changedProtocol, 'resume', '2027-01-07'))).toEqual([
+    ['2027-01-01', 0.25],
+    ['2027-01-07', 0.1],
+    ['2027-01-20', 0.5],
+    ['2027-02-06', 1],
+  ]);
 });
