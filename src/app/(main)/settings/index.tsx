@@ -48,6 +48,20 @@ export default function SettingsRoute(): ReactElement {
         </ListGroup>
       </Section>
       <Section title="About">
+        <ListGroup>
+          <ListRow
+            icon="privacy"
+            title="Privacy"
+            subtitle="Where your data is kept"
+            onPress={() => router.push('/settings/privacy')}
+          />
+          <ListRow
+            icon="info"
+            title="About Ebbline"
+            subtitle="Version, sources and credits"
+            onPress={() => router.push('/settings/about')}
+          />
+        </ListGroup>
         <DisclaimerCard />
       </Section>
     </Screen>
