@@ -1,17 +1,17 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { CalendarMonth } from '@/models/calendar/calendar-month';
 import { formatMonthYear, formatWeekday } from '@/models/time/format-date';
 import type { LocalDate } from '@/models/time/local-date';
 import { AppText, Card, IconButton, useAnnouncement } from '@/ui/components/base';
-import { COMPACT_FONT_SCALE_LIMIT, controlHeights, spacing } from '@/ui/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/ui/tokens';
+import { useWeekOverflow } from '@/ui/use-week-overflow';
 
 import { COLUMN_COUNT } from './grid-layout';
 import { MonthGrid } from './month-grid';
 
-const MIN_GRID_WIDTH = COLUMN_COUNT * controlHeights.small;
 const MIN_SWIPE_DISTANCE = 48;
 
 type MonthCardProps = {
@@ -43,7 +43,7 @@ export function MonthCard({ view, onShiftMonth, onDayPress }: MonthCardProps): R
   const title = formatMonthYear(view.month);
   useAnnouncement(title);
   // On a narrow phone the card extends into the page margins to keep each day 44 points wide.
-  const spareWidth = useWindowDimensions().width - 2 * spacing.page - MIN_GRID_WIDTH;
+  const overflow = useWeekOverflow();
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-spacing.xl, spacing.xl])
@@ -53,7 +53,7 @@ export function MonthCard({ view, onShiftMonth, onDayPress }: MonthCardProps): R
       if (isSwipe) onShiftMonth(translationX < 0 ? 1 : -1);
     });
   return (
-    <Card padded={false} style={{ marginHorizontal: Math.min(0, spareWidth / 2) }}>
+    <Card padded={false} style={{ marginHorizontal: -overflow }}>
       <View style={styles.header}>
         <AppText
           role="heading"

@@ -5,6 +5,7 @@ import { formatWeekday } from '@/models/time/format-date';
 import { AppText, Button, interactionStyles, toggleValue } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
 import { COMPACT_FONT_SCALE_LIMIT, controlHeights, radii, spacing } from '@/ui/tokens';
+import { useWeekOverflow } from '@/ui/use-week-overflow';
 
 import { Field, type FieldProps } from './field';
 
@@ -29,9 +30,16 @@ export function WeekdayPicker({
   ...fieldProps
 }: WeekdayPickerProps): ReactElement {
   const styles = useStyles();
+  // The days may extend into the padding of their card. If that is too narrow, they take two rows.
+  const overflow = useWeekOverflow(spacing.lg);
+  const isWrapped = overflow > spacing.md;
   return (
     <Field {...fieldProps}>
-      <View role="group" aria-label={fieldProps.label} style={styles.days}>
+      <View
+        role="group"
+        aria-label={fieldProps.label}
+        style={[styles.days, isWrapped ? styles.wrappedDays : { marginHorizontal: -overflow }]}
+      >
         {WEEKDAYS.map((weekday) => {
           const isSelected = value.includes(weekday);
           return (
@@ -41,7 +49,11 @@ export function WeekdayPicker({
               aria-label={formatWeekday(weekday, 'long')}
               aria-checked={isSelected}
               onPress={() => onChange(toggleValue(value, weekday).sort((a, b) => a - b))}
-              style={({ pressed }) => [styles.target, pressed && interactionStyles.pressed]}
+              style={({ pressed }) => [
+                styles.target,
+                isWrapped ? styles.wrappedTarget : styles.inlineTarget,
+                pressed && interactionStyles.pressed,
+              ]}
             >
               <View style={[styles.day, isSelected && styles.selectedDay]}>
                 <AppText
@@ -74,9 +86,11 @@ export function WeekdayPicker({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  days: { flexDirection: 'row', marginHorizontal: -spacing.xxs },
+  days: { flexDirection: 'row' },
+  wrappedDays: { flexWrap: 'wrap', rowGap: spacing.xs },
+  inlineTarget: { flex: 1 },
+  wrappedTarget: { width: '25%' },
   target: {
-    flex: 1,
     minHeight: controlHeights.small,
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,6 +8,7 @@ import type { TodayView } from '@/models/today/today-view';
 import { AppText, Badge, Card, interactionStyles, ProgressRing } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
 import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/ui/tokens';
+import { useWeekOverflow } from '@/ui/use-week-overflow';
 
 type DayButtonProps = { day: DayProgress; isToday: boolean; onPress: (date: LocalDate) => void };
 type WeekCardProps = { view: TodayView; onDayPress: (date: LocalDate) => void };
@@ -55,15 +56,18 @@ export function WeekCard({ view, onDayPress }: WeekCardProps): ReactElement {
   const styles = useStyles();
   const { dueCount, loggedCount, skippedCount } = view.progress;
   const isComplete = dueCount > 0 && loggedCount + skippedCount === dueCount;
+  // To keep each day 44 points wide, a narrow phone drops the padding first, then the margins.
+  const cardOverflow = useWeekOverflow();
+  const weekPadding = Math.max(0, spacing.sm - useWeekOverflow(spacing.sm));
   return (
-    <Card padded={false}>
+    <Card padded={false} style={{ marginHorizontal: -cardOverflow }}>
       <View style={styles.summary}>
         <AppText variant="subheading" style={styles.summaryText}>
           {formatDayProgress(view.progress)}
         </AppText>
         {isComplete && <Badge label="All done" tone="success" icon="check" />}
       </View>
-      <View style={styles.week}>
+      <View style={[styles.week, { paddingHorizontal: weekPadding }]}>
         {view.week.map((day) => (
           <DayButton
             key={day.date}
@@ -87,7 +91,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.lg,
   },
   summaryText: { flexGrow: 1, flexShrink: 1 },
-  week: { flexDirection: 'row', padding: spacing.sm },
+  week: { flexDirection: 'row', paddingVertical: spacing.sm },
   day: {
     flex: 1,
     alignItems: 'center',

@@ -1,0 +1,14 @@
+import { useWindowDimensions } from 'react-native';
+
+import { controlHeights, spacing } from './tokens';
+
+const MIN_WEEK_WIDTH = 7 * controlHeights.small;
+
+/**
+ * Returns how far a row of seven 44-point targets overflows each side of a container that is
+ * `padding` inside the page margins. It is 0 if the row fits.
+ */
+export function useWeekOverflow(padding = 0): number {
+  const containerWidth = useWindowDimensions().width - 2 * (spacing.page + padding);
+  return Math.max(0, (MIN_WEEK_WIDTH - containerWidth) / 2);
+}
