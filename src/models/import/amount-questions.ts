@@ -13,7 +13,6 @@ import type { DoseRow, ImportAnswers, ImportQuestion } from './types';
 const SCALED_DIGIT_COUNT = 5;
 const SCALE_HINT =
   'Type the amount with mg, mcg, IU or mL. Other rows are scaled to match, so if the strength changed, import each strength as its own file.';
-const SCALE_ERROR = 'Type a number without a thousands separator, then mg, mcg, IU or mL.';
 
 type Quantity = { amount: number; unit: DoseUnit };
 
@@ -31,6 +30,13 @@ function parseTypedQuantity(text: string): Quantity | null {
   return parsed.status === 'valid' && parsed.value > 0 && unit
     ? { amount: parsed.value, unit }
     : null;
+}
+
+function formatQuantityError(text: string): string {
+  const parsed = parseNumber(splitQuantity(text).numberText);
+  return parsed.status === 'ambiguous'
+    ? `Write the number as ${parsed.readings[0].text} or ${parsed.readings[1].text}.`
+    : 'Type a number above 0, then mg, mcg, IU or mL.';
 }
 
 function formatRowAmount(amount: number, { unit }: DoseRow): string {
@@ -107,7 +113,7 @@ export function createAmountResolver(
         label: `How much ${name} is ${formatRowAmount(markCount, row)}?`,
         hint: SCALE_HINT,
         options: null,
-        error: text !== '' && !quantity ? SCALE_ERROR : undefined,
+        error: text !== '' && !quantity ? formatQuantityError(text) : undefined,
         value: quantity ? text : null,
       });
     }

@@ -2,6 +2,7 @@ import { parseNumber } from '../amounts/parse-number';
 import type { HealthEntry } from '../health/health-entry';
 import { convertToMetric, getHealthUnit } from '../health/health-units';
 import { splitQuantity } from './cells/quantity-cell';
+import { isDayPart } from './cells/time-cell';
 import { indexSynonyms } from './cells/words';
 import { catchRowError, quoteCell, RowError } from './row-error';
 import { readRowDate, type RowContext } from './row-time';
@@ -18,7 +19,8 @@ export function readWeightRow(line: number, values: RowValues, context: RowConte
   const { numberText, unitText } = splitQuantity(values.weight);
   // No body weight is in the thousands, so the separator is always a decimal one.
   const parsed = parseNumber(numberText, numberText);
-  const statedUnit = unitText || context.qualifiers.weight;
+  const headerUnit = context.qualifiers.weight;
+  const statedUnit = unitText || (isDayPart(headerUnit) ? '' : headerUnit);
   const unit = statedUnit === '' ? null : WEIGHT_UNITS.get(statedUnit.toLowerCase());
   if (parsed.status !== 'valid' || unit === undefined) {
     throw new RowError(`${quoteCell(values.weight)} isn’t a weight in kg or lb.`);

@@ -81,3 +81,10 @@ test('prefers the actual dose to the planned dose', async () => {
     ['0.5 mg'],
   );
 });
+
+test.each(['A 250mcg + B 2mg', 'A 2 x 500mg'])('skips the shot %s', async (text) => {
+  expect(await planCsv(`Date,Shot\n2026-11-25,${text}`)).toMatchObject({
+    doses: [],
+    skippedRows: [{ reason: expect.stringContaining('several amounts') }],
+  });
+});

@@ -107,12 +107,13 @@ test.each([
 test.each([
   ['L thigh', 'thigh-left'],
   ['Upper Arm - Right', 'arm-right'],
+  ['LLQ', 'abdomen-lower-left'],
   ['left delt', 'shoulder-left'],
 ])('reads the site %s', async (text, siteId) => {
   expect(await readLog({ Site: text })).toMatchObject({ siteId });
 });
 
-test.each(['Left belly', 'Thigh', 'Left or right thigh'])(
+test.each(['Left belly', 'Thigh', 'Left lower leg', 'Left or right thigh'])(
   'keeps the imprecise site %s in the note',
   async (text) => {
     expect(await readLog({ Site: text })).toMatchObject({ siteId: null, note: `Site: ${text}` });

@@ -29,6 +29,7 @@ const BRACKETED_SUFFIX_PATTERN = /^([^(]+)\(([^()]+)\)$/;
 const QUANTITY_PATTERN = /^([^a-z\u00b5\u03bc\u039c]*(?:e[+-]?\d+)?)(.*)$/is;
 /** The number has no spaces, so that the digits of a name such as "BPC 157" stay in the name. */
 const TRAILING_QUANTITY_PATTERN = /^(.+?)\s\(?([\d.,]+\s?[a-z\u00b5\u03bc]+)\)?$/i;
+const SECOND_QUANTITY_PATTERN = /\d\s?(mg|mcg|iu|ml)\b|\s\d+\s?[x×]$/i;
 
 export function findUnit(text: string): DoseUnit | undefined {
   // NFKC maps the micro sign to the Greek letter mu.
@@ -100,6 +101,9 @@ export function splitNameAndQuantity(text: string): { name: string; quantityText
   const [, name = text, quantityText = ''] = TRAILING_QUANTITY_PATTERN.exec(text) ?? [];
   if (/^0\d/.test(quantityText)) {
     throw new RowError(`In ${quoteCell(text)}, write the amount without spaces between digits.`);
+  }
+  if (SECOND_QUANTITY_PATTERN.test(name) && quantityText !== '') {
+    throw new RowError(`${quoteCell(text)} has several amounts. Give each dose its own row.`);
   }
   return { name, quantityText };
 }

@@ -12,6 +12,12 @@ const REGIONS = indexSynonyms({
 });
 const SIDES = indexSynonyms({ left: 'left l lt', right: 'right r rt' });
 const HEIGHTS = indexSynonyms({ upper: 'upper top', lower: 'lower bottom' });
+const QUADRANTS = indexSynonyms({
+  'left upper abdomen': 'luq',
+  'right upper abdomen': 'ruq',
+  'left lower abdomen': 'llq',
+  'right lower abdomen': 'rlq',
+});
 
 function findSingleMatch(words: string[], synonyms: Map<string, string>): string | undefined {
   const matches = new Set(words.flatMap((word) => synonyms.get(word) ?? []));
@@ -21,7 +27,8 @@ function findSingleMatch(words: string[], synonyms: Map<string, string>): string
 /** Returns `null` unless the words, in any order, identify exactly one site. */
 export function findSiteId(text: string): SiteId | null {
   if (text === '') return null;
-  const words = splitWords(text);
+  const words = splitWords(text).flatMap((word) => QUADRANTS.get(word)?.split(' ') ?? word);
+  if (words.includes('lower') && words.includes('leg')) return null;
   const region = findSingleMatch(words, REGIONS);
   const side = findSingleMatch(words, SIDES);
   const id =
