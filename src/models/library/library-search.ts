@@ -12,7 +12,7 @@ export type LibraryHit = {
 export type LibrarySearchResult = {
   /** Best first, with at most one hit per entry. */
   hits: LibraryHit[];
-  /** True if nothing matches as typed, so `hits` holds similar spellings. */
+  /** True if nothing matches as typed, so `hits` holds similar names. */
   isApproximate: boolean;
 };
 
@@ -21,6 +21,8 @@ type SearchIndex = { terms: SearchTerm[]; fuse: Fuse<SearchTerm> };
 
 /** Allows about one wrong character in every three. */
 const FUZZY_THRESHOLD = 0.3;
+/** A shorter query occurs inside unrelated names, as "NAD" does in "Gonadorelin". */
+const MIN_INFIX_QUERY_LENGTH = 5;
 
 let searchIndex: SearchIndex | undefined;
 
@@ -34,6 +36,10 @@ function splitWords(text: string): string[] {
   );
 }
 
+function includesAllWords(words: readonly string[], requiredWords: readonly string[]): boolean {
+  return requiredWords.every((word) => words.includes(word));
+}
+
 function buildSearchIndex(): SearchIndex {
   const terms = listLibraryEntries().flatMap((entry) =>
     [null, ...entry.aliases].map((alias) => {
@@ -45,11 +51,12 @@ function buildSearchIndex(): SearchIndex {
   return { terms, fuse: new Fuse(terms, { ...options, ignoreFieldNorm: true }) };
 }
 
-/** Lower is better: an exact match, then a match of the first word, with names before aliases. */
+/** Lower is better: an exact match, several whole words, then the first word; names before aliases. */
 function getRank({ words, alias }: SearchTerm, queryWords: readonly string[]): number {
   if (words.join() === queryWords.join()) return 0;
+  if (queryWords.length > 1 && includesAllWords(words, queryWords)) return 1;
   const matchesFirstWord = words[0]!.startsWith(queryWords[0]!);
-  return (matchesFirstWord ? 1 : 3) + (alias === null ? 0 : 1);
+  return (matchesFirstWord ? 2 : 4) + (alias === null ? 0 : 1);
 }
 
 /** Finds the terms in which every word of `query` starts a word, as "vit d" does in "Vitamin D3". */
@@ -63,16 +70,30 @@ function findPrefixMatches(terms: readonly SearchTerm[], query: string): SearchT
     .sort((first, second) => getRank(first, queryWords) - getRank(second, queryWords));
 }
 
+/** Finds the terms that `query` contains, as in "magnesium glycinate", then similar spellings. */
+function findApproximateMatches({ terms, fuse }: SearchIndex, query: string): SearchTerm[] {
+  const queryWords = splitWords(query);
+  const containedTerms = terms.filter(({ words }) => includesAllWords(queryWords, words));
+  const allowsInfix = query.length >= MIN_INFIX_QUERY_LENGTH;
+  const firstCharacter = query.charAt(0).toLowerCase();
+  const similarTerms = fuse
+    .search(query)
+    .map(({ item }) => item)
+    .filter(({ words }) => allowsInfix || words.some((word) => word.startsWith(firstCharacter)));
+  return [...containedTerms, ...similarTerms];
+}
+
 /** Searches names and aliases. A blank `query` lists every entry of `category` by name. */
 export function searchLibrary(
   query: string,
   category: LibraryCategory | null = null,
 ): LibrarySearchResult {
   const trimmedQuery = query.trim();
-  const { terms, fuse } = (searchIndex ??= buildSearchIndex());
+  searchIndex ??= buildSearchIndex();
+  const { terms } = searchIndex;
   const prefixMatches = trimmedQuery === '' ? terms : findPrefixMatches(terms, trimmedQuery);
   const isApproximate = prefixMatches.length === 0;
-  const matches = isApproximate ? fuse.search(trimmedQuery).map(({ item }) => item) : prefixMatches;
+  const matches = isApproximate ? findApproximateMatches(searchIndex, trimmedQuery) : prefixMatches;
 
   const hitsById = new Map<string, LibraryHit>();
   for (const { entry, alias } of matches) {

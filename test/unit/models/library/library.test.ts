@@ -78,6 +78,10 @@ describe('search', () => {
     ['monjaro', 'Tirzepatide'],
     ['vit d', 'Vitamin D3'],
     ['b12', 'Vitamin B12'],
+    ['b1', 'Thiamine'],
+    ['zink', 'Zinc'],
+    ['magnesium glycinate', 'Magnesium'],
+    ['Mounjaro KwikPen', 'Tirzepatide'],
     ['bpc157', 'BPC-157'],
     ['test cyp', 'Testosterone cypionate'],
     ['st john’s', "St John's wort"],
@@ -90,13 +94,20 @@ describe('search', () => {
     expect(searchLibrary('Melanotan II').isApproximate).toBe(true);
   });
 
+  test('marks an entry that is only part of the query as approximate', () => {
+    expect(searchLibrary('lithium orotate')).toMatchObject({
+      hits: [{ entry: { name: 'Lithium' } }],
+      isApproximate: true,
+    });
+  });
+
   test('lists a whole category for a blank query', () => {
     const minerals = entries.filter(({ category }) => category === 'Minerals');
 
     expect(searchNames(' ', 'Minerals')).toEqual(minerals.map(({ name }) => name));
   });
 
-  test.each(['zzyzx', '(((', '維生素'])('finds nothing for "%s"', (query) => {
+  test.each(['zzyzx', 'NAD', '(((', '維生素'])('finds nothing for "%s"', (query) => {
     expect(searchNames(query)).toEqual([]);
   });
 
