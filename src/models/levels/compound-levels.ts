@@ -99,6 +99,11 @@ export function buildCompoundLevels({
   };
 }
 
+/** Returns the part of a scheduled curve from its first dose after `now`. */
+export function getScheduledSpan({ steps, end }: LevelCurve, now: number): TimeSpan {
+  return { start: steps.find(({ time }) => time > now)?.time ?? end, end };
+}
+
 /** Returns the highest level that the chart draws, including the part after now. */
 export function getMaximumLevel({ curve, scheduledCurve }: CompoundLevels): number {
   const { startLevel, steps } = scheduledCurve ?? curve;

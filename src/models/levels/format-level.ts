@@ -15,6 +15,7 @@ import type { WindowSize } from './level-window';
 
 const SIGNIFICANT_DIGIT_COUNT = 3;
 const MAX_DECIMAL_COUNT = 4;
+const NO_BREAK_SPACE = '\u00a0';
 
 function getDateAt(time: number): LocalDate {
   return toLocalDate(new Date(time));
@@ -43,10 +44,12 @@ export function formatTimeTick(time: number, size: WindowSize): string {
   return size === '1w' ? formatWeekday(getWeekday(getDateAt(time))) : formatHour(time);
 }
 
-/** "Mar 2" in a month, and "Mon 8:30 AM" in a shorter window. */
+/** "Mar 2" in a month, "Mon, Mar 2" in a week, and "Mon 8:30 AM" in a shorter window. */
 export function formatExtremeTime(time: number, size: WindowSize): string {
   if (size === '1m') return formatTimeTick(time, size);
-  return `${formatTimeTick(time, '1w')} ${formatTime(time)}`;
+  // A week starts and ends on the same weekday, so the weekday alone is ambiguous.
+  if (size === '1w') return formatShortDay(getDateAt(time));
+  return `${formatTimeTick(time, '1w')} ${formatTime(time).replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
 /** "Mar 2 – Mar 9", or "Mar 2" within one day. */

@@ -13,7 +13,7 @@ import { LevelFigure } from './level-figure';
 import { LevelStatisticsRow } from './level-statistics-row';
 
 /** The height of a card at the default text size. A list reserves it while the card loads. */
-export const LEVEL_CARD_HEIGHT = 387;
+export const LEVEL_CARD_HEIGHT = 406;
 
 // Widths in points at the default text size.
 const MAX_NUMBER_WIDTH = 100;
@@ -31,7 +31,7 @@ type LevelCardProps = { levels: CompoundLevels; onOpenCompound: () => void };
 export function LevelCard({ levels, onOpenCompound }: LevelCardProps): ReactElement {
   const [reading, setReading] = useState<LevelReading | null>(null);
   const { width, fontScale } = useWindowDimensions();
-  const { compound, latest } = levels;
+  const { compound, latest, now } = levels;
   // The width is fixed, so that a changing figure never rewraps the name and moves the chart.
   const figureWidth =
     (MAX_NUMBER_WIDTH + UNIT_CHARACTER_WIDTH * formatUnit(compound.doseUnit).length) * fontScale;
@@ -64,7 +64,14 @@ export function LevelCard({ levels, onOpenCompound }: LevelCardProps): ReactElem
         </View>
       </View>
       <LevelChart levels={levels} reading={reading} onReadingChange={setReading} />
-      <Divider />
+      <View style={styles.statisticsHeader}>
+        <AppText variant="caption" weight="medium" color="textMuted">
+          {latest.time === now ? 'Estimates up to now' : 'Estimates in this range'}
+        </AppText>
+        <View style={styles.column}>
+          <Divider />
+        </View>
+      </View>
       <LevelStatisticsRow levels={levels} />
     </Card>
   );
@@ -75,5 +82,11 @@ const styles = StyleSheet.create({
   header: { gap: spacing.sm },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
+  statisticsHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: -spacing.xs,
+  },
   titles: { justifyContent: 'flex-end', gap: spacing.xs, minHeight: controlHeights.small },
 });

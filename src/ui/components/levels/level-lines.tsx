@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { CompoundLevels } from '@/models/levels/compound-levels';
+import { getScheduledSpan, type CompoundLevels } from '@/models/levels/compound-levels';
 import { ChartLine } from '@/ui/components/chart/chart-line';
 
 import { projectCurve, type LevelScales } from './level-scales';
@@ -17,7 +17,7 @@ const MIN_WIDTH_PER_DOSE = 16;
 
 /** The curve up to now, its fainter decay after now, and the dashed scheduled curve. */
 export function LevelLines({ levels, scales, color }: LevelLinesProps): ReactElement {
-  const { curve, scheduledCurve, latest } = levels;
+  const { curve, scheduledCurve, latest, now } = levels;
   const { left, right, bottom } = scales.bounds;
   const pastSpan = { start: curve.start, end: latest.time };
   const futureSpan = { start: latest.time, end: curve.end };
@@ -36,7 +36,7 @@ export function LevelLines({ levels, scales, color }: LevelLinesProps): ReactEle
           isDashed
           color={color}
           strokeWidth={1.5}
-          points={projectCurve(scales, scheduledCurve, futureSpan)}
+          points={projectCurve(scales, scheduledCurve, getScheduledSpan(scheduledCurve, now))}
         />
       )}
       <ChartLine {...lineProps} points={projectCurve(scales, curve, pastSpan)} baselineY={bottom} />

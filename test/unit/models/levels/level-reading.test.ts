@@ -1,5 +1,5 @@
-import { buildCompoundLevels } from '@/models/levels/compound-levels';
-import { formatLevel } from '@/models/levels/format-level';
+import { buildCompoundLevels, getScheduledSpan } from '@/models/levels/compound-levels';
+import { formatExtremeTime, formatLevel } from '@/models/levels/format-level';
 import { getLevelReading } from '@/models/levels/level-reading';
 import { MS_PER_DAY, MS_PER_HOUR } from '@/models/time/local-date';
 
@@ -42,6 +42,17 @@ test('a reading that includes a scheduled dose is marked', () => {
     level: expect.closeTo(2.125, 12),
     isScheduled: true,
   });
+});
+
+test('the scheduled span starts at the first scheduled dose', () => {
+  expect(getScheduledSpan(levels.scheduledCurve!, NOW)).toEqual({
+    start: NOW + MS_PER_DAY,
+    end: levels.curve.end,
+  });
+});
+
+test('an extreme in a week is formatted with its date', () => {
+  expect(formatExtremeTime(levels.curve.start, '1w')).toBe('Sat, Jan 2');
 });
 
 test.each([
