@@ -60,6 +60,15 @@ test('a dose back-dated by one half-life is on yesterday and leaves half', async
   await expect(getCard(page)).toContainText('Now 0.5 mg');
 });
 
+test('without a compound, the empty screen opens the compound editor', async ({ page }) => {
+  const snapshot = makeDailyDoseSnapshot({ compounds: [], schedules: [], vials: [] });
+  await openApp(page, { route: '/levels', snapshot });
+
+  await pressButton(page, 'Add compound');
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeVisible();
+});
+
 test('the range, hidden compounds and scheduled doses are remembered', async ({ page }) => {
   await openApp(page, { route: '/levels', snapshot: SNAPSHOT });
   await expect(getCard(page, 'Compound B')).toContainText('5000 IU');
@@ -81,6 +90,7 @@ test('Earlier steps back as far as the first dose, and Now returns', async ({ pa
 
   await pressButton(page, 'Earlier');
   await expect(page.getByRole('group', { name: /^Peak estimate: 8 mg, Mon/ })).toBeVisible();
+  await expect(getCard(page)).toContainText('Estimates in this range');
   await expect(page.getByRole('button', { name: 'Earlier' })).toBeDisabled();
 
   await pressButton(page, 'Now');

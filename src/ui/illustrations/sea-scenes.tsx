@@ -77,23 +77,19 @@ export function NightScene(): ReactElement {
   );
 }
 
+/** A level curve of two doses. */
+const TIDE_PATH = 'M0 108H46V58C60 76 76 86 94 91V38C118 74 152 96 200 104';
+
 export function TideScene(): ReactElement {
   const colors = useTheme().illustrationColors;
   return (
     <>
-      <Circle cx={152} cy={42} r={11} fill={colors.sun} />
+      <Circle cx={150} cy={42} r={11} fill={colors.sun} />
       <Sea />
-      <Path
-        d="M0 108H30C50 108 46 46 62 46S76 92 102 92C116 92 112 58 124 58S146 102 200 104V150H0Z"
-        fill={colors.sea}
-      />
-      <Stroke
-        d="M0 108H30C50 108 46 46 62 46S76 92 102 92C116 92 112 58 124 58S146 102 200 104"
-        color={colors.paper}
-        width={4}
-      />
-      <Circle cx={62} cy={46} r={7} fill={colors.paper} />
-      <Circle cx={62} cy={46} r={4} fill={colors.coral} />
+      <Path d={`${TIDE_PATH}V150H0Z`} fill={colors.sea} />
+      <Stroke d={TIDE_PATH} color={colors.paper} width={4} />
+      <Circle cx={138} cy={81.5} r={7} fill={colors.paper} />
+      <Circle cx={138} cy={81.5} r={4} fill={colors.coral} />
       <Stroke d="M58 120H104M116 120H130M86 131H118" color={colors.seaLight} />
     </>
   );

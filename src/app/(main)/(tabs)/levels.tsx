@@ -9,6 +9,7 @@ import { hasLogsBefore } from '@/models/levels/compound-levels';
 import { formatTimeSpan } from '@/models/levels/format-level';
 import { getWindowSpan, type LevelWindow, type WindowSize } from '@/models/levels/level-window';
 import type { Compound } from '@/models/protocol/compound';
+import { EmptyLevels } from '@/providers/empty-levels';
 import { QueryBoundary } from '@/providers/query-boundary';
 import type { LevelsRequest } from '@/storage/levels-repository';
 import {
@@ -134,7 +135,7 @@ export default function LevelsRoute(): ReactElement {
     <Screen
       title="Levels"
       subtitle={now === null ? undefined : formatTimeSpan(getWindowSpan(levelWindow, now), now)}
-      scroll={false}
+      scroll={query.data?.compounds.length === 0}
       actions={
         <>
           {pageIndex > 0 && (
@@ -152,11 +153,7 @@ export default function LevelsRoute(): ReactElement {
       <QueryBoundary query={query}>
         {(overview) =>
           overview.compounds.length === 0 ? (
-            <EmptyState
-              illustration="levels"
-              message="Log a dose to see levels."
-              action={{ label: 'Go to Today', onPress: () => router.navigate('/today') }}
-            />
+            <EmptyLevels />
           ) : (
             <>
               <LevelWindowControls
