@@ -2,11 +2,17 @@ import { divideAmounts, multiplyAmounts, roundToDecimals } from '../amounts/amou
 import type { UnitSystem } from '../settings/settings';
 import type { HealthMeasure } from './health-measures';
 
-/** `metricFactor` is the size of the unit in the stored, metric unit. */
-export type HealthUnit = { label: string; metricFactor: number; decimalCount: number };
+export type HealthUnit = {
+  label: string;
+  /** The size of the unit in the stored, metric unit. */
+  metricFactor: number;
+  decimalCount: number;
+  /** A value with at most this many decimals, such as a typed 80.25 kg, is not rounded. */
+  exactDecimalCount?: number;
+};
 
 const METRIC_UNITS: Record<HealthMeasure, HealthUnit> = {
-  weight: { label: 'kg', metricFactor: 1, decimalCount: 2 },
+  weight: { label: 'kg', metricFactor: 1, decimalCount: 1, exactDecimalCount: 2 },
   water: { label: 'mL', metricFactor: 1, decimalCount: 0 },
   sleep: { label: 'h', metricFactor: 1, decimalCount: 2 },
   mood: { label: 'of 5', metricFactor: 1, decimalCount: 1 },
@@ -21,7 +27,7 @@ const UNITS: Record<UnitSystem, Record<HealthMeasure, HealthUnit>> = {
   imperial: {
     ...METRIC_UNITS,
     // Both factors are exact by definition. The fluid ounce is the US one.
-    weight: { label: 'lb', metricFactor: 0.45359237, decimalCount: 1 },
+    weight: { label: 'lb', metricFactor: 0.45359237, decimalCount: 1, exactDecimalCount: 2 },
     water: { label: 'fl oz', metricFactor: 29.5735295625, decimalCount: 1 },
   },
 };
@@ -42,7 +48,10 @@ export function convertFromMetric(metricValue: number, unit: HealthUnit): number
 
 /** Converts `metricValue` to `unit` and rounds it to the unit's precision. */
 export function toDisplayValue(metricValue: number, unit: HealthUnit): number {
-  return roundToDecimals(convertFromMetric(metricValue, unit), unit.decimalCount);
+  const { decimalCount, exactDecimalCount = decimalCount } = unit;
+  const value = convertFromMetric(metricValue, unit);
+  const isExact = roundToDecimals(value, exactDecimalCount) === value;
+  return isExact ? value : roundToDecimals(value, decimalCount);
 }
 
 /** Returns the mL that one quick-add records: 250 mL or 8 fl oz. */

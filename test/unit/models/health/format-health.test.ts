@@ -1,5 +1,7 @@
-import { formatDayValue } from '@/models/health/format-health';
-import { getGlassVolume } from '@/models/health/health-units';
+import fc from 'fast-check';
+
+import { formatDayValue, formatHealthValue } from '@/models/health/format-health';
+import { convertToMetric, getGlassVolume, getHealthUnit } from '@/models/health/health-units';
 
 import { makeHealthEntry } from '../../../support/builders';
 
@@ -30,4 +32,25 @@ test('imperial quick-adds sum without rounding drift', () => {
   );
 
   expect(formatDayValue('water', entries, 'imperial')).toBe('96 fl oz');
+});
+
+test.each([
+  [198.4, '90 kg'],
+  [197.2, '89.4 kg'],
+])('a weight of %f lb is rounded to "%s"', (pounds, expected) => {
+  const kilograms = convertToMetric(pounds, getHealthUnit('weight', 'imperial'));
+
+  expect(formatHealthValue('weight', kilograms, 'metric')).toBe(expected);
+});
+
+test.each(['metric', 'imperial'] as const)('a typed %s weight keeps two decimals', (units) => {
+  const unit = getHealthUnit('weight', units);
+  const weightArbitrary = fc.integer({ min: 1000, max: 143_300 }).map((value) => value / 100);
+
+  fc.assert(
+    fc.property(weightArbitrary, (weight) => {
+      const text = formatHealthValue('weight', convertToMetric(weight, unit), units);
+      expect(text).toBe(`${weight} ${unit.label}`);
+    }),
+  );
 });
