@@ -15,7 +15,6 @@ import type { StoreReader } from './engine/store-reader';
 import type { RecordChanges, Transaction } from './engine/transaction';
 import { updateLogSummaries } from './log-summary-repository';
 import { readCompound } from './protocol-repository';
-import { invalidateStoredNotes } from './stored-note-repository';
 import { readVial, updateVial } from './vial-repository';
 
 export type DoseDetails = Pick<DoseLog, 'amount' | 'takenAt' | 'siteId' | 'vialId' | 'note'> & {
@@ -45,10 +44,6 @@ export async function changeDoseLogs(
 ): Promise<void> {
   await transaction.changeRecords('doseLogs', changes);
   await updateLogSummaries(transaction, changes);
-  const editedDates = [...(changes.remove ?? []), ...(changes.put ?? [])].map(
-    (log) => log.localDate,
-  );
-  invalidateStoredNotes(transaction, editedDates);
 }
 
 async function readStoredLog(reader: StoreReader, { id, localDate }: DoseLog): Promise<DoseLog> {

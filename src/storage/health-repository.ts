@@ -7,7 +7,7 @@ import { findCurrentEntry } from '@/models/health/health-measures';
 
 import type { StoreReader } from './engine/store-reader';
 import type { Transaction } from './engine/transaction';
-import { invalidateStoredNotes, updateStoredNote } from './stored-note-repository';
+import { updateStoredNote } from './stored-note-repository';
 
 export type NewHealthEntry = Omit<HealthEntry, 'id'>;
 
@@ -21,7 +21,6 @@ async function stageEntry(
 ): Promise<void> {
   await transaction.changeRecords('healthEntries', { [operation]: [entry] });
   await updateStoredNote(transaction, entry.date);
-  invalidateStoredNotes(transaction, [entry.date]);
 }
 
 /** Adds an entry. For a single-valued kind, it replaces the day's latest entry of that kind. */

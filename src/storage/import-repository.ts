@@ -14,7 +14,6 @@ import type { Transaction } from './engine/transaction';
 import type { ProgressListener } from './engine/write-entries';
 import { readProtocol } from './protocol-repository';
 import { readSnapshot } from './snapshot-repository';
-import { invalidateStoredNotes } from './stored-note-repository';
 
 /** Reads all data, because duplicates and the size limit both depend on all of it. */
 export async function readImportBaseline(
@@ -47,8 +46,6 @@ export async function importRecords(
   }
   await transaction.changeRecords('compounds', { put: compounds });
   await transaction.changeRecords('healthEntries', { put: healthEntries });
-  const entryDates = healthEntries.map(({ date }) => date);
-  invalidateStoredNotes(transaction, entryDates);
 
   const protocol = await readProtocol(transaction);
   const yieldIfDue = createTimeSlicer(onProgress);

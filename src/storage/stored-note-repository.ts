@@ -2,39 +2,13 @@ import { sortBy } from '@/models/collections';
 import type { DailyNote } from '@/models/health/daily-note';
 import { buildStoredNote, INSUFFICIENT_DATA_TEXT } from '@/models/health/note-content';
 import { getPatternWindow } from '@/models/health/patterns';
-import {
-  getEarlierDate,
-  getLaterDate,
-  toLocalMonth,
-  type DateRange,
-  type LocalDate,
-} from '@/models/time/local-date';
+import { toLocalMonth, type DateRange, type LocalDate } from '@/models/time/local-date';
 import { yieldToEventLoop } from '@/services/yield-to-event-loop';
 
 import { readNoteContent } from './daily-note-repository';
 import type { Database } from './engine/database';
 import type { StoreReader } from './engine/store-reader';
 import type { Transaction } from './engine/transaction';
-
-/** Queues the notes that depend on `editedDates` for `refreshStoredNotes`. It performs no I/O. */
-export function invalidateStoredNotes(
-  transaction: Transaction,
-  editedDates: readonly LocalDate[],
-): void {
-  if (editedDates.length === 0) return;
-  const { noteRefresh } = transaction.deviceState;
-  const dates = noteRefresh?.isPending
-    ? [...editedDates, noteRefresh.from, noteRefresh.to]
-    : editedDates;
-  const range = { from: dates.reduce(getEarlierDate), to: dates.reduce(getLaterDate) };
-  transaction.updateDeviceState({ noteRefresh: { ...range, isPending: true } });
-}
-
-/** Queues the last refresh again. An undo needs this, because it also reverts the stored notes. */
-export function requeueNoteRefresh(transaction: Transaction): void {
-  const { noteRefresh } = transaction.deviceState;
-  if (noteRefresh) invalidateStoredNotes(transaction, [noteRefresh.from, noteRefresh.to]);
-}
 
 /** Stores the note of `date`, or removes it if the day has no health entries. */
 export async function updateStoredNote(transaction: Transaction, date: LocalDate): Promise<void> {

@@ -32,6 +32,8 @@ export type TableDefinition<StoredRecord> = {
   getDates?: (record: StoredRecord) => LocalDate[];
   /** The date under which `readDailyCounts` counts the record. It must be one of `getDates`. */
   getCountedDate?: (record: StoredRecord) => LocalDate;
+  /** The date under which daily notes use the record. Changing it queues their refresh. */
+  getNoteDate?: (record: StoredRecord) => LocalDate;
 };
 
 /** Holds the vials in use and the spares. Finished vials are partitioned by the month opened. */
@@ -66,6 +68,7 @@ export const TABLES: { [Name in TableName]: TableDefinition<TableRecords[Name]> 
     getPartitionName: (log) => toLocalMonth(log.localDate),
     getDates: (log) => [log.localDate, log.dueDate ?? log.localDate],
     getCountedDate: (log) => log.dueDate ?? log.localDate,
+    getNoteDate: (log) => log.localDate,
   }),
   doseSkips: defineTable(doseSkipSchema, {
     getPartitionName: (skip) => toLocalMonth(skip.dueDate),
@@ -75,6 +78,7 @@ export const TABLES: { [Name in TableName]: TableDefinition<TableRecords[Name]> 
     getPartitionName: (entry) => toLocalMonth(entry.date),
     getDates: (entry) => [entry.date],
     getCountedDate: (entry) => entry.date,
+    getNoteDate: (entry) => entry.date,
   }),
   dailyNotes: {
     schema: z.array(dailyNoteSchema),

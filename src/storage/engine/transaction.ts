@@ -2,6 +2,7 @@ import { groupBy, sortBy } from '@/models/collections';
 import { UserFacingError } from '@/models/errors';
 import { deviceStateSchema, type DeviceState } from '@/models/settings/device-state';
 import { settingsSchema, type Settings } from '@/models/settings/settings';
+import { getEarlierDate, getLaterDate, type LocalDate } from '@/models/time/local-date';
 
 import { createManifestKey } from './keys';
 import type { PartLoader } from './part-loader';
@@ -62,7 +63,7 @@ export class Transaction extends StoreReader {
     tableName: Name,
     { remove = [], put = [] }: RecordChanges<TableRecords[Name]>,
   ): Promise<void> {
-    const { schema, getId, getPartitionName } = TABLES[tableName];
+    const { schema, getId, getPartitionName, getNoteDate } = TABLES[tableName];
     const removals = groupBy(remove, getPartitionName);
     const puts = groupBy(schema.parse(put), getPartitionName);
     for (const name of new Set([...removals.keys(), ...puts.keys()])) {
@@ -79,6 +80,7 @@ export class Transaction extends StoreReader {
       for (const id of removedIds) recordsById.delete(id);
       await this.stagePartition(tableName, name, [...recordsById.values()]);
     }
+    if (getNoteDate) this.queueNoteRefresh([...remove, ...put].map(getNoteDate));
   }
 
   /** Replaces a table with already validated `records`, without reading what it held. */
@@ -110,6 +112,9 @@ export class Transaction extends StoreReader {
     const settings = undoPoint.settings ?? this.settings;
     this.root = { ...this.root, manifests: undoPoint.manifests, settings };
     this.undoKind = null;
+    // The restored manifests predate the last refresh of the daily notes, so it must run again.
+    const { noteRefresh } = this.deviceState;
+    if (noteRefresh) this.queueNoteRefresh([noteRefresh.from, noteRefresh.to]);
   }
 
   /** Returns the root that commits the staged changes, or `null` if there are none. */
@@ -151,6 +156,17 @@ export class Transaction extends StoreReader {
       this.parts.cacheManifest(manifestKey, manifest);
     }
     return entries;
+  }
+
+  /** Extends the pending range of `deviceState.noteRefresh` to include `editedDates`. */
+  private queueNoteRefresh(editedDates: readonly LocalDate[]): void {
+    if (editedDates.length === 0) return;
+    const { noteRefresh } = this.deviceState;
+    const dates = noteRefresh?.isPending
+      ? [...editedDates, noteRefresh.from, noteRefresh.to]
+      : editedDates;
+    const range = { from: dates.reduce(getEarlierDate), to: dates.reduce(getLaterDate) };
+    this.updateDeviceState({ noteRefresh: { ...range, isPending: true } });
   }
 
   private buildUndoPoint(): UndoPoint | null {

@@ -144,6 +144,17 @@ describe('stored notes', () => {
     expect(await readStoredTexts(database)).toEqual([INSUFFICIENT_DATA_TEXT]);
   });
 
+  test('a direct change to a source table refreshes a later note', async () => {
+    const { database, firstEntry } = await openWithStoredNote();
+
+    await database.write((transaction) =>
+      transaction.changeRecords('healthEntries', { remove: [firstEntry] }),
+    );
+    await refreshStoredNotes(database);
+
+    expect(await readStoredTexts(database)).toEqual([INSUFFICIENT_DATA_TEXT]);
+  });
+
   test('a pending refresh persists across a restart', async () => {
     const { database, store, firstLog } = await openWithStoredNote();
     await commitDeletion(database, firstLog);
