@@ -58,11 +58,12 @@ function KindRow({
       entry.text && truncateText(entry.text, MAX_CHIP_TEXT_LENGTH),
       formatDayValue(kind, [entry], units),
     );
+    const isSameAsSummary = entries.length === 1 && !entry.text;
     return (
       <Chip
         key={entry.id}
         icon="edit"
-        label={text}
+        label={isSameAsSummary ? 'Edit' : text}
         aria-label={`Edit ${label.toLowerCase()}, ${text}`}
         onPress={() => onOpenEntry(kind, entry)}
       />
