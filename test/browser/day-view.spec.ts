@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { makeHealthEntry, makeSettings, makeSnapshot } from '../support/builders';
+import { makeHealthEntry, makeSchedule, makeSettings, makeSnapshot } from '../support/builders';
 import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
 import { makeEntrySeries, makeLogSeries, repeatValues } from '../support/health-series';
 import { expect, expectAccessible, openApp, readStoredSnapshot, test } from './support';
@@ -128,7 +128,7 @@ test('quick-add takes one tap for water and two for mood, and can be undone', as
   await pressButton(page, 'Rate mood');
   await page.getByRole('radio', { name: 'Good' }).click();
   await pressButton(page, 'Add 250 mL of water');
-  await pressButton(page, 'Add 250 mL of water');
+  await pressButton(page, 'Add 250 mL of water · 250 mL today');
   await expect(page.getByText('500 mL')).toBeVisible();
   await pressButton(page, 'Undo');
 
@@ -137,4 +137,14 @@ test('quick-add takes one tap for water and two for mood, and can be undone', as
     { kind: 'mood', value: 4 },
     { kind: 'water', value: 250 },
   ]);
+});
+
+test('quick-add needs no scrolling on a day with twelve doses', async ({ page }) => {
+  const schedules = Array.from({ length: 12 }, (_, index) =>
+    makeSchedule({ id: `schedule-${index}`, seriesId: `series-${index}` }),
+  );
+
+  await openApp(page, { snapshot: makeDailyDoseSnapshot({ schedules }) });
+
+  await expect(page.getByRole('button', { name: 'Add 250 mL of water' })).toBeInViewport();
 });

@@ -14,9 +14,9 @@ export function HealthQuickAddWidget(): ReactElement {
   const { units } = useSettings();
   const { data, error, refetch } = useHealthEntries({ from: today, to: today });
   const { mutate: addEntry } = useAddHealthEntry('toast');
-  // `null` renders the widget while it loads, so that Today's layout does not shift.
+  // The chips render without values while the query loads, so that the dose rows do not shift.
   return (
-    <QueryBoundary query={{ data: data?.entries ?? null, error, refetch }}>
+    <QueryBoundary query={{ data: data?.entries ?? [], error, refetch }}>
       {(entries) => (
         <HealthQuickAdd
           entries={entries}

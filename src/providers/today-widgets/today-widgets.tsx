@@ -1,15 +1,19 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 
 import { useSettings } from '@/hooks/use-settings';
-import { TODAY_WIDGETS } from '@/models/settings/settings';
 
-import { WIDGET_COMPONENTS } from './widget-registry';
+import { LevelsNowWidget } from './levels-now-widget';
+import { NextSiteWidget } from './next-site-widget';
+import { StreakWidget } from './streak-widget';
 
-/** The enabled widgets. They mount in a deferred render, so they never delay Today's dose list. */
-export const TodayWidgets = memo(function TodayWidgets(): ReactNode {
+/** The widgets below Today's dose list. They mount in a deferred render, so they never delay it. */
+export const TodayWidgets = memo(function TodayWidgets(): ReactElement {
   const enabledNames = useDeferredValue(useSettings().todayWidgets, []);
-  return TODAY_WIDGETS.filter((name) => enabledNames.includes(name)).map((name) => {
-    const Widget = WIDGET_COMPONENTS[name];
-    return <Widget key={name} />;
-  });
+  return (
+    <>
+      {enabledNames.includes('streak') && <StreakWidget />}
+      {enabledNames.includes('levelsNow') && <LevelsNowWidget />}
+      {enabledNames.includes('nextSite') && <NextSiteWidget />}
+    </>
+  );
 });

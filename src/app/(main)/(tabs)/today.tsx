@@ -15,6 +15,7 @@ import { trimTodayView } from '@/models/today/trim-today';
 import { EmptyToday } from '@/providers/empty-today';
 import { QueryBoundary } from '@/providers/query-boundary';
 import { ReminderBanner } from '@/providers/reminder-banner';
+import { HealthQuickAddWidget } from '@/providers/today-widgets/health-quick-add-widget';
 import { TodayWidgets } from '@/providers/today-widgets/today-widgets';
 import { EmptyState, IconButton, Screen } from '@/ui/components/base';
 import { ExtraDoseButton } from '@/ui/components/doses/extra-dose-button';
@@ -33,6 +34,7 @@ function TodayContent({ view }: { view: TodayView }): ReactElement {
   return (
     <>
       <WeekCard view={view} onDayPress={(date) => router.push(`/day/${date}`)} />
+      {settings.todayWidgets.includes('healthQuickAdd') && <HealthQuickAddWidget />}
       {emptyVials.map((summary) => {
         const params = { id: summary.compound.id };
         return (

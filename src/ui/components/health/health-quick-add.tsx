@@ -6,40 +6,35 @@ import type { HealthEntry } from '@/models/health/health-entry';
 import { buildDailySeries } from '@/models/health/health-measures';
 import { getGlassVolume } from '@/models/health/health-units';
 import type { UnitSystem } from '@/models/settings/settings';
-import { Button, ListGroup, Section } from '@/ui/components/base';
-import { useRowStyles } from '@/ui/components/base/row-content';
+import { joinDetails } from '@/models/text';
+import { Chip, ChipRow } from '@/ui/components/base';
 import { spacing } from '@/ui/tokens';
 
-import { MeasureSummary } from './measure-summary';
 import { RatingOptions } from './rating-options';
 
 type QuickAddKind = 'water' | 'mood';
 
 type HealthQuickAddProps = {
-  /** Today's entries, or `null` while they load. */
-  entries: readonly HealthEntry[] | null;
+  /** Today's entries. */
+  entries: readonly HealthEntry[];
   units: UnitSystem;
   onAdd: (kind: QuickAddKind, metricValue: number) => void;
   onOpenDay: () => void;
 };
 
+/** One line of chips. It scrolls instead of wrapping, so that its values never move the dose rows. */
 export function HealthQuickAdd({
   entries,
   units,
   onAdd,
   onOpenDay,
 }: HealthQuickAddProps): ReactElement {
-  const rowStyles = useRowStyles();
   const [isMoodExpanded, setIsMoodExpanded] = useState(false);
-  const [mood] = buildDailySeries(entries ?? [], 'mood').values();
+  const [mood] = buildDailySeries(entries, 'mood').values();
+  const moodText = mood === undefined ? undefined : RATING_LABELS.mood[mood - 1];
+  const waterText = formatDayValue('water', entries, units);
   const glassVolume = getGlassVolume(units);
   const glassText = formatHealthValue('water', glassVolume, units);
-  const collapsedMoodLabel = mood === undefined ? 'Rate' : 'Change';
-  const moodLabel = isMoodExpanded ? 'Cancel' : collapsedMoodLabel;
-
-  function getValueText(kind: QuickAddKind): string {
-    return entries ? formatDayValue(kind, entries, units) : '…';
-  }
 
   function selectMood(rating: number): void {
     setIsMoodExpanded(false);
@@ -47,52 +42,33 @@ export function HealthQuickAdd({
   }
 
   return (
-    <Section
-      title="Health"
-      action={{ label: 'More', 'aria-label': 'More health entries', onPress: onOpenDay }}
-    >
-      <ListGroup>
-        <View style={rowStyles.row}>
-          <MeasureSummary kind="water" valueText={getValueText('water')} />
-          <Button
-            size="small"
-            variant="secondary"
-            icon="add"
-            label={glassText}
-            aria-label={`Add ${glassText} of water`}
-            onPress={() => onAdd('water', glassVolume)}
-            style={styles.button}
-          />
-        </View>
-        <View>
-          <View style={rowStyles.row}>
-            <MeasureSummary kind="mood" valueText={getValueText('mood')} />
-            <Button
-              size="small"
-              variant="secondary"
-              label={moodLabel}
-              aria-label={`${moodLabel} mood`}
-              onPress={() => setIsMoodExpanded(!isMoodExpanded)}
-              style={styles.button}
-            />
-          </View>
-          {isMoodExpanded && (
-            <View style={styles.options}>
-              <RatingOptions
-                label="Mood"
-                stepLabels={RATING_LABELS.mood}
-                value={mood}
-                onChange={selectMood}
-              />
-            </View>
-          )}
-        </View>
-      </ListGroup>
-    </Section>
+    <View style={styles.container}>
+      <ChipRow scroll label="Health quick-add">
+        <Chip
+          icon="add"
+          label={joinDetails('Water', waterText)}
+          aria-label={joinDetails(`Add ${glassText} of water`, waterText && `${waterText} today`)}
+          onPress={() => onAdd('water', glassVolume)}
+        />
+        <Chip
+          icon="mood"
+          label={moodText ?? 'Mood'}
+          aria-label={moodText ? `Change mood, ${moodText}` : 'Rate mood'}
+          selected={isMoodExpanded}
+          onPress={() => setIsMoodExpanded(!isMoodExpanded)}
+        />
+        <Chip label="More" aria-label="More health entries" onPress={onOpenDay} />
+      </ChipRow>
+      {isMoodExpanded && (
+        <RatingOptions
+          label="Mood"
+          stepLabels={RATING_LABELS.mood}
+          value={mood}
+          onChange={selectMood}
+        />
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  button: { minWidth: 108, maxWidth: '45%' },
-  options: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-});
+const styles = StyleSheet.create({ container: { gap: spacing.md } });

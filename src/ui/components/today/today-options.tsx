@@ -35,7 +35,7 @@ export function TodayOptions({
 }: TodayOptionsProps): ReactElement {
   return (
     <>
-      <Section title="Widgets" description="Shown below the doses that are due.">
+      <Section title="Widgets" description="Quick-add sits above your doses, the rest below.">
         <ListGroup>
           {TODAY_WIDGETS.map((name) => (
             <SwitchRow
