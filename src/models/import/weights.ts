@@ -1,7 +1,6 @@
-import { parseNumber } from '../amounts/parse-number';
 import type { HealthEntry } from '../health/health-entry';
 import { convertToMetric, getHealthUnit } from '../health/health-units';
-import { splitQuantity } from './cells/quantity-cell';
+import { parseCellNumber, splitQuantity } from './cells/quantity-cell';
 import { isDayPart } from './cells/time-cell';
 import { indexSynonyms } from './cells/words';
 import { catchRowError, quoteCell, RowError } from './row-error';
@@ -18,7 +17,7 @@ export function readWeightRow(line: number, values: RowValues, context: RowConte
   const date = readRowDate(line, values, context);
   const { numberText, unitText } = splitQuantity(values.weight);
   // No body weight is in the thousands, so the separator is always a decimal one.
-  const parsed = parseNumber(numberText, numberText);
+  const parsed = parseCellNumber(numberText, numberText);
   const headerUnit = context.qualifiers.weight;
   const statedUnit = unitText || (isDayPart(headerUnit) ? '' : headerUnit);
   const unit = statedUnit === '' ? null : WEIGHT_UNITS.get(statedUnit.toLowerCase());

@@ -60,6 +60,12 @@ test('imports a dose whose note skips something else', async () => {
   expect(await readLog({ Note: 'skipped breakfast' })).toMatchObject({ amount: 1 });
 });
 
+test('reads a weight in scientific notation', async () => {
+  expect((await planRow({ 'Weight (kg)': '9.05E+01' })).weights).toMatchObject([
+    { entry: { value: 90.5 } },
+  ]);
+});
+
 test('applies an AM/PM column', async () => {
   expect(await readLog({ 'AM/PM': 'PM' })).toMatchObject({ takenAt: '2026-11-25T20:00:00.000Z' });
 });

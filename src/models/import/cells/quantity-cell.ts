@@ -58,12 +58,12 @@ export function parseUnit(text: string): DoseUnit | ScaleUnit | null {
 }
 
 /** Extends `parseNumber` with "2.5E-01", "1 1/2" and "½". */
-export function parseCellNumber(text: string): ParsedNumber {
+export function parseCellNumber(text: string, prefilledText?: string): ParsedNumber {
   if (SCIENTIFIC_PATTERN.test(text))
     return { status: 'valid', value: Number(text.replace(',', '.')) };
   const [, integerPart = '', fractionText = ''] = FRACTION_PATTERN.exec(text) ?? [];
   const decimalPart = FRACTIONS.get(fractionText);
-  return parseNumber(decimalPart ? integerPart + decimalPart : text);
+  return parseNumber(decimalPart ? integerPart + decimalPart : text, prefilledText);
 }
 
 /** Splits "0.25 mg" at its first letter that is not an exponent's. */
