@@ -5,7 +5,7 @@ import { networkInterfaces } from 'node:os';
 import type { Mailer } from '../../server/src/mailer';
 import { startServer } from '../../server/src/server';
 import { readEnvironment } from './environment';
-import { getLocalDatabaseUrl, runQuery } from './postgres';
+import { createDatabase, getLocalDatabaseUrl, runQuery } from './postgres';
 
 const DEV_DATABASE_NAME = 'ebbline_dev';
 const ALL_INTERFACES = '0.0.0.0';
@@ -33,7 +33,7 @@ async function prepareDatabase(configuredUrl: string | undefined): Promise<strin
   const adminUrl = getLocalDatabaseUrl('postgres');
   const databases = await runQuery(adminUrl, 'select datname from pg_database');
   if (!databases.some(({ datname }) => datname === DEV_DATABASE_NAME)) {
-    await runQuery(adminUrl, `create database ${DEV_DATABASE_NAME}`);
+    await createDatabase(adminUrl, DEV_DATABASE_NAME);
   }
   return getLocalDatabaseUrl(DEV_DATABASE_NAME);
 }

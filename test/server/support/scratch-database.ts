@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 
 import { readEnvironment } from '../../../dev/server/environment';
-import { getLocalDatabaseUrl, runQuery } from '../../../dev/server/postgres';
+import { createDatabase, getLocalDatabaseUrl, runQuery } from '../../../dev/server/postgres';
 
 /** Creates an empty database on the PostgreSQL server of `DATABASE_URL`, or on the local one. */
 export async function createScratchDatabase() {
   const adminUrl = readEnvironment().DATABASE_URL || getLocalDatabaseUrl('postgres');
   const name = `ebbline_test_${randomBytes(6).toString('hex')}`;
-  await runQuery(adminUrl, `create database ${name}`);
+  await createDatabase(adminUrl, name);
   const url = new URL(adminUrl);
   url.pathname = `/${name}`;
 
