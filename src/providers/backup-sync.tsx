@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { readClock } from '@/hooks/clock';
 import { MUTATION_KEYS } from '@/hooks/query-keys';
@@ -26,6 +26,7 @@ export function BackupSync(): null {
   const queryClient = useQueryClient();
   const { email, isLoading } = useAccount();
   const { showToast } = useToast();
+  const lastAttempt = useRef<Promise<void>>(undefined);
 
   const backupTask = useAccountTask(
     async (context) => {
@@ -43,7 +44,8 @@ export function BackupSync(): null {
   async function backUpIfDue(): Promise<void> {
     if (queryClient.isMutating({ mutationKey: MUTATION_KEYS.accountTask }) > 0) return;
     // The backup link records a failure, and Settings shows it.
-    await backupTask.mutateAsync().catch(() => undefined);
+    lastAttempt.current = backupTask.mutateAsync().catch(() => undefined);
+    await lastAttempt.current;
   }
 
   const handleLaunch = useEffectEvent(async () => {
@@ -63,8 +65,10 @@ export function BackupSync(): null {
 
   useAppStateChange('background', backUpIfDue);
 
-  // The operating system can suspend the app before an upload in the background completes.
+  // The operating system can suspend the app before an upload in the background completes. That
+  // upload may fail only after the app has resumed, so the retry waits for its outcome.
   useAppStateChange('active', async () => {
+    await lastAttempt.current;
     if ((await readStatus()) === 'pending') await backUpIfDue();
   });
 

@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 
+import { REQUEST_TIMEOUT_MS } from '@/services/backup/http-backup-api';
 import { restoreSnapshot } from '@/storage/snapshot-repository';
 
 import { advanceTime, launchSignedInApp, MINUTE_MS, SESSION } from '../../support/backup-harness';
@@ -72,6 +73,27 @@ describe('after the first backup', () => {
     await advanceTime(60 * MINUTE_MS);
     await app.restartApp();
     expect(countUploads()).toBe(2);
+  });
+
+  test('a suspended upload that fails after the app resumes is retried', async () => {
+    await app.changeData();
+    app.server.delayMs = MINUTE_MS;
+    await leaveAppAfter(60);
+    app.server.delayMs = 0;
+    await app.setAppState('active');
+    await advanceTime(REQUEST_TIMEOUT_MS);
+    expect(await app.readStatus()).toBe('current');
+  });
+
+  test('a retry after a lost response keeps a newer backup', async () => {
+    await app.changeData();
+    app.server.fault = 'lostResponse';
+    await leaveAppAfter(60);
+    app.server.fault = null;
+    app.setServerBackup(makeSnapshot());
+    await app.restartApp();
+    expect(await app.readStatus()).toBe('conflict');
+    expect(app.getServerBackup()?.snapshot).toEqual(makeSnapshot());
   });
 
   test('unchanged data is not uploaded', async () => {
