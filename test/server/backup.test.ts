@@ -57,6 +57,11 @@ describe('storage', () => {
     expect((await getBackup()).body.snapshot.note).toBe('compressed');
   });
 
+  test('an uncompressed body with Content-Encoding: gzip is accepted', async () => {
+    await putBackup(makeUpload('uncompressed'), GZIP_HEADERS);
+    expect((await getBackup()).body.snapshot.note).toBe('uncompressed');
+  });
+
   test.each([
     ['gzip', 'gzip'],
     ['identity', null],

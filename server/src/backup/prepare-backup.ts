@@ -12,6 +12,7 @@ export const MAX_UPLOAD_BYTES = 64 * 1024 * 1024 + 1024;
 const MAX_REVISION = 2 ** 31 - 1;
 /** Each chunk is one round trip to the thread pool. The default is 16 KiB. */
 const ZLIB_CHUNK_BYTES = 1024 * 1024;
+const GZIP_MAGIC_BYTES = Buffer.from([0x1f, 0x8b]);
 
 const gzip = promisify(zlib.gzip);
 const gunzip = promisify(zlib.gunzip);
@@ -35,6 +36,9 @@ export type PreparedBackup = {
 async function decompressBody({ body, contentEncoding }: RawUpload): Promise<Buffer> {
   if (contentEncoding === 'identity') return body;
   if (contentEncoding !== 'gzip') throw new ApiError('unsupported_encoding');
+  // React Native lower-cases header names, but on iOS it compresses only if it then finds
+  // "Content-Encoding" in a dictionary. A backup must not depend on that lookup ignoring case.
+  if (!body.subarray(0, GZIP_MAGIC_BYTES.length).equals(GZIP_MAGIC_BYTES)) return body;
   const options = { maxOutputLength: MAX_UPLOAD_BYTES, chunkSize: ZLIB_CHUNK_BYTES };
   return gunzip(body, options).catch((error: NodeJS.ErrnoException) => {
     if (error.code === 'ERR_BUFFER_TOO_LARGE') throw new ApiError('body_too_large');

@@ -17,7 +17,10 @@ export function createDeviceServices(): Services {
   return {
     keyValueStore: AsyncStorage,
     sessionStore: deviceSessionStore,
-    backupApi: apiUrl ? createHttpBackupApi(axios.create({ baseURL: apiUrl })) : null,
+    // React Native's XMLHttpRequest compresses an upload. Expo's fetch does not.
+    backupApi: apiUrl
+      ? createHttpBackupApi(axios.create({ baseURL: apiUrl, adapter: 'xhr' }))
+      : null,
     // Unlike getRandomBytes, getRandomValues never falls back to Math.random.
     createId: createIdGenerator(getRandomValues),
     haptics: deviceHaptics,
