@@ -20,5 +20,7 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+export const tabularFigures: TextStyle = { fontVariant: ['tabular-nums'] };
+
 /** `maxFontSizeMultiplier` for text in a control whose width is fixed. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;

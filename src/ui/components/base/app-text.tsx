@@ -4,6 +4,7 @@ import { Text, type TextProps } from 'react-native';
 import { useTheme } from '@/ui/theme';
 import {
   fontFamilies,
+  tabularFigures,
   typography,
   type ColorName,
   type FontWeight,
@@ -15,6 +16,8 @@ export type AppTextProps = TextProps & {
   color?: ColorName;
   weight?: FontWeight;
   align?: 'left' | 'center' | 'right';
+  /** Uses fixed-width digits, for amounts and times. */
+  tabular?: boolean;
 };
 
 export function AppText({
@@ -22,6 +25,7 @@ export function AppText({
   color = 'text',
   weight,
   align,
+  tabular = false,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -33,6 +37,7 @@ export function AppText({
         typography[variant],
         { color: colors[color], textAlign: align },
         weight && { fontFamily: fontFamilies[weight] },
+        tabular && tabularFigures,
         style,
       ]}
     />

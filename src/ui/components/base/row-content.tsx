@@ -50,7 +50,7 @@ export function RowContent({
           ) : null}
         </View>
         {value ? (
-          <AppText color="textMuted" style={styles.value}>
+          <AppText color="textMuted" tabular style={styles.value}>
             {value}
           </AppText>
         ) : null}

@@ -79,7 +79,11 @@ export function LogAllSheet({
               leading={<CompoundMark color={compound.color} route={compound.route} size="small" />}
               title={compound.name}
               subtitle={details}
-              trailing={<AppText weight="semibold">{amount}</AppText>}
+              trailing={
+                <AppText weight="semibold" tabular>
+                  {amount}
+                </AppText>
+              }
               aria-label={`${compound.name}, ${amount}, ${details}`}
               value={checkedEntries.includes(entry)}
               onChange={() => setUncheckedKeys((keys) => toggleValue(keys, key))}

@@ -59,7 +59,7 @@ function LaterStepsSection({
   return (
     <Section title="Later steps">
       <FormCard>
-        <AppText>
+        <AppText tabular>
           {steps.map((step) => formatDoseStep(step, doseUnit, source.today)).join('\n')}
         </AppText>
         <ChipField

@@ -57,6 +57,7 @@ export function TimelineStepRow({
       <View style={[styles.texts, !isLast && styles.spaced]}>
         <View style={styles.titleRow}>
           <AppText
+            tabular
             weight={period === 'current' ? 'semibold' : 'medium'}
             color={period === 'past' ? 'textMuted' : 'text'}
           >

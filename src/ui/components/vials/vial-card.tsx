@@ -37,8 +37,10 @@ export function VialCard({
     <Card aria-label={capitalizeText(name)}>
       <View style={styles.header}>
         <View style={styles.amounts}>
-          <AppText variant="heading">{formatQuantity(vial.remainingAmount, doseUnit)}</AppText>
-          <AppText variant="label" color="textMuted">
+          <AppText variant="heading" tabular>
+            {formatQuantity(vial.remainingAmount, doseUnit)}
+          </AppText>
+          <AppText variant="label" color="textMuted" tabular>
             left of {formatQuantity(vial.totalAmount, doseUnit)}
           </AppText>
         </View>
