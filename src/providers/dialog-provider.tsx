@@ -17,8 +17,12 @@ function createDialogApi(setDialog: (dialog: OpenDialog | null) => void): Dialog
     return new Promise((resolve) => {
       function closeDialog(value: Value | null): void {
         cancelOpenDialog = undefined;
-        setDialog(null);
         resolve(value);
+        // iOS does not present a modal while another is being dismissed, so a follow-up question
+        // replaces the content of the open one.
+        setTimeout(() => {
+          if (!cancelOpenDialog) setDialog(null);
+        });
       }
       const onClose = (): void => closeDialog(null);
       const actions: DialogAction[] = [
@@ -52,7 +56,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <DialogContext value={api}>
       {children}
-      {dialog && <Dialog isOpen {...dialog} />}
+      {dialog && <Dialog {...dialog} />}
     </DialogContext>
   );
 }

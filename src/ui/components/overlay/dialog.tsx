@@ -9,7 +9,6 @@ import { radii, spacing } from '@/ui/tokens';
 export type DialogAction = ButtonAction & { variant?: ButtonVariant };
 
 type DialogProps = {
-  isOpen: boolean;
   title: string;
   message?: string;
   children?: ReactNode;
@@ -20,17 +19,9 @@ type DialogProps = {
 };
 
 /** A native Modal has its own window, so the dialog is drawn above an open Sheet. */
-export function Dialog({
-  isOpen,
-  title,
-  message,
-  children,
-  actions,
-  onClose,
-}: DialogProps): ReactElement | null {
+export function Dialog({ title, message, children, actions, onClose }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!isOpen) return null;
   return (
     <Modal
       transparent
