@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
@@ -7,20 +7,24 @@ import type { Compound } from '@/models/protocol/compound';
 import { findCompound } from '@/models/protocol/protocol';
 import { EmptyState, Screen } from '@/ui/components/base';
 
+type MissingRecordScreenProps = {
+  title: string;
+  message: string;
+  parent?: { name: string; href: Href };
+};
+
 export function MissingRecordScreen({
   title,
   message,
-}: {
-  title: string;
-  message: string;
-}): ReactElement {
+  parent = { name: 'Compounds', href: '/compounds' },
+}: MissingRecordScreenProps): ReactElement {
   return (
-    <Screen onBack={() => navigateBack('/compounds')}>
+    <Screen onBack={() => navigateBack(parent.href)}>
       <EmptyState
         illustration="notFound"
         title={title}
         message={message}
-        action={{ label: 'Go to Compounds', onPress: () => router.dismissTo('/compounds') }}
+        action={{ label: `Go to ${parent.name}`, onPress: () => router.dismissTo(parent.href) }}
       />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { makeSnapshot } from '../support/builders';
+import { makePopulatedSnapshot } from '../support/populated-database';
 import { expect, openApp, test } from './support';
 
 for (const route of [
@@ -26,6 +27,34 @@ for (const route of ['/unknown/page', '/_sitemap']) {
     await page.getByRole('button', { name: 'Go to Today' }).click();
 
     await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+  });
+}
+
+const UNKNOWN_ID_ROUTES = {
+  '/compound/unknown/edit': 'Compound not found',
+  '/compound/unknown/history': 'Compound not found',
+  '/compound/unknown/recount': 'Compound not found',
+  '/compound/unknown/schedule': 'Compound not found',
+  '/compound/unknown/vial': 'Compound not found',
+  '/compound/compound-a/recount': 'Vial not found',
+  '/compound/compound-a/vial?vialId=unknown': 'Vial not found',
+  '/compound/compound-a/schedule?scheduleId=unknown': 'Schedule not found',
+  '/day/unknown': 'Day not found',
+  '/goals/edit?id=unknown': 'Goal not found',
+  '/library/constructor': 'Entry not found',
+  '/routines/edit?id=unknown': 'Routine not found',
+  '/site/constructor': 'Site not found',
+  '/stacks/edit?id=unknown': 'Stack not found',
+};
+
+for (const [route, title] of Object.entries(UNKNOWN_ID_ROUTES)) {
+  test(`${route} shows "${title}" and a way back`, async ({ page }) => {
+    await openApp(page, { route, snapshot: makePopulatedSnapshot() });
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+    await expect(page.getByRole('heading', { name: /not found/ })).toHaveCount(0);
   });
 }
 

@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
@@ -9,6 +9,7 @@ import { useStoreMutation } from '@/hooks/use-store-mutation';
 import { GOAL_NAMES } from '@/models/goals/format-goal';
 import type { Goal } from '@/models/goals/goal';
 import { goalFormSchema } from '@/models/goals/goal-form';
+import { MissingRecordScreen } from '@/providers/compound-boundary';
 import { FormQueryBoundary } from '@/providers/form-query-boundary';
 import { deleteGoal, updateGoalTarget } from '@/storage/goal-repository';
 import { AppText, Button } from '@/ui/components/base';
@@ -73,7 +74,14 @@ function EditGoalPage({ goals }: { goals: Goal[] }): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   // Resolved once, so that the form stays mounted between a deletion and its navigation.
   const [goal] = useState(() => goals.find((candidate) => candidate.id === id));
-  return goal ? <EditGoalForm goal={goal} /> : <Redirect href="/goals" />;
+  if (goal) return <EditGoalForm goal={goal} />;
+  return (
+    <MissingRecordScreen
+      title="Goal not found"
+      message="It may have been deleted."
+      parent={{ name: 'Goals', href: '/goals' }}
+    />
+  );
 }
 
 export default function EditGoalRoute(): ReactElement {
