@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDateTime } from '@/models/time/format-date';
-import { AppText, Button, Card, IconMark } from '@/ui/components/base';
+import { AppText, Button, Card, Decoration, IconMark } from '@/ui/components/base';
 import { useAnnouncement } from '@/ui/components/base/use-announcement';
 import { spacing } from '@/ui/tokens';
 
@@ -26,7 +26,9 @@ export function BackupCard({
   return (
     <Card style={styles.card}>
       <View style={styles.status}>
-        <IconMark icon={icon} tone={tone} size="large" />
+        <Decoration>
+          <IconMark icon={icon} tone={tone} size="large" />
+        </Decoration>
         <View aria-live="polite" style={styles.statusText}>
           <AppText variant="subheading">{title}</AppText>
           {lastBackupAt !== null && (

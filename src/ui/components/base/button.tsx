@@ -23,6 +23,7 @@ export type ButtonAction = {
 type ButtonProps = ButtonAction & {
   variant?: ButtonVariant;
   size?: keyof typeof controlHeights;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -42,6 +43,7 @@ export function Button({
   loading = false,
   disabled = false,
   'aria-label': accessibleName = label,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -70,6 +72,7 @@ export function Button({
         weight="semibold"
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

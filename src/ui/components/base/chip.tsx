@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { CompoundColor } from '@/models/protocol/compound';
 import { Icon, type IconName } from '@/ui/icons';
@@ -21,6 +21,8 @@ export type ChipProps = {
   'aria-label'?: string;
 };
 
+const MAX_LABEL_WIDTH_RATIO = 0.72;
+
 export function Chip({
   label,
   onPress,
@@ -35,6 +37,8 @@ export function Chip({
   const styles = useStyles();
   const tint = compoundColor && compoundColors[compoundColor];
   const foreground = selected ? (tint?.strong ?? colors.onAccent) : colors.text;
+  // In a scrolling row, nothing else stops a long label from outgrowing the screen.
+  const maxLabelWidth = useWindowDimensions().width * MAX_LABEL_WIDTH_RATIO;
   const selectedStyle = {
     backgroundColor: tint?.soft ?? colors.accent,
     borderColor: tint?.strong ?? colors.accent,
@@ -63,7 +67,10 @@ export function Chip({
         />
       )}
       {icon && <Icon name={icon} size={iconSizes.small} tint={foreground} />}
-      <AppText variant="label" style={[styles.label, { color: foreground }]}>
+      <AppText
+        variant="label"
+        style={[styles.label, { color: foreground, maxWidth: maxLabelWidth }]}
+      >
         {label}
       </AppText>
     </Pressable>

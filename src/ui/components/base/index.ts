@@ -7,6 +7,7 @@ export * from './checkbox-row';
 export * from './chip-group';
 export * from './chip';
 export * from './compound-mark';
+export * from './decoration';
 export * from './divider';
 export * from './empty-state';
 export * from './error-state';

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/ui/icons';
 import { iconSizes, spacing } from '@/ui/tokens';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { interactionStyles } from './interaction-styles';
 import { RowContent, useRowStyles, type RowContentProps } from './row-content';
@@ -28,6 +29,7 @@ export function ListRow({
   ...contentProps
 }: ListRowProps): ReactElement {
   const rowStyles = useRowStyles();
+  const contentStyle = [styles.content, useIsLargeText() && styles.wideContent];
   const hasChevron = showChevron ?? (onPress !== undefined && !actions);
   const content = (
     <>
@@ -46,7 +48,7 @@ export function ListRow({
           onPress={() => onPress()}
           style={({ pressed }) => [
             rowStyles.row,
-            styles.content,
+            contentStyle,
             pressed && rowStyles.pressed,
             disabled && interactionStyles.disabled,
           ]}
@@ -54,7 +56,7 @@ export function ListRow({
           {content}
         </Pressable>
       ) : (
-        <View style={[rowStyles.row, styles.content]}>{content}</View>
+        <View style={[rowStyles.row, contentStyle]}>{content}</View>
       )}
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
@@ -62,7 +64,14 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row', alignItems: 'center' },
+  container: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+  },
   content: { flex: 1 },
+  // Actions that are wider than one icon button wrap below the text.
+  wideContent: { minWidth: '80%' },
   actions: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { IconName } from '@/ui/icons';
 import { createStyles } from '@/ui/theme';
 import { controlHeights, spacing } from '@/ui/tokens';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { AppText } from './app-text';
 import { IconMark } from './icon-mark';
@@ -14,6 +15,8 @@ export type RowContentProps = {
   icon?: IconName;
   /** Replaces `icon`, for example with a CompoundMark. */
   leading?: ReactNode;
+  /** Keeps `leading` at large text sizes, where a decorative mark is omitted. */
+  isLeadingEssential?: boolean;
   value?: string;
   /** Non-interactive content after `value`, such as a Badge. */
   trailing?: ReactNode;
@@ -28,16 +31,18 @@ export function RowContent({
   subtitle,
   icon,
   leading,
+  isLeadingEssential = false,
   value,
   trailing,
   destructive = false,
 }: RowContentProps): ReactElement {
   const styles = useRowStyles();
   const { fontScale } = useWindowDimensions();
+  const showMark = !useIsLargeText() || isLeadingEssential;
+  const iconTone = destructive ? 'danger' : 'accent';
   return (
     <>
-      {leading ??
-        (icon && <IconMark icon={icon} size="small" tone={destructive ? 'danger' : 'accent'} />)}
+      {showMark && (leading ?? (icon && <IconMark icon={icon} size="small" tone={iconTone} />))}
       <View style={styles.texts}>
         <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <AppText weight="medium" color={destructive ? 'danger' : 'text'}>

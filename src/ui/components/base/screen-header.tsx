@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE_LIMIT, controlHeights, spacing } from '@/ui/tokens';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { AppText } from './app-text';
 import { Button, type ButtonAction } from './button';
@@ -25,6 +26,17 @@ export function ScreenHeader({
   headerAction,
   actions,
 }: ScreenHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const subtitleText = subtitle ? (
+    <AppText
+      variant={onBack ? 'caption' : 'label'}
+      color="textMuted"
+      style={styles.subtitle}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+    >
+      {subtitle}
+    </AppText>
+  ) : null;
   return (
     <View style={[styles.header, !onBack && styles.largeHeader]}>
       {onBack && <IconButton icon="back" label="Back" variant="surface" onPress={onBack} />}
@@ -38,20 +50,15 @@ export function ScreenHeader({
             {title}
           </AppText>
         ) : null}
-        {subtitle ? (
-          <AppText
-            variant={onBack ? 'caption' : 'label'}
-            color="textMuted"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-          >
-            {subtitle}
-          </AppText>
-        ) : null}
+        {!isLargeText && subtitleText}
       </View>
       <View style={styles.actions}>
         {actions}
-        {headerAction && <Button size="small" {...headerAction} />}
+        {headerAction && (
+          <Button size="small" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} {...headerAction} />
+        )}
       </View>
+      {isLargeText && subtitleText}
     </View>
   );
 }
@@ -59,12 +66,15 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.sm,
   },
   largeHeader: { minHeight: controlHeights.small + spacing.xl, paddingTop: spacing.lg },
   titles: { flex: 1 },
+  subtitle: { width: '100%' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

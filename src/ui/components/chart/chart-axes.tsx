@@ -28,6 +28,14 @@ export function getYAxisWidth(labels: readonly string[], fontSize: number): numb
   return Math.max(0, ...labels.map((label) => estimateLabelWidth(label, fontSize))) + spacing.sm;
 }
 
+/** Returns 2 if the labels of adjacent ticks would touch, so that every second one is drawn. */
+function getLabelInterval(ticks: readonly AxisTick[], fontSize: number): number {
+  const [first, second] = ticks;
+  if (!first || !second) return 1;
+  const labelWidth = Math.max(...ticks.map(({ label }) => estimateLabelWidth(label, fontSize)));
+  return second.position - first.position < labelWidth + spacing.xs ? 2 : 1;
+}
+
 type ChartAxesProps = {
   bounds: PlotBounds;
   xTicks: readonly AxisTick[];
@@ -39,6 +47,7 @@ export function ChartAxes({ bounds, xTicks, yTicks }: ChartAxesProps): ReactElem
   const { colors } = useTheme();
   const fontSize = useAxisFontSize();
   const { left, right, bottom } = bounds;
+  const labelInterval = getLabelInterval(xTicks, fontSize);
   const textProps = { fill: colors.textMuted, fontFamily: fontFamilies.regular, fontSize };
   return (
     <>
@@ -50,12 +59,13 @@ export function ChartAxes({ bounds, xTicks, yTicks }: ChartAxesProps): ReactElem
           </Text>
         </Fragment>
       ))}
-      {xTicks.map(({ position: x, label }) => {
+      {xTicks.map(({ position: x, label }, index) => {
         const halfWidth = estimateLabelWidth(label, fontSize) / 2;
+        const isInBounds = x >= halfWidth && x + halfWidth <= right + spacing.sm;
         return (
           <Fragment key={x}>
             <Line x1={x} x2={x} y1={bottom} y2={bottom + spacing.xs} stroke={colors.border} />
-            {x >= halfWidth && x + halfWidth <= right + spacing.sm && (
+            {isInBounds && index % labelInterval === 0 && (
               <Text {...textProps} x={x} y={bottom + spacing.sm + fontSize} textAnchor="middle">
                 {label}
               </Text>

@@ -7,7 +7,14 @@ import type { CompoundStatus } from '@/models/protocol/compound-status';
 import { findOpenPause } from '@/models/protocol/pause';
 import { formatDay } from '@/models/time/format-date';
 import type { LocalDate } from '@/models/time/local-date';
-import { AppText, Button, Card, CompoundMark, type ButtonAction } from '@/ui/components/base';
+import {
+  AppText,
+  Button,
+  Card,
+  CompoundMark,
+  Decoration,
+  type ButtonAction,
+} from '@/ui/components/base';
 import { spacing } from '@/ui/tokens';
 
 import { StatusBadge } from './status-badge';
@@ -39,7 +46,9 @@ export function CompoundSummaryCard({
   return (
     <Card>
       <View style={styles.header}>
-        <CompoundMark size="large" color={compound.color} route={compound.route} />
+        <Decoration>
+          <CompoundMark size="large" color={compound.color} route={compound.route} />
+        </Decoration>
         <View style={styles.texts}>
           <AppText role="heading" aria-level={2} variant="heading">
             {compound.name}

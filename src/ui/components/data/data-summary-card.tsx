@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DataSummary } from '@/models/snapshot/data-summary';
 import { formatCount } from '@/models/text';
-import { AppText, Card } from '@/ui/components/base';
+import { AppText, Card, Decoration } from '@/ui/components/base';
 import { Illustration } from '@/ui/illustrations';
 import { spacing } from '@/ui/tokens';
 
@@ -12,7 +12,9 @@ type DataSummaryCardProps = { summary: DataSummary | undefined; exportStatus: st
 export function DataSummaryCard({ summary, exportStatus }: DataSummaryCardProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <Illustration name="data" width={96} />
+      <Decoration>
+        <Illustration name="data" width={96} />
+      </Decoration>
       <View style={styles.texts}>
         <AppText weight="semibold">{exportStatus}</AppText>
         {summary && (

@@ -12,6 +12,7 @@ import { AppText, Badge, CompoundMark } from '@/ui/components/base';
 import { useRowStyles } from '@/ui/components/base/row-content';
 import { Icon } from '@/ui/icons';
 import { spacing } from '@/ui/tokens';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 type DoseRowProps = {
   dose: AgendaDose;
@@ -49,6 +50,7 @@ export function DoseRow(props: DoseRowProps): ReactElement {
   const { dose, caption, onPress } = props;
   const { compound, schedule, dueDate, status } = dose;
   const rowStyles = useRowStyles();
+  const isLargeText = useIsLargeText();
   const amountAndTime = formatAmountAndTime(props);
   const cyclePosition = getCyclePosition(schedule, dueDate);
   const captions = [cyclePosition && formatCyclePosition(cyclePosition), caption].filter(Boolean);
@@ -57,10 +59,10 @@ export function DoseRow(props: DoseRowProps): ReactElement {
       role="button"
       aria-label={[compound.name, amountAndTime, ...captions, status].join(', ')}
       onPress={() => onPress(dose)}
-      style={({ pressed }) => [rowStyles.row, pressed && rowStyles.pressed]}
+      style={({ pressed }) => [rowStyles.row, styles.row, pressed && rowStyles.pressed]}
     >
-      <CompoundMark color={compound.color} route={compound.route} />
-      <View style={styles.texts}>
+      {!isLargeText && <CompoundMark color={compound.color} route={compound.route} />}
+      <View style={[styles.texts, isLargeText && styles.wideTexts]}>
         <AppText weight="semibold">{compound.name}</AppText>
         <AppText variant="label" color={status === 'open' ? 'text' : 'textMuted'}>
           {amountAndTime}
@@ -76,4 +78,9 @@ export function DoseRow(props: DoseRowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ texts: { flex: 1, gap: spacing.xxs } });
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap' },
+  texts: { flex: 1, gap: spacing.xxs },
+  // A status badge wraps below the text.
+  wideTexts: { minWidth: '80%' },
+});

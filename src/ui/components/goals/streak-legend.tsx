@@ -23,6 +23,7 @@ export function StreakLegend(): ReactElement {
         {LEGEND_ROWS.map(({ status, description }) => (
           <ListRow
             key={status}
+            isLeadingEssential
             leading={<WeekMark status={status} fraction={EXAMPLE_FRACTION} />}
             title={WEEK_STATUS_LABELS[status]}
             subtitle={description}

@@ -19,6 +19,7 @@ import {
 } from '@/ui/components/base';
 import { useRowStyles } from '@/ui/components/base/row-content';
 import { spacing } from '@/ui/tokens';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { MeasureSummary, NO_VALUE_TEXT } from './measure-summary';
 import { Sparkline } from './sparkline';
@@ -47,6 +48,7 @@ function KindRow({
 }: HealthSectionProps & { kind: HealthKind }): ReactElement {
   const rowStyles = useRowStyles();
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const label = HEALTH_KIND_LABELS[kind];
   const entries = recentEntries.filter((entry) => entry.kind === kind && entry.date === date);
   const valueText = formatDayValue(kind, entries, units);
@@ -100,7 +102,7 @@ function KindRow({
         />
       </View>
       {listedEntries.length > 0 && (
-        <View style={styles.entries}>
+        <View style={[styles.entries, isLargeText && styles.entriesWithoutMark]}>
           <ChipRow label={`${label} entries`}>{listedEntries.map(renderEntryChip)}</ChipRow>
         </View>
       )}
@@ -128,4 +130,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingBottom: spacing.md,
   },
+  entriesWithoutMark: { paddingLeft: spacing.lg },
 });

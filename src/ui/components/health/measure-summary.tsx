@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HEALTH_KIND_LABELS } from '@/models/health/format-health';
 import type { HealthKind } from '@/models/health/health-entry';
-import { AppText, IconMark } from '@/ui/components/base';
+import { AppText, Decoration, IconMark } from '@/ui/components/base';
 
 export const NO_VALUE_TEXT = 'No entry';
 
@@ -14,7 +14,9 @@ type MeasureSummaryProps = { kind: HealthKind; valueText: string };
 export function MeasureSummary({ kind, valueText }: MeasureSummaryProps): ReactElement {
   return (
     <>
-      <IconMark icon={kind} tone={valueText ? 'accent' : 'neutral'} />
+      <Decoration>
+        <IconMark icon={kind} tone={valueText ? 'accent' : 'neutral'} />
+      </Decoration>
       <View style={styles.texts}>
         <AppText variant="label" color={valueText ? 'textMuted' : 'text'}>
           {HEALTH_KIND_LABELS[kind]}

@@ -9,7 +9,7 @@ import {
 } from '@/models/library/format-library';
 import type { LibraryEntry } from '@/models/library/library-entry';
 import { formatDuration, formatExactHours } from '@/models/time/format-duration';
-import { AppText, Badge, Banner, Card, Divider, Section } from '@/ui/components/base';
+import { AppText, Badge, Banner, Card, Decoration, Divider, Section } from '@/ui/components/base';
 import { spacing } from '@/ui/tokens';
 
 import { LibraryMark } from './library-mark';
@@ -63,7 +63,9 @@ function HalfLifeCard({ entry }: EntryProps): ReactElement {
 export function LibraryEntryHeader({ entry }: EntryProps): ReactElement {
   return (
     <View style={styles.header}>
-      <LibraryMark entry={entry} size="large" />
+      <Decoration>
+        <LibraryMark entry={entry} size="large" />
+      </Decoration>
       <View style={styles.titles}>
         <AppText role="heading" aria-level={2} variant="heading">
           {entry.name}

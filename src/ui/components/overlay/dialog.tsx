@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Button, type ButtonAction, type ButtonVariant } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 export type DialogAction = ButtonAction & { variant?: ButtonVariant };
 
@@ -22,6 +23,7 @@ type DialogProps = {
 export function Dialog({ title, message, children, actions, onClose }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const paddingHorizontal = useIsLargeText() ? spacing.md : spacing.xl;
   return (
     <Modal
       transparent
@@ -37,7 +39,7 @@ export function Dialog({ title, message, children, actions, onClose }: DialogPro
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.scrollContent,
-            { paddingTop: insets.top, paddingBottom: insets.bottom },
+            { paddingHorizontal, paddingTop: insets.top, paddingBottom: insets.bottom },
           ]}
         >
           <View
@@ -45,7 +47,7 @@ export function Dialog({ title, message, children, actions, onClose }: DialogPro
             aria-modal
             aria-label={title}
             onAccessibilityEscape={onClose}
-            style={styles.dialog}
+            style={[styles.dialog, { paddingHorizontal }]}
           >
             <View style={styles.group}>
               <AppText role="heading" aria-level={2} variant="heading">
@@ -76,14 +78,13 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
   },
   dialog: {
     width: '100%',
     maxWidth: 360,
     gap: spacing.page,
     marginVertical: spacing.xl,
-    padding: spacing.xl,
+    paddingTop: spacing.xl,
     paddingBottom: spacing.page,
     borderRadius: radii.xl,
     backgroundColor: colors.surface,

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, IconButton } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
 import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/ui/tokens';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { SheetContext, SheetScrollContext } from './sheet-context';
 
@@ -37,6 +38,7 @@ export function SheetLayout({
 }: SheetLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -56,6 +58,33 @@ export function SheetLayout({
     }
   }, [headerHeight, contentHeight, footerHeight, onHeightChange]);
 
+  // At large text sizes the header scrolls, because it would leave no room for the content.
+  const header = (
+    <View style={styles.header}>
+      {!isLargeText && leading}
+      <View style={styles.fill}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      <IconButton icon="close" label="Close" variant="surface" onPress={onClose} />
+    </View>
+  );
+
   return (
     <SheetContext value>
       <View
@@ -67,41 +96,22 @@ export function SheetLayout({
       >
         <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
           <View style={styles.handle} />
-          <View style={styles.header}>
-            {leading}
-            <View style={styles.fill}>
-              <AppText
-                role="heading"
-                aria-level={2}
-                variant="heading"
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-              >
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText
-                  variant="caption"
-                  color="textMuted"
-                  maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-                >
-                  {subtitle}
-                </AppText>
-              ) : null}
-            </View>
-            <IconButton icon="close" label="Close" variant="surface" onPress={onClose} />
-          </View>
+          {!isLargeText && header}
         </View>
         <BottomSheetScrollView
           ref={scrollRef}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.scrollView}
         >
           <View
             ref={contentRef}
-            style={styles.content}
             onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
           >
-            <SheetScrollContext value={scrollToView}>{children}</SheetScrollContext>
+            {isLargeText && header}
+            <View style={styles.content}>
+              <SheetScrollContext value={scrollToView}>{children}</SheetScrollContext>
+            </View>
           </View>
         </BottomSheetScrollView>
         <View
