@@ -14,14 +14,11 @@ export type ChipOption<Value> = {
   'aria-label'?: string;
 };
 
-type GroupProps<Value> = {
+type ChipGroupProps<Value> = {
   /** The accessible name of the group. It is not drawn. */
   label: string;
   options: readonly ChipOption<Value>[];
   scroll?: boolean;
-};
-
-type ChipGroupProps<Value> = GroupProps<Value> & {
   value: Value | null;
   onChange: (value: Value) => void;
 };
@@ -47,32 +44,6 @@ export function ChipGroup<Value extends string | number | null>({
   );
 }
 
-type MultiChipGroupProps<Value> = GroupProps<Value> & {
-  values: readonly Value[];
-  onChange: (values: Value[]) => void;
-};
-
 export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
-}
-
-export function MultiChipGroup<Value extends string | number>({
-  options,
-  values,
-  onChange,
-  ...rowProps
-}: MultiChipGroupProps<Value>): ReactElement {
-  return (
-    <ChipRow {...rowProps}>
-      {options.map(({ value, ...chipProps }) => (
-        <Chip
-          key={value}
-          role="checkbox"
-          selected={values.includes(value)}
-          onPress={() => onChange(toggleValue(values, value))}
-          {...chipProps}
-        />
-      ))}
-    </ChipRow>
-  );
 }
