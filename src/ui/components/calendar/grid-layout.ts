@@ -9,7 +9,6 @@ export const DATE_HEIGHT = 28;
 const MIN_ROW_HEIGHT = 56;
 const ROW_PADDING = 6;
 const BAR_INSET = 5;
-const MARK_ASPECT_RATIO = 2.6;
 const FLIP_WIDTH = 8;
 
 export type GridLayout = {
@@ -23,7 +22,7 @@ export type GridLayout = {
 
 function getLaneSize(laneCount: number): Pick<GridLayout, 'barHeight' | 'laneHeight'> {
   if (laneCount <= 3) return { barHeight: 10, laneHeight: 14 };
-  return laneCount <= 6 ? { barHeight: 7, laneHeight: 10 } : { barHeight: 5, laneHeight: 7 };
+  return laneCount <= 6 ? { barHeight: 7, laneHeight: 10 } : { barHeight: 4, laneHeight: 7 };
 }
 
 export function getGridLayout({ month, dates, lanes }: CalendarMonth): GridLayout {
@@ -42,9 +41,9 @@ export function getGridLayout({ month, dates, lanes }: CalendarMonth): GridLayou
 function layOutMarks({ isFlip, statuses }: LaneDay, dayBox: Box): PositionedSymbol[] {
   const flipWidth = isFlip ? FLIP_WIDTH : 0;
   const availableWidth = dayBox.width - flipWidth;
-  const slotWidth = Math.min(MARK_ASPECT_RATIO * dayBox.height, availableWidth / statuses.length);
+  const slotWidth = availableWidth / statuses.length;
   const gap = Math.min(2, slotWidth / 4);
-  const left = dayBox.x + flipWidth + (availableWidth - slotWidth * statuses.length + gap) / 2;
+  const left = dayBox.x + flipWidth + gap / 2;
   const marks = statuses.map<PositionedSymbol>((symbol, index) => ({
     symbol,
     box: { ...dayBox, x: left + index * slotWidth, width: slotWidth - gap },
@@ -53,7 +52,22 @@ function layOutMarks({ isFlip, statuses }: LaneDay, dayBox: Box): PositionedSymb
   return marks;
 }
 
-/** Positions a lane's symbols. Adjacent days of one week and one phase share a bar. */
+function isFullyLogged(day: LaneDay | undefined): boolean {
+  if (!day || day.isFlip || day.statuses.length === 0) return false;
+  return day.statuses.every((status) => status === 'logged');
+}
+
+/** Appends `bar` to `bars`, or widens the last bar to cover it if `isContinuation`. */
+function appendBar(bars: PositionedSymbol[], bar: PositionedSymbol, isContinuation: boolean): void {
+  const lastBar = bars.at(-1);
+  if (lastBar && isContinuation) {
+    lastBar.box = { ...lastBar.box, width: bar.box.x + bar.box.width - lastBar.box.x };
+  } else {
+    bars.push(bar);
+  }
+}
+
+/** Positions a lane's symbols. Within a week, a run of one phase or of fully logged days is one bar. */
 export function layOutLane(
   days: readonly LaneDay[],
   laneIndex: number,
@@ -61,7 +75,8 @@ export function layOutLane(
   gridWidth: number,
 ): PositionedSymbol[] {
   const cellWidth = gridWidth / COLUMN_COUNT;
-  const bars: PositionedSymbol[] = [];
+  const phaseBars: PositionedSymbol[] = [];
+  const loggedBars: PositionedSymbol[] = [];
   const marks: PositionedSymbol[] = [];
   days.forEach((day, dayIndex) => {
     const cellIndex = leadingCellCount + dayIndex;
@@ -73,15 +88,12 @@ export function layOutLane(
       width: Math.round(cellWidth) - 2 * BAR_INSET,
       height: barHeight,
     };
-    marks.push(...layOutMarks(day, box));
-    if (day.phase === null) return;
-
-    const lastBar = bars.at(-1);
-    if (lastBar && columnIndex > 0 && days[dayIndex - 1]?.phase === day.phase) {
-      lastBar.box.width = box.x + box.width - lastBar.box.x;
-    } else {
-      bars.push({ symbol: day.phase, box });
-    }
+    const previousDay = columnIndex > 0 ? days[dayIndex - 1] : undefined;
+    if (day.phase !== null)
+      appendBar(phaseBars, { symbol: day.phase, box }, previousDay?.phase === day.phase);
+    if (isFullyLogged(day))
+      appendBar(loggedBars, { symbol: 'logged', box }, isFullyLogged(previousDay));
+    else marks.push(...layOutMarks(day, box));
   });
-  return [...bars, ...marks];
+  return [...phaseBars, ...loggedBars, ...marks];
 }
