@@ -19,6 +19,13 @@ type ListRowProps = RowContentProps & {
   'aria-expanded'?: boolean;
 };
 
+function Chevron({ isExpanded }: { isExpanded?: boolean }): ReactElement {
+  if (isExpanded === undefined) {
+    return <Icon name="forward" size={iconSizes.small} color="borderStrong" />;
+  }
+  return <Icon name={isExpanded ? 'collapse' : 'expand'} color="textMuted" />;
+}
+
 export function ListRow({
   onPress,
   actions,
@@ -34,7 +41,7 @@ export function ListRow({
   const content = (
     <>
       <RowContent {...contentProps} />
-      {hasChevron && <Icon name="forward" size={iconSizes.small} color="borderStrong" />}
+      {hasChevron && <Chevron isExpanded={isExpanded} />}
     </>
   );
   return (

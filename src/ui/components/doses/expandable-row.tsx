@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ListRow } from '@/ui/components/base';
 import { SheetScrollContext } from '@/ui/components/overlay/sheet-context';
-import { Icon, type IconName } from '@/ui/icons';
+import type { IconName } from '@/ui/icons';
 
 type ExpandableRowProps = {
   icon: IconName;
@@ -34,8 +34,7 @@ export function ExpandableRow({
       <ListRow
         {...rowProps}
         aria-label={[`${label}: ${rowProps.title}`, rowProps.subtitle].filter(Boolean).join(', ')}
-        showChevron={false}
-        trailing={<Icon name={isExpanded ? 'collapse' : 'expand'} color="textMuted" />}
+        aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (

@@ -7,7 +7,6 @@ import type { ColumnMapping, ImportTable } from '@/models/import/types';
 import { formatCount, joinDetails } from '@/models/text';
 import { Banner, ChipGroup, IconButton, ListGroup, ListRow } from '@/ui/components/base';
 import { Sheet } from '@/ui/components/overlay';
-import { Icon } from '@/ui/icons';
 
 const UNASSIGNED_LABEL = 'Not imported';
 const FIELD_OPTIONS = [
@@ -88,8 +87,7 @@ export function ImportFileCard({
               ? `${UNASSIGNED_LABEL}: ${unassignedTitles.join(', ')}`
               : 'All are assigned'
           }
-          trailing={<Icon name={showsColumns ? 'collapse' : 'expand'} color="textMuted" />}
-          showChevron={false}
+          aria-expanded={showsColumns}
           onPress={() => setIsExpanded(!showsColumns)}
         />
         {showsColumns &&

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 
 import type { AgendaDose } from '@/models/doses/agenda';
 import { IconMark, ListGroup, ListRow } from '@/ui/components/base';
-import { Icon } from '@/ui/icons';
 
 type HiddenDosesProps = {
   doses: readonly AgendaDose[];
@@ -19,8 +18,6 @@ export function HiddenDoses({ doses, renderDose }: HiddenDosesProps): ReactEleme
         leading={<IconMark icon="hide" tone="neutral" />}
         title={`${doses.length} hidden`}
         subtitle={openCount > 0 ? `${openCount} still open` : 'None open'}
-        trailing={<Icon name={isExpanded ? 'collapse' : 'expand'} color="textMuted" />}
-        showChevron={false}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
