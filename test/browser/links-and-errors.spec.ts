@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { makeSnapshot } from '../support/builders';
 import { makePopulatedSnapshot } from '../support/populated-database';
-import { expect, openApp, test } from './support';
+import { expect, expectAccessible, openApp, test } from './support';
 
 for (const route of [
   '/settings',
@@ -78,6 +78,7 @@ test('a screen that throws offers a way back and a retry', async ({ page, allowe
 
   await page.getByRole('button', { name: 'Go to Today' }).click();
   await expect(page.getByRole('button', { name: 'Go back' })).toBeVisible();
+  await expectAccessible(page);
   await revertHandle.evaluate((revertFailure) => revertFailure());
   await page.getByRole('button', { name: 'Try again' }).click();
 
