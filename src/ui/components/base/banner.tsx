@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/ui/icons';
 import { createStyles, useTheme } from '@/ui/theme';
 import { radii, spacing, tones, type Tone } from '@/ui/tokens';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { AppText } from './app-text';
 import { Button, type ButtonAction } from './button';
@@ -38,6 +39,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? message : null);
   return (
@@ -47,7 +49,7 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[tones[tone].background] }]}
     >
       <Icon name={icon ?? defaultIcons[tone]} color={tones[tone].foreground} />
-      <View style={styles.content}>
+      <View style={[styles.content, isLargeText && styles.wideContent]}>
         {title ? <AppText weight="semibold">{title}</AppText> : null}
         <AppText variant="label" weight="regular">
           {message}
@@ -62,8 +64,15 @@ export function Banner({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  banner: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, borderRadius: radii.lg },
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+  },
   content: { flex: 1, gap: spacing.xxs },
+  wideContent: { minWidth: '100%' },
   action: { alignSelf: 'flex-start', marginTop: spacing.sm, backgroundColor: colors.surface },
-  dismiss: { margin: -spacing.md },
+  dismiss: { margin: -spacing.md, marginLeft: 'auto' },
 }));

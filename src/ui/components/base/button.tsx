@@ -3,7 +3,7 @@ import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 're
 
 import { Icon, type IconName } from '@/ui/icons';
 import { createStyles, useTheme } from '@/ui/theme';
-import { controlHeights, radii, spacing, type ColorName } from '@/ui/tokens';
+import { controlHeights, spacing, type ColorName } from '@/ui/tokens';
 
 import { AppText } from './app-text';
 import { interactionStyles } from './interaction-styles';
@@ -89,7 +89,8 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.sm,
     maxWidth: '100%',
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    // A pill with one line of text, and a rounded rectangle with more.
+    borderRadius: controlHeights.large / 2,
   },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent },
