@@ -13,7 +13,7 @@ import {
 } from './support';
 import { EMAIL, openSignedIn, testWithServer } from './support/account';
 import { pressButton } from './support/dose-sheet';
-import { chooseFile, downloadFile } from './support/files';
+import { chooseFile, downloadFile, PRINT_FRAME_ERROR } from './support/files';
 import { advanceClockTo, getNotification, openWithReminders } from './support/notifications';
 
 const NAME = '<b>Café</b>';
@@ -94,8 +94,7 @@ testWithServer(
 );
 
 test('the CSV files and the report keep a name as text', async ({ page, allowedErrors }) => {
-  // The print frame's sandbox blocks the clock script that Playwright injects into every frame.
-  allowedErrors.push(/Blocked script execution in 'about:srcdoc'/);
+  allowedErrors.push(PRINT_FRAME_ERROR);
   await openApp(page, { route: '/settings/data', snapshot: SNAPSHOT });
 
   const doseFile = await downloadFile(page, 'Export doses');

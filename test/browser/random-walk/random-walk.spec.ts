@@ -6,6 +6,7 @@ import { parseSnapshotText } from '@/models/snapshot/parse-snapshot';
 
 import { createRandom } from '../../../dev/samples/random';
 import { expect, openApp, readStoredSnapshot, test } from '../support';
+import { PRINT_FRAME_ERROR } from '../support/files';
 import { runRandomStep } from './walk-step';
 
 const TAP_COUNT = Number(process.env.WALK_TAP_COUNT ?? 80);
@@ -49,7 +50,9 @@ for (const [startName, sample] of [
 ] as const) {
   test(`${TAP_COUNT} random taps from ${startName} leave a valid snapshot (seed ${SEED})`, async ({
     page,
+    allowedErrors,
   }) => {
+    allowedErrors.push(PRINT_FRAME_ERROR);
     await openApp(page, { sample });
 
     await runRandomWalk(page);

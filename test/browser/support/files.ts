@@ -2,6 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import type { FileChooser, Page } from '@playwright/test';
 
+/** The print frame's sandbox blocks the clock script that Playwright injects into every frame. */
+export const PRINT_FRAME_ERROR = /Blocked script execution in 'about:srcdoc'/;
+
 /** Presses the button named `buttonName`, and answers its file picker with `file`. */
 export async function chooseFile(
   page: Page,
