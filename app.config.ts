@@ -69,6 +69,7 @@ const config: ExpoConfig = {
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     [

@@ -9,4 +9,9 @@ config.cacheVersion += Object.entries(process.env)
   .sort()
   .join();
 
+// A module runs on first use instead of at launch. A bare `import 'name'` still runs at once.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -12,6 +12,7 @@ module.exports = {
   scheme: appConfig.scheme,
   orientation: appConfig.orientation,
   userInterfaceStyle: appConfig.userInterfaceStyle,
+  experiments: appConfig.experiments,
   plugins: [['expo-router', { sitemap: false }]],
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single', favicon: path.resolve(__dirname, '../assets/brand/favicon.png') },
