@@ -1,16 +1,19 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getTabOptions, useTabBarOptions } from '@/ui/components/base';
+import { TAB_NAMES, TabBar } from '@/ui/components/base';
+import { useTheme } from '@/ui/theme';
 
 export default function TabsLayout(): ReactElement {
+  const { colors } = useTheme();
   return (
-    <Tabs screenOptions={useTabBarOptions()}>
-      <Tabs.Screen name="today" options={getTabOptions('today', 'Today')} />
-      <Tabs.Screen name="calendar" options={getTabOptions('calendar', 'Calendar')} />
-      <Tabs.Screen name="levels" options={getTabOptions('levels', 'Levels')} />
-      <Tabs.Screen name="sites" options={getTabOptions('sites', 'Sites')} />
-      <Tabs.Screen name="compounds" options={getTabOptions('compounds', 'Compounds')} />
+    <Tabs
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {TAB_NAMES.map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
     </Tabs>
   );
 }

@@ -1,76 +1,92 @@
-import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Platform, Pressable, View } from 'react-native';
 
 import { Icon } from '@/ui/icons';
-import { createStyles, useTheme } from '@/ui/theme';
-import { fontFamilies, radii, spacing } from '@/ui/tokens';
+import { createStyles } from '@/ui/theme';
+import { radii, spacing } from '@/ui/tokens';
 
-type TabName = 'today' | 'calendar' | 'levels' | 'sites' | 'compounds';
+import { AppText } from './app-text';
+import { Divider } from './divider';
+import { interactionStyles } from './interaction-styles';
+
+const TAB_TITLES = {
+  today: 'Today',
+  calendar: 'Calendar',
+  levels: 'Levels',
+  sites: 'Sites',
+  compounds: 'Compounds',
+};
+
+type TabName = keyof typeof TAB_TITLES;
+
+/** The route names of the tabs, in display order. */
+export const TAB_NAMES = Object.keys(TAB_TITLES) as TabName[];
 
 /** The height of the tab bar, without the bottom inset. */
 export const TAB_BAR_HEIGHT = 64;
 
-/** Returns the `screenOptions` for expo-router's `Tabs`. */
-export function useTabBarOptions(): BottomTabNavigationOptions {
-  const { colors } = useTheme();
+/** Matches the default bar of `Tabs`, which uses `button` because `tab` has no effect on iOS. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+type TabProps = { name: TabName; isSelected: boolean; onPress: (name: TabName) => void };
+
+function Tab({ name, isSelected, onPress }: TabProps): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  return {
-    headerShown: false,
-    sceneStyle: styles.scene,
-    tabBarActiveTintColor: colors.accent,
-    tabBarInactiveTintColor: colors.textMuted,
-    tabBarAllowFontScaling: false,
-    tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: styles.label,
-    tabBarIconStyle: styles.indicator,
-    tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
-  };
+  const color = isSelected ? 'accent' : 'textMuted';
+  return (
+    <Pressable
+      role={TAB_ROLE}
+      aria-label={TAB_TITLES[name]}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={TAB_TITLES[name]}
+      onPress={() => onPress(name)}
+      style={({ pressed }) => [styles.tab, pressed && interactionStyles.pressed]}
+    >
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        <Icon name={isSelected ? `${name}Selected` : name} size={22} color={color} />
+      </View>
+      <AppText variant="label" color={color} allowFontScaling={false} style={styles.label}>
+        {TAB_TITLES[name]}
+      </AppText>
+    </Pressable>
+  );
 }
 
-function TabIcon({ name, focused }: { name: TabName; focused: boolean }): ReactElement {
+/** Replaces the default bar of `Tabs`, which renders all of its tabs twice on every navigation. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const selectedName = state.routes[state.index]?.name;
   return (
-    <View style={[styles.indicator, focused && styles.focusedIndicator]}>
-      <Icon
-        name={focused ? `${name}Selected` : name}
-        size={22}
-        color={focused ? 'accent' : 'textMuted'}
-      />
+    <View style={[styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }]}>
+      <Divider />
+      <View role="tablist" style={styles.tabs}>
+        {TAB_NAMES.map((name) => (
+          <Tab
+            key={name}
+            name={name}
+            isSelected={name === selectedName}
+            onPress={navigation.navigate}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
-/** Returns the `options` for one `Tabs.Screen`. */
-export function getTabOptions(name: TabName, title: string): BottomTabNavigationOptions {
-  return {
-    title,
-    tabBarAccessibilityLabel: title,
-    tabBarIcon: ({ focused }) => <TabIcon name={name} focused={focused} />,
-  };
-}
-
 const useStyles = createStyles(({ colors }) => ({
-  scene: { backgroundColor: colors.background },
-  bar: { paddingTop: spacing.xs, borderColor: colors.divider, backgroundColor: colors.surface },
-  // The label extends into the item's padding so that "Compounds" fits at 320 points.
-  label: {
-    marginTop: spacing.xxs,
-    marginHorizontal: -spacing.sm,
-    maxWidth: 80,
-    fontFamily: fontFamilies.medium,
-    fontSize: 11,
-    lineHeight: 15,
-    letterSpacing: -0.2,
-  },
+  bar: { backgroundColor: colors.surface },
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.sm },
+  label: { fontSize: 11, lineHeight: 15, letterSpacing: -0.2 },
   indicator: {
     width: 52,
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
+    backgroundColor: colors.surface,
   },
-  focusedIndicator: { backgroundColor: colors.accentSoft },
+  selectedIndicator: { backgroundColor: colors.accentSoft },
 }));
