@@ -9,14 +9,15 @@ import { readProtocol } from './protocol-repository';
 import { readCurrentVials } from './vial-repository';
 
 export async function readTodayView(reader: StoreReader, clock: ClockReading): Promise<TodayView> {
-  const protocol = await readProtocol(reader);
-  const earlierDoses = listEarlierDoses(protocol, clock);
-  const firstDate = earlierDoses
-    .map((dose) => dose.dueDate)
-    .reduce(getEarlierDate, getWeekRange(clock.today).from);
-  const [history, currentVials] = await Promise.all([
-    readDoseHistory(reader, getRangeFrom(firstDate)),
+  const weekStart = getWeekRange(clock.today).from;
+  const [protocol, currentVials] = await Promise.all([
+    readProtocol(reader),
     readCurrentVials(reader),
+    // Fills the cache for the read below, which would otherwise add two round trips to a launch.
+    readDoseHistory(reader, getRangeFrom(weekStart)),
   ]);
+  const earlierDoses = listEarlierDoses(protocol, clock);
+  const firstDate = earlierDoses.map((dose) => dose.dueDate).reduce(getEarlierDate, weekStart);
+  const history = await readDoseHistory(reader, getRangeFrom(firstDate));
   return buildTodayView({ protocol, history, currentVials, earlierDoses }, clock);
 }
