@@ -20,6 +20,7 @@ export function useDoseForm(
   data: DoseSheetData,
   saveDose: DoseSheetActions['saveDose'],
 ): DoseFormApi {
+  const { initialOffer } = data;
   const initialValues = getInitialDoseValues(data);
   const { values, setValues, getError, submitForm } = useSchemaForm({
     initialValues,
@@ -29,12 +30,12 @@ export function useDoseForm(
 
   const isOffSchedule = data.dueDose === null && data.log === null;
   const isTimeEdited = values.date !== initialValues.date || values.time !== initialValues.time;
-  const { data: editedTimeOffer = data.initialOffer } = useStoreQuery(
+  const { data: editedTimeOffer = initialOffer } = useStoreQuery(
     QUERY_KEYS.openDoseOffer(data.compound.id, `${values.date}T${values.time}`),
     (reader) => readOpenDoseOffer(reader, data.compound.id, toInstant(values.date, values.time)),
     { enabled: isOffSchedule && isTimeEdited, keepPreviousResult: true },
   );
-  const offer = isOffSchedule && isTimeEdited ? editedTimeOffer : data.initialOffer;
+  const offer = isOffSchedule && isTimeEdited ? editedTimeOffer : initialOffer;
 
   function submitDose(details: DoseFormResult): Promise<void> {
     return saveDose(details, offer && isOfferAccepted(offer, values) ? offer.dose : data.dueDose);

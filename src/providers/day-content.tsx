@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/use-today';
 import type { HealthEntry, HealthKind } from '@/models/health/health-entry';
 import type { LocalDate } from '@/models/time/local-date';
 import type { DayView } from '@/storage/day-repository';
-import { EmptyState } from '@/ui/components/base';
+import { Deferred, EmptyState } from '@/ui/components/base';
 import { DailyNoteSection } from '@/ui/components/day/daily-note-section';
 import { DayDosesSection } from '@/ui/components/day/day-doses-section';
 import { HealthSection } from '@/ui/components/health/health-section';
@@ -63,23 +63,25 @@ export function DayContent({ view, onShowToday }: DayContentProps): ReactElement
         today={today}
         onOpenDose={openDoseSheet}
       />
-      {hasHealthSection ? (
-        <HealthSection
-          date={date}
-          recentEntries={recentEntries}
-          units={units}
-          onOpenEntry={openEntry}
-          onOpenTrend={(kind) => openSheet({ type: 'trend', date, kind })}
-        />
-      ) : (
-        <EmptyState
-          compact
-          illustration="healthDay"
-          message="You can add health entries once this day comes."
-          action={{ label: 'Show today', onPress: onShowToday }}
-        />
-      )}
-      {note && <DailyNoteSection key={date} note={note} units={units} />}
+      <Deferred>
+        {hasHealthSection ? (
+          <HealthSection
+            date={date}
+            recentEntries={recentEntries}
+            units={units}
+            onOpenEntry={openEntry}
+            onOpenTrend={(kind) => openSheet({ type: 'trend', date, kind })}
+          />
+        ) : (
+          <EmptyState
+            compact
+            illustration="healthDay"
+            message="You can add health entries once this day comes."
+            action={{ label: 'Show today', onPress: onShowToday }}
+          />
+        )}
+        {note && <DailyNoteSection key={date} note={note} units={units} />}
+      </Deferred>
       {request?.type === 'editor' && (
         <HealthEntryEditor key={openCount} {...request} {...sheetProps} />
       )}

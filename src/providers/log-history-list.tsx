@@ -12,7 +12,7 @@ import { LogRow } from '@/ui/components/doses/log-row';
 
 import { QueryBoundary } from './query-boundary';
 
-export const LOG_PAGE_SIZE = 50;
+export const LOG_PAGE_SIZE = 25;
 
 type LogHistoryListProps = Pick<ComponentProps<typeof LogRow>, 'showCompound' | 'showSite'> & {
   query: UseQueryResult<LatestLogs>;
@@ -38,6 +38,7 @@ export function LogHistoryList({
       {({ logs, logCount }) => (
         <FlatList
           data={logs}
+          windowSize={5}
           contentContainerStyle={listContentStyle}
           onEndReached={
             logs.length < logCount ? () => onLimitChange(logs.length + LOG_PAGE_SIZE) : null

@@ -9,6 +9,7 @@ import {
 import { AccessibilityInfo } from 'react-native';
 
 import { ToastContext, type ToastRequest } from '@/hooks/use-toast';
+import { Deferred } from '@/ui/components/base';
 import { SheetOpenListenerContext, Toast } from '@/ui/components/overlay';
 
 const TIMEOUT_MS = 6000;
@@ -38,10 +39,12 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     <ToastContext value={api}>
       <SheetOpenListenerContext value={hideToast}>{children}</SheetOpenListenerContext>
       {request && (
-        <Toast
-          message={request.message}
-          action={request.action && { label: request.action.label, onPress: handleAction }}
-        />
+        <Deferred>
+          <Toast
+            message={request.message}
+            action={request.action && { label: request.action.label, onPress: handleAction }}
+          />
+        </Deferred>
       )}
     </ToastContext>
   );

@@ -151,22 +151,21 @@ export function Icon({
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   const resolvedColor = tint ?? colors[color];
+  if (!isCustomIcon(name)) {
+    return <Ionicons aria-hidden name={glyphs[name]} size={size} color={resolvedColor} />;
+  }
   return (
     <View aria-hidden>
-      {isCustomIcon(name) ? (
-        <Svg width={size} height={size} viewBox="0 0 24 24">
-          <Path
-            d={customPaths[name]}
-            fill="none"
-            stroke={resolvedColor}
-            strokeWidth={1.6}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        </Svg>
-      ) : (
-        <Ionicons name={glyphs[name]} size={size} color={resolvedColor} />
-      )}
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path
+          d={customPaths[name]}
+          fill="none"
+          stroke={resolvedColor}
+          strokeWidth={1.6}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useSettings } from '@/hooks/use-settings';
 
@@ -6,9 +6,9 @@ import { LevelsNowWidget } from './levels-now-widget';
 import { NextSiteWidget } from './next-site-widget';
 import { StreakWidget } from './streak-widget';
 
-/** The widgets below Today's dose list. They mount in a deferred render, so they never delay it. */
-export const TodayWidgets = memo(function TodayWidgets(): ReactElement {
-  const enabledNames = useDeferredValue(useSettings().todayWidgets, []);
+/** The widgets below Today's dose list. */
+export function TodayWidgets(): ReactElement {
+  const enabledNames = useSettings().todayWidgets;
   return (
     <>
       {enabledNames.includes('streak') && <StreakWidget />}
@@ -16,4 +16,4 @@ export const TodayWidgets = memo(function TodayWidgets(): ReactElement {
       {enabledNames.includes('nextSite') && <NextSiteWidget />}
     </>
   );
-});
+}

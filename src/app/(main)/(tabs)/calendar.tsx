@@ -10,7 +10,7 @@ import { useToday } from '@/hooks/use-today';
 import { filterLanes } from '@/models/calendar/calendar-month';
 import { shiftMonth, toLocalMonth, type LocalDate } from '@/models/time/local-date';
 import { QueryBoundary } from '@/providers/query-boundary';
-import { Button, EmptyState, Screen } from '@/ui/components/base';
+import { Button, Deferred, EmptyState, Screen } from '@/ui/components/base';
 import { CalendarLegend } from '@/ui/components/calendar/calendar-legend';
 import { CompoundFilter } from '@/ui/components/calendar/compound-filter';
 import { CyclesSection } from '@/ui/components/calendar/cycles-section';
@@ -58,11 +58,15 @@ function CalendarPage(): ReactElement {
               onShiftMonth={(monthCount) => setMonthOffset((offset) => offset + monthCount)}
               onDayPress={openDay}
             />
-            <CalendarLegend lanes={view.lanes} />
+            <Deferred>
+              <CalendarLegend lanes={view.lanes} />
+            </Deferred>
           </View>
         )}
       </QueryBoundary>
-      <CyclesSection protocol={protocol} today={today} onCompoundPress={openCompound} />
+      <Deferred>
+        <CyclesSection protocol={protocol} today={today} onCompoundPress={openCompound} />
+      </Deferred>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/use-today';
 import type { SiteId } from '@/models/sites/site';
 import { findSuggestedSite, type SiteStatus } from '@/models/sites/site-status';
 import { QueryBoundary } from '@/providers/query-boundary';
-import { Banner, Card, Screen } from '@/ui/components/base';
+import { Banner, Card, Deferred, Screen } from '@/ui/components/base';
 import { NextSiteCard } from '@/ui/components/sites/next-site-card';
 import { RotationSection } from '@/ui/components/sites/rotation-section';
 import { SiteMap } from '@/ui/components/sites/site-map';
@@ -36,7 +36,9 @@ function SitesContent({ sites }: { sites: SiteStatus[] }): ReactElement {
           <SiteMap variant="overview" sites={sites} today={today} onSitePress={openSite} />
         </Card>
       </View>
-      <RotationSection sites={sites} today={today} onSitePress={openSite} />
+      <Deferred>
+        <RotationSection sites={sites} today={today} onSitePress={openSite} />
+      </Deferred>
     </>
   );
 }

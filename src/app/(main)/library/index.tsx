@@ -80,8 +80,9 @@ const ResultList = memo(function ResultList({
     <FlatList
       ref={listRef}
       data={hits}
-      keyExtractor={({ entry }) => entry.id}
-      windowSize={5}
+      // Keyed by index, so that a keystroke updates the rows instead of remounting them.
+      keyExtractor={(_hit, index) => String(index)}
+      windowSize={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={listContentStyle}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { useTheme } from '@/ui/theme';
+import { createStyles } from '@/ui/theme';
 import {
   fontFamilies,
   tabularFigures,
@@ -29,17 +29,33 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...textProps}
       style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: fontFamilies[weight] },
-        tabular && tabularFigures,
+        styles[variant],
+        colorStyles[color],
+        weight && styles[weight],
+        align && styles[align],
+        tabular && styles.tabular,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...typography,
+  regular: { fontFamily: fontFamilies.regular },
+  medium: { fontFamily: fontFamilies.medium },
+  semibold: { fontFamily: fontFamilies.semibold },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: tabularFigures,
+});
+
+const useColorStyles = createStyles<Record<string, TextStyle>>(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/ui/icons';
 import { useTheme } from '@/ui/theme';
@@ -9,15 +9,8 @@ export const markSizes = { small: 32, medium: 40, large: 56 } as const;
 
 export type MarkSize = keyof typeof markSizes;
 
-export function getMarkStyle(size: MarkSize, backgroundColor: string): ViewStyle {
-  return {
-    width: markSizes[size],
-    height: markSizes[size],
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor,
-  };
+export function getMarkStyle(size: MarkSize, backgroundColor: string): ViewStyle[] {
+  return [styles.mark, styles[size], { backgroundColor }];
 }
 
 export function getMarkIconSize(size: MarkSize): number {
@@ -35,3 +28,10 @@ export function IconMark({ icon, tone = 'accent', size = 'medium' }: IconMarkPro
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  mark: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  small: { width: markSizes.small, height: markSizes.small },
+  medium: { width: markSizes.medium, height: markSizes.medium },
+  large: { width: markSizes.large, height: markSizes.large },
+});

@@ -8,6 +8,7 @@ export * from './chip-group';
 export * from './chip';
 export * from './compound-mark';
 export * from './decoration';
+export * from './deferred';
 export * from './divider';
 export * from './empty-state';
 export * from './error-state';

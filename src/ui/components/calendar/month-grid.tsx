@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -6,6 +6,7 @@ import type { CalendarMonth } from '@/models/calendar/calendar-month';
 import { formatDayLabel } from '@/models/calendar/format-calendar';
 import type { LocalDate } from '@/models/time/local-date';
 import { useTheme } from '@/ui/theme';
+import { useMeasuredWidth } from '@/ui/use-measured-width';
 
 import { DayCell } from './day-cell';
 import { COLUMN_COUNT, getGridLayout, layOutLane } from './grid-layout';
@@ -19,7 +20,7 @@ export const MonthGrid = memo(function MonthGrid({
   onDayPress,
 }: MonthGridProps): ReactElement {
   const { colors, compoundColors } = useTheme();
-  const [width, setWidth] = useState(0);
+  const [width, measurementProps] = useMeasuredWidth();
   const layout = getGridLayout(view);
   const { leadingCellCount, rowCount, rowHeight } = layout;
   const dividerPath = Array.from(
@@ -27,7 +28,7 @@ export const MonthGrid = memo(function MonthGrid({
     (_, rowIndex) => `M0 ${rowIndex * rowHeight + 0.5}h${width}`,
   ).join('');
   return (
-    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View style={styles.grid} {...measurementProps}>
       <View style={{ width: `${(100 * leadingCellCount) / COLUMN_COUNT}%` }} />
       {view.dates.map((date, dayIndex) => (
         // Keyed by index, so that a change of month updates the cells instead of remounting them.

@@ -1,5 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+
+import { useMeasuredWidth } from '@/ui/use-measured-width';
 
 type ChartFrameProps = {
   height: number;
@@ -10,7 +12,7 @@ type ChartFrameProps = {
 
 /** Reserves `height`, and draws `children` once the available width is measured. */
 export function ChartFrame({ height, label, children }: ChartFrameProps): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [width, measurementProps] = useMeasuredWidth();
   return (
     <View
       accessible={Boolean(label)}
@@ -18,7 +20,7 @@ export function ChartFrame({ height, label, children }: ChartFrameProps): ReactE
       aria-label={label}
       aria-hidden={!label}
       style={{ height }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      {...measurementProps}
     >
       {width > 0 && children(width)}
     </View>

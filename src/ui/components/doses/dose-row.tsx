@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { formatQuantity } from '@/models/amounts/dose-unit';
@@ -46,7 +46,7 @@ function formatAmountAndTime({ dose, today, showDay }: DoseRowProps): string {
   return joinDetails(amount, showDay ? `${formatRelativeDay(dueDate, today)}, ${time}` : time);
 }
 
-export function DoseRow(props: DoseRowProps): ReactElement {
+export const DoseRow = memo(function DoseRow(props: DoseRowProps): ReactElement {
   const { dose, caption, onPress } = props;
   const { compound, schedule, dueDate, status } = dose;
   const rowStyles = useRowStyles();
@@ -76,7 +76,7 @@ export function DoseRow(props: DoseRowProps): ReactElement {
       <View>{STATUS_MARKS[status]}</View>
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap' },

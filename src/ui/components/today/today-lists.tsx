@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 
 import { formatQuantity } from '@/models/amounts/dose-unit';
 import type { AgendaDose } from '@/models/doses/agenda';
@@ -9,7 +9,7 @@ import { formatCount, joinDetails } from '@/models/text';
 import { formatDay, formatShortDay } from '@/models/time/format-date';
 import type { NotDueCompound, TodayView } from '@/models/today/today-view';
 import type { TrimmedTodayView } from '@/models/today/trim-today';
-import { CompoundMark, ListGroup, ListRow, Section } from '@/ui/components/base';
+import { CompoundMark, Deferred, ListGroup, ListRow, Section } from '@/ui/components/base';
 import { DoseRow } from '@/ui/components/doses/dose-row';
 import { getLogAllAction } from '@/ui/components/doses/log-all-sheet';
 import { LogRow } from '@/ui/components/doses/log-row';
@@ -44,6 +44,28 @@ function formatNextDose({ compound, nextDose }: NotDueCompound): string {
   return joinDetails(amount, `Next ${formatShortDay(nextDose.dueDate)}`);
 }
 
+type NotDueRowProps = Pick<TodayListsProps, 'onOpenDose'> & {
+  item: NotDueCompound;
+  caption: string | null;
+};
+
+const NotDueRow = memo(function NotDueRow({
+  item,
+  caption,
+  onOpenDose,
+}: NotDueRowProps): ReactElement {
+  const { id, name, color, route } = item.compound;
+  return (
+    <ListRow
+      key={id}
+      leading={<CompoundMark color={color} route={route} />}
+      title={name}
+      subtitle={[formatNextDose(item), caption].filter(Boolean).join('\n')}
+      onPress={() => onOpenDose({ kind: 'extra', compoundId: id })}
+    />
+  );
+});
+
 export function TodayLists({
   view,
   hasRoutines,
@@ -51,6 +73,8 @@ export function TodayLists({
   onOpenDose,
   onLogAll,
 }: TodayListsProps): ReactElement {
+  const openDueDose = (dose: AgendaDose): void => onOpenDose({ kind: 'due', dose });
+
   function renderDose(dose: AgendaDose): ReactElement {
     return (
       <DoseRow
@@ -59,20 +83,7 @@ export function TodayLists({
         today={view.date}
         showDay={dose.dueDate !== view.date}
         caption={dose.dueDate === view.date ? formatVialCaption(view, dose.compound.id) : null}
-        onPress={() => onOpenDose({ kind: 'due', dose })}
-      />
-    );
-  }
-
-  function renderNotDueCompound(item: NotDueCompound): ReactElement {
-    const { id, name, color, route } = item.compound;
-    return (
-      <ListRow
-        key={id}
-        leading={<CompoundMark color={color} route={route} />}
-        title={name}
-        subtitle={[formatNextDose(item), formatVialCaption(view, id)].filter(Boolean).join('\n')}
-        onPress={() => onOpenDose({ kind: 'extra', compoundId: id })}
+        onPress={openDueDose}
       />
     );
   }
@@ -115,11 +126,22 @@ export function TodayLists({
           </ListGroup>
         </Section>
       )}
-      {widgets}
+      <Deferred>{widgets}</Deferred>
       {view.notDueCompounds.length > 0 && (
-        <Section title="Not due today">
-          <ListGroup>{view.notDueCompounds.map(renderNotDueCompound)}</ListGroup>
-        </Section>
+        <Deferred>
+          <Section title="Not due today">
+            <ListGroup>
+              {view.notDueCompounds.map((item) => (
+                <NotDueRow
+                  key={item.compound.id}
+                  item={item}
+                  caption={formatVialCaption(view, item.compound.id)}
+                  onOpenDose={onOpenDose}
+                />
+              ))}
+            </ListGroup>
+          </Section>
+        </Deferred>
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { formatDayProgress, type DayProgress } from '@/models/doses/day-progress';
@@ -17,7 +17,7 @@ function getLoggedFraction({ dueCount, loggedCount, otherLogCount }: DayProgress
   return dueCount > 0 ? loggedCount / dueCount : Math.min(otherLogCount, 1);
 }
 
-function DayButton({ day, isToday, onPress }: DayButtonProps): ReactElement {
+const DayButton = memo(function DayButton({ day, isToday, onPress }: DayButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Pressable
@@ -49,7 +49,7 @@ function DayButton({ day, isToday, onPress }: DayButtonProps): ReactElement {
       </ProgressRing>
     </Pressable>
   );
-}
+});
 
 /** Today's progress in one line, above a ring for each day of the week. */
 export function WeekCard({ view, onDayPress }: WeekCardProps): ReactElement {

@@ -22,6 +22,7 @@ import { QueryBoundary } from '@/providers/query-boundary';
 import {
   AppText,
   Card,
+  Deferred,
   IconButton,
   ListGroup,
   ListRow,
@@ -105,51 +106,53 @@ function CompoundContent({
         onSwitchTo={switchVial}
         onOpenOptions={openVialOptions}
       />
-      <SchedulesSection compound={compound} />
-      <RecentLogsSection
-        compound={view.compound}
-        history={view}
-        today={today}
-        onOpenLog={(log) => openDoseSheet({ kind: 'edit', log })}
-        onShowAll={() => router.push(getCompoundRoute(compound.id, 'history'))}
-      />
-      {libraryEntry && (
+      <Deferred>
+        <SchedulesSection compound={compound} />
+        <RecentLogsSection
+          compound={view.compound}
+          history={view}
+          today={today}
+          onOpenLog={(log) => openDoseSheet({ kind: 'edit', log })}
+          onShowAll={() => router.push(getCompoundRoute(compound.id, 'history'))}
+        />
+        {libraryEntry && (
+          <ListGroup>
+            <ListRow
+              icon="library"
+              title={`${libraryEntry.name} in the library`}
+              subtitle="Half-life, mechanism and citations"
+              onPress={() => openLibraryEntry(libraryEntry.id)}
+            />
+          </ListGroup>
+        )}
         <ListGroup>
+          {!restartAction && (
+            <ListRow
+              icon="pause"
+              title="Pause"
+              subtitle="Nothing is due until you resume"
+              showChevron={false}
+              onPress={applyPause}
+            />
+          )}
+          {compound.archivedAt === null && (
+            <ListRow
+              icon="archive"
+              title="Archive"
+              subtitle="Put it away and keep its history"
+              showChevron={false}
+              onPress={applyArchive}
+            />
+          )}
           <ListRow
-            icon="library"
-            title={`${libraryEntry.name} in the library`}
-            subtitle="Half-life, mechanism and citations"
-            onPress={() => openLibraryEntry(libraryEntry.id)}
+            destructive
+            icon="delete"
+            title="Delete compound"
+            showChevron={false}
+            onPress={() => requestDeletion(view.logCount)}
           />
         </ListGroup>
-      )}
-      <ListGroup>
-        {!restartAction && (
-          <ListRow
-            icon="pause"
-            title="Pause"
-            subtitle="Nothing is due until you resume"
-            showChevron={false}
-            onPress={applyPause}
-          />
-        )}
-        {compound.archivedAt === null && (
-          <ListRow
-            icon="archive"
-            title="Archive"
-            subtitle="Put it away and keep its history"
-            showChevron={false}
-            onPress={applyArchive}
-          />
-        )}
-        <ListRow
-          destructive
-          icon="delete"
-          title="Delete compound"
-          showChevron={false}
-          onPress={() => requestDeletion(view.logCount)}
-        />
-      </ListGroup>
+      </Deferred>
     </>
   );
 }
