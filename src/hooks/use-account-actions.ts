@@ -28,9 +28,9 @@ export function useAccountActions(): AccountActions {
   const deletion = useAccountTask(
     async ({ api, session }) => {
       await api.deleteAccount(session.token);
-      await signOut();
       updateSettings({ lastBackupAt: null });
       showToast({ message: 'Account deleted' });
+      await signOut();
     },
     { signedOutMessage: 'You were signed out. Sign in again to delete your account.' },
   );
@@ -41,7 +41,8 @@ export function useAccountActions(): AccountActions {
       message: 'This phone keeps its data and stops backing up. Your backup stays in your account.',
       confirmLabel: 'Sign out',
     });
-    if (isConfirmed) await signOut();
+    if (!isConfirmed) return;
+    await signOut().catch((error) => showToast({ message: getUserMessage(error) }));
   }
 
   async function confirmDeletion(): Promise<void> {

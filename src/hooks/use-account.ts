@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { SignOutError } from '@/models/backup/backup-errors';
 import type { Session } from '@/models/backup/session';
 import { removeBackupLink } from '@/storage/backup-link-repository';
 
@@ -14,7 +15,7 @@ type Account = {
   session: Session | null;
   email: string | null;
   startSession: (session: Session) => Promise<void>;
-  /** Never rejects, and does not wait for the server. */
+  /** Does not wait for the server. Rejects with `SignOutError` if the token is still stored. */
   signOut: () => Promise<void>;
 };
 
@@ -38,7 +39,13 @@ export function useAccount(): Account {
     if (!session) return;
     // If the request fails, the unused token expires on the server.
     backupApi?.revokeToken(session.token).catch(() => undefined);
-    await Promise.allSettled([sessionStore.clearSession(), database.write(removeBackupLink)]);
+    // If the write fails, the link is unused without a session, and `startSession` removes it.
+    await database.write(removeBackupLink).catch(() => undefined);
+    try {
+      await sessionStore.clearSession();
+    } catch (error) {
+      throw new SignOutError({ cause: error });
+    }
     queryClient.setQueryData(QUERY_KEYS.session, null);
   }
 

@@ -4,6 +4,7 @@ import type { PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { useAccount } from '@/hooks/use-account';
+import { useAccountActions } from '@/hooks/use-account-actions';
 import { useBackupActions } from '@/hooks/use-backup-actions';
 import { DatabaseContext } from '@/hooks/use-database';
 import { DialogContext } from '@/hooks/use-dialog';
@@ -71,9 +72,12 @@ export async function launchSignedInApp() {
         </QueryClientProvider>
       );
     }
-    const rendered = await renderHook(() => ({ ...useAccount(), ...useBackupActions() }), {
-      wrapper: Providers,
-    });
+    const rendered = await renderHook(
+      () => ({ ...useAccount(), ...useAccountActions(), ...useBackupActions() }),
+      {
+        wrapper: Providers,
+      },
+    );
     await advanceTime(0);
     await advanceTime(2000);
     return rendered;
@@ -85,6 +89,7 @@ export async function launchSignedInApp() {
     server,
     dialog,
     showToast,
+    sessionStore: services.sessionStore,
     getHooks: () => mounted.result.current,
     backUpData: () => act(() => mounted.result.current.backUpData()),
     restoreData: () => act(() => mounted.result.current.restoreData()),

@@ -13,6 +13,12 @@ export class SessionExpiredError extends UserFacingError {
   }
 }
 
+export class SignOutError extends UserFacingError {
+  constructor(options?: ErrorOptions) {
+    super('Your sign-in couldn’t be removed from this phone. Please try again.', options);
+  }
+}
+
 export class InvalidCodeError extends UserFacingError {
   constructor() {
     super('That code is wrong or has expired. Check it, or send a new one.');

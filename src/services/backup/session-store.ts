@@ -4,5 +4,6 @@ import type { Session } from '@/models/backup/session';
 export interface SessionStore {
   loadSession(): Promise<Session | null>;
   saveSession(session: Session): Promise<void>;
+  /** Rejects if the session is still stored. */
   clearSession(): Promise<void>;
 }

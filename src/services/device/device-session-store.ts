@@ -17,5 +17,11 @@ export const deviceSessionStore: SessionStore = {
     return text === null ? null : sessionSchema.parse(JSON.parse(text));
   },
   saveSession: (session) => SecureStore.setItemAsync(SESSION_KEY, JSON.stringify(session), OPTIONS),
-  clearSession: () => SecureStore.deleteItemAsync(SESSION_KEY, OPTIONS),
+  async clearSession() {
+    await SecureStore.deleteItemAsync(SESSION_KEY, OPTIONS);
+    // On iOS, `deleteItemAsync` resolves even if the keychain returns an error.
+    if ((await SecureStore.getItemAsync(SESSION_KEY, OPTIONS)) !== null) {
+      throw new Error(`Key "${SESSION_KEY}" still has a value after deletion.`);
+    }
+  },
 };

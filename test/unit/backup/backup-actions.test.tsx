@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { makeCompound, makeSchedule, makeSnapshot, makeStack } from '../../support/builders';
-import { advanceTime, launchSignedInApp, MINUTE_MS } from '../../support/backup-harness';
+import { advanceTime, launchSignedInApp, MINUTE_MS, SESSION } from '../../support/backup-harness';
 import { makePopulatedSnapshot } from '../../support/populated-database';
 import { readAllData } from '../../support/test-database';
 
@@ -163,5 +163,29 @@ describe.each(['backUpData', 'restoreData'] as const)('%s', (actionName) => {
     await advanceTime(1000);
     expect(app.getHooks().transfer).toBeNull();
     await expectLocalDataUnchanged();
+  });
+});
+
+describe('a sign-out whose keychain deletion fails', () => {
+  beforeEach(async () => {
+    jest
+      .spyOn(app.sessionStore, 'clearSession')
+      .mockRejectedValueOnce(new Error('Keychain error.'));
+    await act(() => app.getHooks().confirmSignOut());
+  });
+
+  test('reports the failure', () => {
+    expect(app.showToast).toHaveBeenLastCalledWith({
+      message: expect.stringContaining('couldn’t be removed'),
+    });
+  });
+
+  test('still shows the account', () => {
+    expect(app.getHooks().email).toBe(SESSION.email);
+  });
+
+  test('can be retried', async () => {
+    await act(() => app.getHooks().confirmSignOut());
+    expect(await app.sessionStore.loadSession()).toBeNull();
   });
 });
