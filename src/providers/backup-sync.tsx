@@ -50,7 +50,8 @@ export function BackupSync(): null {
 
   const handleLaunch = useEffectEvent(async () => {
     await backUpIfDue();
-    if ((await readStatus()) !== 'conflict') return;
+    const status = await readStatus();
+    if (status !== 'conflict' && status !== 'tooLarge') return;
     showToast({
       message: 'Backup is paused',
       action: { label: 'Review', onPress: () => router.navigate('/account') },

@@ -70,9 +70,10 @@ export async function uploadBackup(
     return true;
   } catch (error) {
     const hasConflict = error instanceof BackupConflictError;
-    if (hasConflict || error instanceof BackupTooLargeError) {
+    const isTooLarge = error instanceof BackupTooLargeError;
+    if (hasConflict || isTooLarge) {
       await writeIfPending(database, savedAt, (transaction) =>
-        updateBackupLink(transaction, { pendingSavedAt: null, hasConflict }),
+        updateBackupLink(transaction, { pendingSavedAt: null, hasConflict, isTooLarge }),
       );
     }
     throw error;

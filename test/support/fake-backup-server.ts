@@ -6,6 +6,7 @@ import { createHttpBackupApi } from '@/services/backup/http-backup-api';
 export type Fault =
   | 'offline'
   | 'unauthorized'
+  | 'bodyTooLarge'
   | 'serverError'
   | 'htmlBody'
   /** The request is applied, and half of its response body arrives. */
@@ -54,6 +55,7 @@ export class FakeBackupServer {
 
     if (this.fault === 'offline') throw new Error('Network unreachable.');
     if (this.fault === 'unauthorized') return createResponse(401, { error: 'invalid_token' });
+    if (this.fault === 'bodyTooLarge') return createResponse(413, { error: 'body_too_large' });
     if (this.fault === 'serverError') return createResponse(500, { error: 'internal_error' });
     if (this.fault === 'htmlBody') return { status: 200, data: '<html>Wi-Fi login</html>' };
 

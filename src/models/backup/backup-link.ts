@@ -15,6 +15,8 @@ export const backupLinkSchema = z.object({
   pendingSavedAt: instantSchema.nullable().default(null),
   /** The server holds a backup that the local data does not descend from. */
   hasConflict: z.boolean().default(false),
+  /** The server rejected the last upload with status 413. */
+  isTooLarge: z.boolean().default(false),
 });
 export type BackupLink = z.infer<typeof backupLinkSchema>;
 
@@ -25,7 +27,7 @@ export type BackupState = {
   lastBackupAt: string | null;
 };
 
-export type BackupStatus = 'unlinked' | 'conflict' | 'pending' | 'changed' | 'current';
+export type BackupStatus = 'unlinked' | 'conflict' | 'pending' | 'tooLarge' | 'changed' | 'current';
 
 export function createBackupLink(email: string): BackupLink {
   return backupLinkSchema.parse({ email });
@@ -35,6 +37,7 @@ export function getBackupStatus({ link, dataRevision }: BackupState): BackupStat
   if (link === null) return 'unlinked';
   if (link.hasConflict) return 'conflict';
   if (link.pendingSavedAt !== null) return 'pending';
+  if (link.isTooLarge) return 'tooLarge';
   return link.dataRevision === dataRevision ? 'current' : 'changed';
 }
 

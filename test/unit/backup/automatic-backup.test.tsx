@@ -113,6 +113,37 @@ describe('after the first backup', () => {
   });
 });
 
+describe('after an automatic backup is rejected with status 413', () => {
+  beforeEach(async () => {
+    await app.backUpData();
+    await app.changeData();
+    app.server.fault = 'bodyTooLarge';
+    await leaveAppAfter(60);
+  });
+
+  test('the upload is not repeated', async () => {
+    await leaveAppAfter(60);
+    await app.restartApp();
+    expect(countUploads()).toBe(2);
+  });
+
+  test('the next launch reports the pause', async () => {
+    await app.restartApp();
+    expect(await app.readStatus()).toBe('tooLarge');
+    expect(app.showToast).toHaveBeenLastCalledWith(
+      expect.objectContaining({ message: 'Backup is paused' }),
+    );
+  });
+
+  test('a successful manual backup resumes automatic backup', async () => {
+    app.server.fault = null;
+    await app.backUpData();
+    await app.changeData();
+    await leaveAppAfter(60);
+    expect(await app.readStatus()).toBe('current');
+  });
+});
+
 describe('after a restore', () => {
   beforeEach(async () => {
     app.setServerBackup(makeSnapshot());

@@ -35,6 +35,13 @@ export const STATUS_CONTENT: Record<BackupSummary['status'], StatusContent> = {
     description:
       'Your backup may hold entries that aren’t on this phone. Tap “Back up now” to compare the two and choose.',
   },
+  tooLarge: {
+    icon: 'warning',
+    tone: 'warning',
+    title: 'Backup is paused',
+    description:
+      'Your data is larger than the server accepts. Everything is still on this phone. Tap “Back up now” to try again.',
+  },
   changed: {
     icon: 'backup',
     tone: 'accent',
