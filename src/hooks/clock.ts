@@ -1,7 +1,5 @@
 import type { ClockReading } from '@/models/change-context';
-import { toLocalDate } from '@/models/time/local-date';
-
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE, toLocalDate } from '@/models/time/local-date';
 
 export function readClock(): ClockReading {
   const now = new Date();

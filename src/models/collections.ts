@@ -38,3 +38,7 @@ export function findFirst<Item>(
   }
   return undefined;
 }
+
+export function sumCounts(counts: readonly number[]): number {
+  return counts.reduce((total, count) => total + count, 0);
+}

@@ -1,15 +1,15 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { instantSchema } from '@/models/field-schemas';
 import { notificationResponseSchema, type NotificationResponse } from '@/models/reminders/reminder';
+import { MS_PER_MINUTE } from '@/models/time/local-date';
 import type { KeyValueStore } from '@/services/key-value-store';
 
 import { KEY_PREFIX } from './engine/keys';
 
 const DEFERRED_RESPONSE_KEY = `${KEY_PREFIX}deferred-response`;
 /** If the app is killed during the reload, a much later launch must not open an old dose. */
-const MAX_AGE_MS = 5 * millisecondsInMinute;
+const MAX_AGE_MS = 5 * MS_PER_MINUTE;
 
 const deferredResponseSchema = z.object({
   response: notificationResponseSchema,

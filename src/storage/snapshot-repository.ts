@@ -1,3 +1,4 @@
+import { sumCounts } from '@/models/collections';
 import { detachMissingSchedules } from '@/models/snapshot/repair-lists';
 import {
   createSnapshot,
@@ -19,7 +20,7 @@ async function readLists(
   onProgress?: ProgressListener,
 ): Promise<SnapshotLists> {
   const counts = await Promise.all(SNAPSHOT_LIST_NAMES.map((name) => reader.countRecords(name)));
-  const totalCount = counts.reduce((total, count) => total + count, 0);
+  const totalCount = sumCounts(counts);
   const lists: Partial<Record<SnapshotListName, unknown[]>> = {};
   let readCount = 0;
   for (const listName of SNAPSHOT_LIST_NAMES) {

@@ -4,7 +4,7 @@ import type { DoseLog } from '../doses/dose-log';
 import { getSiteLabel } from '../sites/site';
 import type { SnapshotLists } from '../snapshot/snapshot';
 import type { Task } from '../task';
-import { MS_PER_HOUR } from '../time/local-date';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../time/local-date';
 import { buildCsv, type CsvCell, type DecimalSeparator } from './csv';
 
 const HEADERS = [
@@ -19,7 +19,6 @@ const HEADERS = [
   'Half-life (hours)',
   'UTC offset',
 ];
-const MS_PER_MINUTE = 60_000;
 
 /**
  * Returns a UTC offset at which the log's instant falls on its `localDate`: the device's own, or

@@ -1,3 +1,4 @@
+import { sumCounts } from '../collections';
 import type { DailyCounts } from '../time/daily-counts';
 import type { DateRange } from '../time/local-date';
 import { getWeeklyTarget, type Goal, type GoalKind } from './goal';
@@ -21,10 +22,6 @@ export type GoalWeek = {
   /** The goal's target in that week, capped at the number of due doses if there are any. */
   target: number;
 };
-
-function sumCounts(counts: DailyCounts): number {
-  return counts.reduce((total, count) => total + count, 0);
-}
 
 /**
  * Lists what each missed day would have added. For a dose goal that is the day's due doses less its

@@ -16,7 +16,7 @@ export type HealthDetails = Pick<HealthEntry, 'value' | 'value2' | 'text'>;
 type TypedMeasure = Exclude<HealthMeasure, RatedKind>;
 
 /** Inclusive metric bounds. They reject typing errors and do not describe a healthy range. */
-const LIMITS: Record<TypedMeasure, { minimum: number; maximum: number }> = {
+export const MEASURE_LIMITS: Record<TypedMeasure, { minimum: number; maximum: number }> = {
   weight: { minimum: 10, maximum: 650 },
   water: { minimum: 10, maximum: 20_000 },
   sleep: { minimum: 0, maximum: 24 },
@@ -54,8 +54,8 @@ function createMeasureSchema(
     return z.string().transform(() => getMeasureValue(entry, measure));
   }
   const unit = getHealthUnit(measure, units);
-  const minimum = Math.ceil(convertFromMetric(LIMITS[measure].minimum, unit));
-  const maximum = Math.floor(convertFromMetric(LIMITS[measure].maximum, unit));
+  const minimum = Math.ceil(convertFromMetric(MEASURE_LIMITS[measure].minimum, unit));
+  const maximum = Math.floor(convertFromMetric(MEASURE_LIMITS[measure].maximum, unit));
   const message = `Enter ${minimum} to ${maximum} ${unit.label}.`;
   return createOptionalNumberTextSchema(
     z.number().min(minimum, message).max(maximum, message),

@@ -1,3 +1,4 @@
+import { sumCounts } from '../collections';
 import { UserFacingError } from '../errors';
 import { MAX_SNAPSHOT_BYTES } from '../snapshot/snapshot';
 import { mapBatches, type Task } from '../task';
@@ -37,5 +38,5 @@ export function* countJsonBytes(records: readonly unknown[]): Task<number> {
     records,
     (batch) => encoder.encode(JSON.stringify(batch)).length,
   );
-  return counts.reduce((total, count) => total + count, 0);
+  return sumCounts(counts);
 }

@@ -1,4 +1,5 @@
 import type { HealthEntry } from '../health/health-entry';
+import { MEASURE_LIMITS } from '../health/health-form';
 import { convertToMetric, getHealthUnit } from '../health/health-units';
 import { parseCellNumber, splitQuantity } from './cells/quantity-cell';
 import { isDayPart } from './cells/time-cell';
@@ -8,7 +9,6 @@ import { readRowDate, type RowContext } from './row-time';
 import type { ImportAnswers, ImportPlan, RowValues, WeightRow } from './types';
 
 const QUESTION_ID = 'weightUnit';
-const MAX_KILOGRAMS = 700;
 const WEIGHT_UNITS = indexSynonyms({ kg: 'kg kgs kilograms', lb: 'lb lbs pounds' });
 
 type WeightPlan = Pick<ImportPlan, 'questions' | 'weights' | 'skippedRows'>;
@@ -49,8 +49,10 @@ export function planWeights(
     catchRowError(line, plan.skippedRows, () => {
       const unitSystem = (unit ?? answeredUnit) === 'lb' ? 'imperial' : 'metric';
       const kilograms = convertToMetric(value, getHealthUnit('weight', unitSystem));
-      if (kilograms <= 0 || kilograms > MAX_KILOGRAMS)
+      const { minimum, maximum } = MEASURE_LIMITS.weight;
+      if (kilograms < minimum || kilograms > maximum) {
         throw new RowError('The weight is out of range.');
+      }
       if (usedDates.has(date)) throw new RowError('That day already has a weight.');
       usedDates.add(date);
       const entry: HealthEntry = {

@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '../time/local-date';
 import type { CompoundLevels } from './compound-levels';
 import { getLevelAt, type LevelCurve, type LevelPoint, type LevelStep } from './level-curve';
 
@@ -9,7 +10,6 @@ export type LevelReading = LevelPoint & {
   isScheduled: boolean;
 };
 
-const MS_PER_MINUTE = 60_000;
 /** The largest distance from which a reading snaps to a dose, as a fraction of the span. */
 const MAX_SNAP_FRACTION = 0.015;
 

@@ -1,6 +1,5 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-
 import { createDueKey } from '../protocol/due-doses';
+import { MS_PER_MINUTE } from '../time/local-date';
 import type { DoseReference, Snooze } from './reminder';
 
 const SNOOZE_MINUTES = 15;
@@ -8,8 +7,8 @@ export const SNOOZE_LABEL = `Snooze ${SNOOZE_MINUTES} min`;
 
 /** Returns a whole minute, so at most `SNOOZE_MINUTES` snooze notifications are ever pending. */
 export function getSnoozeEnd(now: Date): Date {
-  const epochMinute = Math.floor(now.getTime() / millisecondsInMinute);
-  return new Date((epochMinute + SNOOZE_MINUTES) * millisecondsInMinute);
+  const epochMinute = Math.floor(now.getTime() / MS_PER_MINUTE);
+  return new Date((epochMinute + SNOOZE_MINUTES) * MS_PER_MINUTE);
 }
 
 /** Adds a snooze for each of `doses`, replacing an earlier snooze of the same dose. */

@@ -13,7 +13,8 @@ export type TimeOfDay = string;
 export type DateRange = { from: LocalDate; to: LocalDate };
 
 export const DAYS_PER_WEEK = 7;
-export const MS_PER_HOUR = 3_600_000;
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 // Schedule iteration converts the same few thousand dates repeatedly, and Hermes has no JIT.

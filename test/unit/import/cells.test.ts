@@ -60,6 +60,10 @@ test('imports a dose whose note skips something else', async () => {
   expect(await readLog({ Note: 'skipped breakfast' })).toMatchObject({ amount: 1 });
 });
 
+test.each(['9', '651'])('omits %s kg, which the weight form also rejects', async (weight) => {
+  expect((await planRow({ 'Weight (kg)': weight })).weights).toEqual([]);
+});
+
 test('reads a weight in scientific notation', async () => {
   expect((await planRow({ 'Weight (kg)': '9.05E+01' })).weights).toMatchObject([
     { entry: { value: 90.5 } },
