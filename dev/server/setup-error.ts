@@ -1,9 +1,9 @@
-const URL_ADVICE = 'set DATABASE_URL=postgres://user:password@host:5432/database in .env';
+const URL_HINT = 'set DATABASE_URL=postgres://user:password@host:5432/database in .env';
 
 const SQLSTATE_INVALID_AUTHORIZATION = '28000';
 const SQLSTATE_INSUFFICIENT_PRIVILEGE = '42501';
 
-function getAdvice(errorCode: string | undefined, roleName: string | undefined): string | null {
+function getSetupHint(errorCode: string | undefined, roleName: string | undefined): string | null {
   switch (errorCode) {
     case 'ECONNREFUSED':
       return 'start PostgreSQL';
@@ -23,6 +23,6 @@ export function createSetupError(
   { message, code }: NodeJS.ErrnoException,
   roleName: string | undefined,
 ): Error {
-  const advice = [getAdvice(code, roleName), URL_ADVICE].filter(Boolean).join(', or ');
-  return new Error(`${summary} (${message || code}). To fix this, ${advice}.`);
+  const hint = [getSetupHint(code, roleName), URL_HINT].filter(Boolean).join(', or ');
+  return new Error(`${summary} (${message || code}). To fix this, ${hint}.`);
 }

@@ -6,8 +6,8 @@ import { ApiError } from './errors';
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const problems = result.error.issues.map(
+  const messages = result.error.issues.map(
     ({ path, message }) => `${path.join('.') || 'body'}: ${message}`,
   );
-  throw new ApiError('invalid_request', { message: problems.join('; ') });
+  throw new ApiError('invalid_request', { message: messages.join('; ') });
 }

@@ -39,7 +39,7 @@ export function useCompoundActions(compound: Compound): CompoundActions {
 
   function stopCompound(change: StatusChange, successMessage: string): void {
     statusMutation.mutate({
-      update: (protocol, context) => change(protocol, compoundId, context.today),
+      changeProtocol: (protocol, context) => change(protocol, compoundId, context.today),
       successMessage,
     });
   }

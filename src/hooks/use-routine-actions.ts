@@ -34,7 +34,7 @@ export function useRoutineActions(): RoutineActions {
     if (routineId === row.routineId) return;
     const assignment = { seriesId: row.seriesId, routineId, followsRoutine: false };
     mutation.mutate({
-      update: (protocol, context) => assignSchedule(protocol, assignment, context),
+      changeProtocol: (protocol, context) => assignSchedule(protocol, assignment, context),
       successMessage: `${compound.name} moved to ${routine?.name ?? NO_ROUTINE_NAME}`,
     });
   }
@@ -48,7 +48,7 @@ export function useRoutineActions(): RoutineActions {
     });
     if (isConfirmed) {
       mutation.mutate({
-        update: (protocol) => deleteRoutine(protocol, id),
+        changeProtocol: (protocol) => deleteRoutine(protocol, id),
         successMessage: `${name} deleted`,
       });
     }

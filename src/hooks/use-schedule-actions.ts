@@ -45,7 +45,7 @@ export function useScheduleActions(compound: Compound): ScheduleActions {
     if (choice === 'change') openChangeForm(row, 'editStep');
     if (choice === 'remove') {
       mutate({
-        update: (current, context) => removePlannedStep(current, row, context),
+        changeProtocol: (current, context) => removePlannedStep(current, row, context),
         successMessage: 'Step removed',
       });
     }
@@ -66,7 +66,7 @@ export function useScheduleActions(compound: Compound): ScheduleActions {
     });
     if (endOffset === null) return;
     mutate({
-      update: (current, context) =>
+      changeProtocol: (current, context) =>
         setScheduleEnd(current, seriesId, addDays(context.today, endOffset), context),
       successMessage: 'Schedule ended',
     });

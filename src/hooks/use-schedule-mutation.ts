@@ -7,7 +7,7 @@ import { updateProtocol } from '@/storage/protocol-repository';
 import { useStoreMutation } from './use-store-mutation';
 
 export type ScheduleUpdate = {
-  update: (protocol: Protocol, context: ChangeContext) => Protocol;
+  changeProtocol: (protocol: Protocol, context: ChangeContext) => Protocol;
   successMessage: string;
 };
 
@@ -16,8 +16,8 @@ export function useScheduleMutation(
   errorDisplay?: 'toast' | 'caller',
 ): UseMutationResult<void, Error, ScheduleUpdate> {
   return useStoreMutation(
-    (transaction, { update }: ScheduleUpdate, context) =>
-      updateProtocol(transaction, (protocol) => update(protocol, context)),
+    (transaction, { changeProtocol }: ScheduleUpdate, context) =>
+      updateProtocol(transaction, (protocol) => changeProtocol(protocol, context)),
     { errorDisplay, getSuccessMessage: ({ successMessage }) => successMessage },
   );
 }

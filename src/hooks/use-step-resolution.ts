@@ -56,7 +56,7 @@ export function useStepResolution(): PrepareUpdate {
     }
     return {
       successMessage,
-      update: (storedProtocol, context) =>
+      changeProtocol: (storedProtocol, context) =>
         answers.reduce(
           (result, { resumption, resolution }) =>
             resolveResumption(result, resumption, resolution, context),

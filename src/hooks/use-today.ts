@@ -6,7 +6,7 @@ import { useRequiredContext } from './use-required-context';
 
 export const TodayContext = createContext<LocalDate | null>(null);
 
-/** Returns the local date. It changes at midnight and on return to the foreground. */
+/** Returns the local date. The value updates when the day ends or the app resumes. */
 export function useToday(): LocalDate {
   return useRequiredContext(TodayContext, 'TodayContext');
 }

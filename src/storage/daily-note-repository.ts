@@ -5,8 +5,8 @@ import { toLocalMonth, type LocalDate } from '@/models/time/local-date';
 import type { StoreReader } from './engine/store-reader';
 
 /**
- * Counts the days up to `lastDate` with both a dose log and a health entry. It reads only months
- * that hold both, latest first, and stops once the count reaches `REQUIRED_QUALIFYING_DAY_COUNT`.
+ * Counts the qualifying days up to `lastDate`. It reads only months that have dose logs and health
+ * entries, latest first, and stops once the count reaches `REQUIRED_QUALIFYING_DAY_COUNT`.
  */
 async function countQualifyingDays(reader: StoreReader, lastDate: LocalDate): Promise<number> {
   const [logPartitions, entryPartitions] = await Promise.all([

@@ -12,7 +12,7 @@ test('Settings shows the disclaimer and is accessible', async ({ page }) => {
   await expectAccessible(page);
 });
 
-test('the unit system survives a reload', async ({ page }) => {
+test('the unit system persists across a reload', async ({ page }) => {
   const imperialOption = page.getByRole('radio', { name: 'Imperial' });
   await imperialOption.click();
   await expect(imperialOption).toBeChecked();

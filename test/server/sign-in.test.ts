@@ -14,11 +14,11 @@ async function requestCode(email = createUniqueEmail()) {
   return { email, code: cluster.backend.inbox.readCode(email) };
 }
 
-function sendWrongCodes({ email, code }: { email: string; code: string }, guessCount: number) {
+function sendInvalidCodes({ email, code }: { email: string; code: string }, attemptCount: number) {
   return Promise.all(
-    Array.from({ length: guessCount }, (_, index) => {
-      const wrongCode = String((Number(code) + index + 1) % 1e8).padStart(8, '0');
-      return postSignIn(selectInstance(index), email, wrongCode);
+    Array.from({ length: attemptCount }, (_, index) => {
+      const invalidCode = String((Number(code) + index + 1) % 1e8).padStart(8, '0');
+      return postSignIn(selectInstance(index), email, invalidCode);
     }),
   );
 }
@@ -54,7 +54,7 @@ describe('codes', () => {
   );
 
   test('a wrong code is rejected', async () => {
-    const [response] = await sendWrongCodes(await requestCode(), 1);
+    const [response] = await sendInvalidCodes(await requestCode(), 1);
     expect(response).toMatchObject({ status: 401, body: { error: 'invalid_code' } });
   });
 
@@ -92,16 +92,16 @@ describe('codes', () => {
   test.each([
     [4, 200],
     [5, 401],
-  ])('after %i wrong guesses, the code gets status %i', async (guessCount, expectedStatus) => {
+  ])('after %i failed attempts, the code gets status %i', async (attemptCount, expectedStatus) => {
     const { email, code } = await requestCode();
-    await sendWrongCodes({ email, code }, guessCount);
+    await sendInvalidCodes({ email, code }, attemptCount);
     expect((await postSignIn(cluster.first, email, code)).status).toBe(expectedStatus);
   });
 
-  test('50 parallel guesses consume exactly 5 attempts', async () => {
+  test('50 parallel invalid codes consume exactly 5 attempts', async () => {
     const { runQuery } = cluster.backend.database;
     await runQuery('delete from sign_in_codes');
-    await sendWrongCodes(await requestCode(), 50);
+    await sendInvalidCodes(await requestCode(), 50);
     expect(await runQuery('select failure_count from sign_in_codes')).toEqual([
       { failure_count: 5 },
     ]);
@@ -134,7 +134,7 @@ describe('rate limits', () => {
 
   test('20 failures across resends block even the right code', async () => {
     const email = createUniqueEmail();
-    for (let index = 0; index < 4; index++) await sendWrongCodes(await requestCode(email), 5);
+    for (let index = 0; index < 4; index++) await sendInvalidCodes(await requestCode(email), 5);
     const { code } = await requestCode(email);
     const response = await postSignIn(cluster.second, email, code);
     expect(response).toMatchObject({ status: 429, body: { error: 'rate_limited' } });

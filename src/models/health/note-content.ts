@@ -3,7 +3,7 @@ import type { DailyNote } from './daily-note';
 import { formatPattern } from './format-pattern';
 import type { Pattern } from './patterns';
 
-/** A qualifying day has both a dose log and a health entry. */
+/** A date qualifies if `doseLogs` and `healthEntries` each have a record on it. */
 export const REQUIRED_QUALIFYING_DAY_COUNT = 7;
 export const LEADING_PATTERN_COUNT = 3;
 

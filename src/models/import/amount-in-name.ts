@@ -9,7 +9,7 @@ const OPTIONS = [
   { value: 'yes', label: 'Yes' },
   { value: 'no', label: 'No, another column does' },
 ];
-const COLUMN_PROBLEM = 'Choose the column with the amounts.';
+const COLUMN_ERROR = 'Choose the column with the amounts.';
 
 /**
  * Checks a spreadsheet that has unassigned numbers and no amount column. In it, the quantity of
@@ -18,7 +18,7 @@ const COLUMN_PROBLEM = 'Choose the column with the amounts.';
 export function checkAmountInName(
   table: ImportTable,
   { columns, answers }: ImportOptions,
-): Pick<ImportPlan, 'columnProblem' | 'questions'> {
+): Pick<ImportPlan, 'columnError' | 'questions'> {
   const { source, headers } = table;
   const isUnassignedNumberColumn = (index: number): boolean =>
     findColumnField(columns, index) === null &&
@@ -29,16 +29,16 @@ export function checkAmountInName(
     columns.compound === undefined ||
     !headers.some((_, index) => isUnassignedNumberColumn(index))
   ) {
-    return { columnProblem: null, questions: [] };
+    return { columnError: null, questions: [] };
   }
 
   const names = table.rows.map(({ cells }) => cells[columns.compound!]?.trim() ?? '');
   const example = names.find(hasTrailingQuantity);
-  if (example === undefined) return { columnProblem: COLUMN_PROBLEM, questions: [] };
+  if (example === undefined) return { columnError: COLUMN_ERROR, questions: [] };
   const label = `Does ${quoteCell(example)} say how much you took?`;
   const value = answers[QUESTION_ID] ?? null;
   return {
-    columnProblem: value === 'no' ? COLUMN_PROBLEM : null,
+    columnError: value === 'no' ? COLUMN_ERROR : null,
     questions: [{ id: QUESTION_ID, label, options: OPTIONS, value }],
   };
 }

@@ -60,7 +60,7 @@ export function collectImportRecords(
 
 /** Says what keeps the import from starting, or returns `null` if nothing does. */
 export function findImportBlocker(plan: ImportPlan, records: ImportRecords | null): string | null {
-  if (plan.columnProblem) return 'Choose the columns first.';
+  if (plan.columnError) return 'Choose the columns first.';
   if (hasOpenQuestions(plan)) return 'Answer the questions first.';
   if (!records) return 'Enter each half-life, or untick its compound.';
   return plan.doses.length + plan.weights.length === 0 ? 'There is nothing new to import.' : null;

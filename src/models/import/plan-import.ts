@@ -21,7 +21,7 @@ export type ImportBaseline = Pick<SnapshotLists, 'compounds' | 'doseLogs' | 'hea
 };
 
 const EMPTY_PLAN: ImportPlan = {
-  columnProblem: null,
+  columnError: null,
   questions: [],
   compounds: [],
   doses: [],
@@ -51,18 +51,18 @@ export function* planImport(
 ): Task<ImportPlan> {
   const { columns, answers } = options;
   if (columns.date === undefined) {
-    const columnProblem = 'Choose the column with the dates.';
-    return { ...EMPTY_PLAN, columnProblem };
+    const columnError = 'Choose the column with the dates.';
+    return { ...EMPTY_PLAN, columnError };
   }
   if ((columns.amount ?? columns.compound ?? columns.weight) === undefined) {
     return {
       ...EMPTY_PLAN,
-      columnProblem: 'Choose the columns with the compounds and the amounts.',
+      columnError: 'Choose the columns with the compounds and the amounts.',
     };
   }
 
   const amountCheck = checkAmountInName(table, options);
-  if (amountCheck.columnProblem) return { ...EMPTY_PLAN, ...amountCheck };
+  if (amountCheck.columnError) return { ...EMPTY_PLAN, ...amountCheck };
 
   const dates = yield* scaleProgress(resolveDates(table, options, context.today), 0, 0.1);
   const fileQuestions = [...amountCheck.questions, ...dates.questions];
@@ -76,8 +76,8 @@ export function* planImport(
   );
   const rowsByNameKey = groupRowsByName(fileRows.doseRows);
   if (rowsByNameKey.size > MAX_COMPOUND_COUNT) {
-    const columnProblem = `This would import more than ${MAX_COMPOUND_COUNT} compounds. Check which column holds their names, or split the file.`;
-    return { ...EMPTY_PLAN, columnProblem };
+    const columnError = `This would import more than ${MAX_COMPOUND_COUNT} compounds. Check which column holds their names, or split the file.`;
+    return { ...EMPTY_PLAN, columnError };
   }
 
   const groups = matchGroups(rowsByNameKey, answers, baseline.compounds, context.createId);
@@ -104,7 +104,7 @@ export function* planImport(
 
   const dosesByNameKey = groupBy(doses, ({ nameKey }) => nameKey);
   return {
-    columnProblem: null,
+    columnError: null,
     questions: [...fileQuestions, ...dosePlan.questions, ...weightPlan.questions],
     compounds: groups.map(({ nameKey, candidates, isNew }) => ({
       nameKey,

@@ -94,7 +94,7 @@ export type PlannedCompound = {
 
 export type ImportPlan = {
   /** Why no row can be read with the current columns. */
-  columnProblem: string | null;
+  columnError: string | null;
   questions: ImportQuestion[];
   compounds: PlannedCompound[];
   doses: PlannedDose[];

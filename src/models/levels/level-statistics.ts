@@ -13,7 +13,7 @@ function integrateDecay(level: number, durationMs: number, halfLifeMs: number): 
   return (-level * Math.expm1(-decayRate * durationMs)) / decayRate;
 }
 
-/** Computes exact statistics for a part of the curve's span. The latest extreme wins a tie. */
+/** Computes exact statistics for a part of the curve's span. Ties resolve to the latest time. */
 export function computeLevelStatistics(
   curve: LevelCurve,
   { start, end }: TimeSpan,

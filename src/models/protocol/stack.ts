@@ -13,7 +13,7 @@ export const stackSchema = z.object({
 });
 export type Stack = z.infer<typeof stackSchema>;
 
-/** A compound that belongs to stacks runs while any of them is active. */
+/** True if `compoundId` is in at least one of `stacks`, and each of those is inactive. */
 export function isStoppedByStacks(compoundId: string, stacks: readonly Stack[]): boolean {
   const ownStacks = stacks.filter((stack) => stack.compoundIds.includes(compoundId));
   return ownStacks.length > 0 && ownStacks.every((stack) => !stack.active);

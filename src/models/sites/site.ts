@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Injection sites in tie-break order. Left and right are the user's own. */
+/** Injection sites in tie-break order. Left and right are anatomical. */
 export const SITES = [
   { id: 'abdomen-upper-left', label: 'Upper left abdomen', side: 'front' },
   { id: 'abdomen-upper-right', label: 'Upper right abdomen', side: 'front' },

@@ -10,12 +10,12 @@ import { createRecordError } from './snapshot-errors';
 function checkRecords<Name extends SnapshotListName>(
   lists: SnapshotLists,
   listName: Name,
-  problem: string,
+  reason: string,
   isValid: (record: SnapshotRecords[Name]) => boolean,
 ): void {
   const records: readonly SnapshotRecords[Name][] = lists[listName];
   const index = records.findIndex((record) => !isValid(record));
-  if (index >= 0) throw createRecordError(listName, index, records[index], problem);
+  if (index >= 0) throw createRecordError(listName, index, records[index], reason);
 }
 
 /** Returns a predicate that is true the first time it receives each key. */

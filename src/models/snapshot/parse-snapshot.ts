@@ -26,9 +26,8 @@ function createFieldError(
     );
   }
   const record = (file[listName] as unknown[])[index];
-  const problem =
-    field === undefined ? 'is damaged' : `has a missing or invalid “${String(field)}”`;
-  return createRecordError(listName, index, record, problem);
+  const reason = field === undefined ? 'is damaged' : `has a missing or invalid “${String(field)}”`;
+  return createRecordError(listName, index, record, reason);
 }
 
 /** @throws InvalidSnapshotError if `byteCount` exceeds `MAX_SNAPSHOT_BYTES`. */

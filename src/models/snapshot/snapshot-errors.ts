@@ -15,12 +15,12 @@ export function createRecordError(
   listName: SnapshotListName,
   index: number,
   record: unknown,
-  problem: string,
+  reason: string,
 ): InvalidSnapshotError {
   const { name, id, date } = Object(record) as Record<string, unknown>;
   const identifier = [name, id, date].find((value) => typeof value === 'string' && value !== '');
   const suffix = identifier ? ` (“${String(identifier).slice(0, MAX_NAME_LENGTH)}”)` : '';
   return new InvalidSnapshotError(
-    `This backup can’t be used: ${RECORD_LABELS[listName]} ${index + 1}${suffix} ${problem}.`,
+    `This backup can’t be used: ${RECORD_LABELS[listName]} ${index + 1}${suffix} ${reason}.`,
   );
 }

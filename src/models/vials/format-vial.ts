@@ -27,10 +27,10 @@ export function formatVialContents(
 
 /** "39 doses left · Last full dose Feb 15" */
 export function formatForecast(
-  { doseCount, lastDoseDate, outlastsSchedule }: VialForecast,
+  { doseCount, lastDoseDate, coversAllDoses }: VialForecast,
   today: LocalDate,
 ): string {
   if (lastDoseDate === null) return 'Less than the next dose';
-  if (outlastsSchedule) return 'Enough for every scheduled dose';
+  if (coversAllDoses) return 'Enough for every scheduled dose';
   return `${formatCount(doseCount, 'dose')} left · Last full dose ${formatDay(lastDoseDate, today)}`;
 }

@@ -11,7 +11,7 @@ export type VialForecast = {
   /** The date of the last of them, or `null` when `doseCount` is 0. */
   lastDoseDate: LocalDate | null;
   /** True when the schedule ends, or the ten-year horizon passes, before the vial runs out. */
-  outlastsSchedule: boolean;
+  coversAllDoses: boolean;
 };
 
 /**
@@ -30,11 +30,11 @@ export function forecastVial(
   for (const dose of iterateUpcomingDoses(filterByCompound(protocol, vial.compoundId), today)) {
     if (isAnswered(answers, dose)) continue;
     if (dose.schedule.doseAmount > remainingAmount) {
-      return { doseCount, lastDoseDate, outlastsSchedule: false };
+      return { doseCount, lastDoseDate, coversAllDoses: false };
     }
     remainingAmount = subtractAmounts(remainingAmount, dose.schedule.doseAmount);
     doseCount += 1;
     lastDoseDate = dose.dueDate;
   }
-  return doseCount === 0 ? null : { doseCount, lastDoseDate, outlastsSchedule: true };
+  return doseCount === 0 ? null : { doseCount, lastDoseDate, coversAllDoses: true };
 }

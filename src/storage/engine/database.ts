@@ -11,8 +11,8 @@ import { Transaction } from './transaction';
 import { writeEntries, type ProgressListener } from './write-entries';
 
 /**
- * Atomic commits on a key-value store without transactions. A commit writes its changed parts
- * under new keys and then one root, so an interruption leaves wholly the old or the new data.
+ * Atomic commits on a key-value store without transactions. Parts are copy-on-write, and the root
+ * is written last, so an interrupted commit has no visible effect.
  */
 export class Database {
   private root: Root;

@@ -61,9 +61,9 @@ describe('a quantity in the name beside unassigned numbers', () => {
   });
 
   test('needs an amount column otherwise', async () => {
-    const { columnProblem } = await planCsv(csv, { answers: { amountInName: 'no' } });
+    const { columnError } = await planCsv(csv, { answers: { amountInName: 'no' } });
 
-    expect(columnProblem).toContain('the amounts');
+    expect(columnError).toContain('the amounts');
   });
 });
 

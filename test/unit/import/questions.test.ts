@@ -146,7 +146,7 @@ describe('half-life', () => {
 
 describe('columns', () => {
   test('are asked for when the headers are unknown', async () => {
-    expect((await planCsv('Kiedy;Co;Ile\n2026-11-25;A;1 mg')).columnProblem).toContain('the dates');
+    expect((await planCsv('Kiedy;Co;Ile\n2026-11-25;A;1 mg')).columnError).toContain('the dates');
   });
 
   test('can be assigned in a file without headers, whose first row is kept', async () => {

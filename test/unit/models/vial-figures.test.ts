@@ -83,7 +83,7 @@ describe('formatDoseVolume', () => {
 });
 
 describe('convertAmount', () => {
-  test('a mass survives a round trip through any mass unit', () => {
+  test('a mass is unchanged by a round trip through any mass unit', () => {
     const unitArbitrary = fc.constantFrom('g', 'mg', 'mcg');
     fc.assert(
       fc.property(thousandthsArbitrary, unitArbitrary, unitArbitrary, (amount, from, to) => {

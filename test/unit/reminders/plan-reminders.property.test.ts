@@ -24,7 +24,7 @@ const TODAY = '2027-03-25';
 /** Exceeds `MAX_HORIZON_DAYS` plus the longest generated gap between two doses. */
 const ORACLE_RANGE = { from: addDays(TODAY, -1), to: addDays(TODAY, 450) };
 
-const dateArbitrary = (min: number, max: number) =>
+const createDateArbitrary = (min: number, max: number) =>
   fc.integer({ min, max }).map((dayOffset) => addDays(TODAY, dayOffset));
 const timeArbitrary = fc.constantFrom('00:00', '02:30', '03:15', '03:30', '08:00', '23:59');
 
@@ -38,15 +38,15 @@ const seriesArbitrary = fc.record({
     cycleOffDays: fc.constantFrom(0, 0, 14, 200),
     reminderOn: fc.constantFrom(true, true, true, false),
   }),
-  startDate: dateArbitrary(-40, 5),
-  changeDate: dateArbitrary(6, 20),
+  startDate: createDateArbitrary(-40, 5),
+  changeDate: createDateArbitrary(6, 20),
   changedTime: timeArbitrary,
-  endDate: fc.option(dateArbitrary(20, 60), { freq: 2 }),
+  endDate: fc.option(createDateArbitrary(20, 60), { freq: 2 }),
   pauses: fc.array(
     fc.record({
       reason: fc.constantFrom('manual', 'stack'),
-      from: dateArbitrary(-5, 0),
-      to: fc.option(dateArbitrary(0, 10)),
+      from: createDateArbitrary(-5, 0),
+      to: fc.option(createDateArbitrary(0, 10)),
     }),
     { maxLength: 1 },
   ),

@@ -154,7 +154,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
       return app;
     }
 
-    it('survives a relaunch after midnight', async () => {
+    it('persists across a relaunch after midnight', async () => {
       const app = await createSnoozedHarness('23:55');
       app.system.advanceClockTo('2027-01-08T00:05');
 

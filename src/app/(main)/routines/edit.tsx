@@ -31,7 +31,7 @@ function RoutineEditor({ routine }: { routine: Routine | undefined }): ReactElem
     schema: createRoutineFormSchema(source),
     onSave: (edit) =>
       mutation.mutateAsync({
-        update: (storedProtocol, context) =>
+        changeProtocol: (storedProtocol, context) =>
           saveRoutine(storedProtocol, routine?.id ?? null, edit, context),
         successMessage: `${edit.details.name} saved`,
       }),

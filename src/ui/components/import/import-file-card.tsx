@@ -25,7 +25,7 @@ type ImportFileCardProps = {
   fileName: string;
   table: ImportTable;
   columns: ColumnMapping;
-  columnProblem: string | null;
+  columnError: string | null;
   onColumnsChange: (columns: ColumnMapping) => void;
   onChooseFile: () => void;
 };
@@ -50,7 +50,7 @@ export function ImportFileCard({
   fileName,
   table,
   columns,
-  columnProblem,
+  columnError,
   onColumnsChange,
   onChooseFile,
 }: ImportFileCardProps): ReactElement {
@@ -61,7 +61,7 @@ export function ImportFileCard({
   const unassignedTitles = allColumns
     .filter(({ field }) => field === null)
     .map(({ title }) => title);
-  const showsColumns = isExpanded || columnProblem !== null;
+  const showsColumns = isExpanded || columnError !== null;
 
   function editColumn(column: Column): void {
     setEditedColumn(column);
@@ -71,7 +71,7 @@ export function ImportFileCard({
 
   return (
     <>
-      {columnProblem !== null && <Banner tone="warning" message={columnProblem} />}
+      {columnError !== null && <Banner tone="warning" message={columnError} />}
       <ListGroup>
         <ListRow
           icon="file"

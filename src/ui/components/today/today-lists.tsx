@@ -33,7 +33,7 @@ function formatVialCaption(view: TodayView, compoundId: string): string | null {
   return joinDetails(
     `${formatQuantity(vial.remainingAmount, compound.doseUnit)} left`,
     forecast?.lastDoseDate &&
-      !forecast.outlastsSchedule &&
+      !forecast.coversAllDoses &&
       `${formatCount(forecast.doseCount, 'dose')} to ${formatDay(forecast.lastDoseDate, view.date)}`,
   );
 }

@@ -64,7 +64,7 @@ describe('shared days', () => {
     expect(listCorrelations([SLEEP_ENTRIES, water])).toEqual(expected);
   });
 
-  test('a day without an entry is missing, not zero', () => {
+  test('excludes a date on which either measure has no value', () => {
     const sleep = makeEntrySeries('sleep', [6, 6.5, 12, 7, null, 7.5, 8, null, 8.5, 9]);
     const mood = makeEntrySeries('mood', [1, 3, null, 1, 5, 1, 2, null, 4, 2]);
 

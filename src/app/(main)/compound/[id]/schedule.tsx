@@ -39,7 +39,8 @@ function NewScheduleForm({ compound }: { compound: Compound }): ReactElement {
     schema: createScheduleFormSchema(routines),
     onSave: (schedule) =>
       mutateAsync({
-        update: (protocol, context) => addSchedule(protocol, compound.id, schedule, context),
+        changeProtocol: (protocol, context) =>
+          addSchedule(protocol, compound.id, schedule, context),
         successMessage: 'Schedule added',
       }),
     onSaved: closeForm,
@@ -69,7 +70,7 @@ function ScheduleChangeForm({
     schema: ({ startDate }) => createScheduleChangeSchema(getSourceOn(source, startDate), routines),
     onSave: (edit) =>
       mutateAsync({
-        update: (protocol, context) => applyScheduleEdit(protocol, edit, context),
+        changeProtocol: (protocol, context) => applyScheduleEdit(protocol, edit, context),
         successMessage,
       }),
     onSaved: closeForm,

@@ -90,7 +90,7 @@ function ImportPreview({ file, fileStatus, onChooseFile }: ImportPreviewProps): 
           fileName={file.name}
           table={file.table}
           columns={options.columns}
-          columnProblem={plan?.columnProblem ?? null}
+          columnError={plan?.columnError ?? null}
           onColumnsChange={(columns) => updateOptions({ columns, answers: {} })}
           onChooseFile={onChooseFile}
         />
