@@ -17,8 +17,8 @@ type DataDeletion = {
 
 function formatDeletionMessage(email: string | null): string {
   const backupText = email
-    ? `You’ll be signed out. The cloud backup of ${email} stays as it is; to remove that too, delete your account first.`
-    : 'A cloud backup, if you ever made one, stays as it is.';
+    ? `You’ll be signed out. The backup for ${email} stays as it is; to remove that too, delete your account first.`
+    : 'If you have an account, its backup stays as it is.';
   return `This removes every compound, log, reminder and setting from this phone, and can’t be undone.\n\n${backupText}`;
 }
 

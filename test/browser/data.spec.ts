@@ -80,7 +80,7 @@ testWithServer(
     await page.getByRole('button', { name: 'Last backed up today' }).click();
 
     await pressButton(page, 'Delete all data');
-    await expect(page.getByText(`The cloud backup of ${EMAIL} stays as it is`)).toBeVisible();
+    await expect(page.getByText(`The backup for ${EMAIL} stays as it is`)).toBeVisible();
     await pressButton(page, 'Delete everything');
     await completeFirstLaunch(page);
     await pressButton(page, 'Restore or import');

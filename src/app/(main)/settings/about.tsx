@@ -37,8 +37,8 @@ export default function AboutRoute(): ReactElement {
       <Card variant="sand">
         <AppText variant="title">Ebbline</AppText>
         <AppText>
-          A personal record of your peptides, hormones and supplements, named for the line that a
-          level draws as it falls between doses.
+          A personal record of your peptides, hormones and supplements. The name comes from its
+          charts, where each dose ebbs away.
         </AppText>
         <AppText variant="label" color="textMuted">
           Version {Constants.expoConfig?.version}

@@ -12,7 +12,7 @@ type ErrorStateProps = {
 
 export function ErrorState({
   title = 'Something went wrong',
-  message = 'This page could not be loaded.',
+  message = 'This page couldn’t be loaded.',
   onRetry,
   secondaryAction,
 }: ErrorStateProps): ReactElement {
