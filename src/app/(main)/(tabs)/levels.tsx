@@ -66,7 +66,7 @@ function LevelList({ compounds, levelWindow, onOpenMethod }: LevelListProps): Re
   return (
     <FlatList
       data={compounds.filter(isShown)}
-      initialNumToRender={1}
+      initialNumToRender={2}
       maxToRenderPerBatch={1}
       windowSize={3}
       contentContainerStyle={[listContentStyle, styles.list]}
