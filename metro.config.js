@@ -1,4 +1,23 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
+
+/** Today and its dose sheet need these. Loading them in parts would delay the first tap. */
+const EAGER_PACKAGES = [
+  '@gorhom/bottom-sheet',
+  '@tanstack/query-core',
+  'react-native-gesture-handler',
+  'react-native-reanimated',
+  'react-native-screens',
+  'react-native-svg',
+  'react-native-worklets',
+];
+
+function listPackageFiles(packageName) {
+  const directory = path.join(__dirname, 'node_modules', packageName);
+  return readdirSync(directory, { recursive: true }).map((name) => path.join(directory, name));
+}
 
 const config = getDefaultConfig(__dirname);
 
@@ -10,8 +29,10 @@ config.cacheVersion += Object.entries(process.env)
   .join();
 
 // A module runs on first use instead of at launch. A bare `import 'name'` still runs at once.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+config.transformer.getTransformOptions = async () => {
+  const eagerFiles = EAGER_PACKAGES.flatMap(listPackageFiles);
+  const blockList = Object.fromEntries(eagerFiles.map((filePath) => [filePath, true]));
+  return { transform: { experimentalImportSupport: true, inlineRequires: { blockList } } };
+};
 
 module.exports = config;

@@ -1,4 +1,4 @@
-import Fuse from 'fuse.js';
+import Fuse from 'fuse.js/basic';
 
 import { listLibraryEntries } from './library';
 import type { LibraryCategory, LibraryEntry } from './library-entry';
