@@ -1,7 +1,7 @@
 import type { Snapshot } from '@/models/snapshot/snapshot';
 import type { KeyValueStore } from '@/services/key-value-store';
 import { Database } from '@/storage/engine/database';
-import { replaceWithSnapshot } from '@/storage/snapshot-repository';
+import { replaceWithSnapshot } from '@/storage/data/snapshot-repository';
 
 /** Writes `snapshot` to `store`. On return, another `Database` can safely open the store. */
 export async function seedStore(store: KeyValueStore, snapshot: Snapshot): Promise<void> {

@@ -1,7 +1,7 @@
 import { goalSchema } from '@/models/goals/goal';
 import { INITIAL_SETTINGS } from '@/models/settings/settings';
 import { SNAPSHOT_FORMAT, SNAPSHOT_VERSION, type Snapshot } from '@/models/snapshot/snapshot';
-import { addDays, toLocalDate } from '@/models/time/local-date';
+import { addDays, getLocalDate } from '@/models/time/local-date';
 
 import { createRandom } from './random';
 import { generateDoses } from './sample-doses';
@@ -23,7 +23,7 @@ const GOALS = [
  */
 export function generateSample(size: SampleSize, now: Date, seed = 1): Snapshot {
   const random = createRandom(seed);
-  const today = toLocalDate(now);
+  const today = getLocalDate(now);
   const history = { from: addDays(today, -PAST_DAY_COUNTS[size]), to: today };
   const protocol = createSampleProtocol(history);
   const doses = generateDoses(protocol, history, now, random);

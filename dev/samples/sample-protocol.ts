@@ -2,7 +2,7 @@ import { findLibraryEntryByName } from '@/models/library/library';
 import { compoundSchema } from '@/models/protocol/compound';
 import type { Protocol } from '@/models/protocol/protocol';
 import { routineSchema } from '@/models/protocol/routine';
-import { scheduleSchema, type Schedule } from '@/models/protocol/schedule';
+import { scheduleRowSchema, type Schedule } from '@/models/protocol/schedule';
 import type { Stack } from '@/models/protocol/stack';
 import { addDays, getLaterDate, type DateRange } from '@/models/time/local-date';
 
@@ -44,7 +44,7 @@ function createSeries(
     const nextStep = steps[index];
     const endDate = nextStep ? addDays(history.to, nextStep.offset - 1) : null;
     if (endDate !== null && endDate < history.from) return [];
-    return scheduleSchema.parse({
+    return scheduleRowSchema.parse({
       id: `${seriesId}-${index}`,
       seriesId,
       compoundId,

@@ -1,9 +1,9 @@
 import type { ClockReading } from '@/models/change-context';
-import { MS_PER_MINUTE, toLocalDate } from '@/models/time/local-date';
+import { MS_PER_MINUTE, getLocalDate } from '@/models/time/local-date';
 
 export function readClock(): ClockReading {
   const now = new Date();
-  return { now, today: toLocalDate(now) };
+  return { now, today: getLocalDate(now) };
 }
 
 export function getMsUntilNextMinute(time = Date.now()): number {

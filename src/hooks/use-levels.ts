@@ -7,10 +7,10 @@ import {
   readCompoundLevels,
   readLevelsOverview,
   type LevelsRequest,
-} from '@/storage/levels-repository';
+} from '@/storage/views/levels-repository';
 
 import { QUERY_KEYS } from './query-keys';
-import { useStoreQuery } from './use-store-query';
+import { useStoreQuery } from './store/use-store-query';
 
 export function useLevelsOverview(): UseQueryResult<LevelsOverview> {
   return useStoreQuery(QUERY_KEYS.levelsOverview, readLevelsOverview, { refetchEveryMinute: true });

@@ -1,4 +1,4 @@
-import { useDatabase } from './use-database';
+import { useDatabase } from './store/use-database';
 import { useServices } from './use-services';
 
 /** A notification response can arrive after the app becomes active, and a reload discards it. */

@@ -2,8 +2,8 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import type { Settings } from '@/models/settings/settings';
 
-import { useDatabase } from './use-database';
-import { useStoreMutation } from './use-store-mutation';
+import { useDatabase } from './store/use-database';
+import { useStoreMutation } from './store/use-store-mutation';
 
 /** Use the function form to derive a value from the current one, so quick taps lose no update. */
 export type SettingsUpdate = Partial<Settings> | ((settings: Settings) => Partial<Settings>);

@@ -3,11 +3,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { LatestLogs } from '@/models/doses/dose-log';
 import type { SiteId } from '@/models/sites/site';
 import { listSiteStatuses, type SiteStatus } from '@/models/sites/site-status';
-import { readLastLogBySite, readLatestSiteLogs } from '@/storage/log-summary-repository';
+import { readLastLogBySite, readLatestSiteLogs } from '@/storage/doses/log-summary-repository';
 
 import { QUERY_KEYS } from './query-keys';
 import { useUpdateSettings } from './use-settings';
-import { useStoreQuery } from './use-store-query';
+import { useStoreQuery } from './store/use-store-query';
 
 export function useSiteStatuses(): UseQueryResult<SiteStatus[]> {
   return useStoreQuery(QUERY_KEYS.siteStatuses, async (reader, { today }) =>

@@ -2,13 +2,13 @@ import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 
 import { QUERY_KEYS } from '@/hooks/query-keys';
-import { DatabaseContext } from '@/hooks/use-database';
+import { DatabaseContext } from '@/hooks/store/use-database';
 import { ProtocolContext } from '@/hooks/use-protocol';
 import { useServices } from '@/hooks/use-services';
 import { Database } from '@/storage/engine/database';
-import { readProtocol } from '@/storage/protocol-repository';
+import { readProtocol } from '@/storage/protocol/protocol-repository';
 
-import { LaunchFailure } from './launch-failure';
+import { LaunchFailure } from './data/launch-failure';
 
 /** Opens the database and loads the protocol. The splash screen covers the wait. */
 export function DatabaseProvider({ children }: PropsWithChildren): ReactElement | null {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useDialog } from '@/hooks/use-dialog';
 import { useServices } from '@/hooks/use-services';
-import { useRestoreFromFile } from '@/hooks/use-snapshot-file';
+import { useRestoreFromFile } from '@/hooks/data/use-snapshot-file';
 import { EmptyState } from '@/ui/components/base';
 import { TaskStatus } from '@/ui/components/data/task-status';
 

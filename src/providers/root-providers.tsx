@@ -6,10 +6,10 @@ import { useAppFonts } from '@/hooks/use-app-fonts';
 import { useSettings } from '@/hooks/use-settings';
 
 import { AppearanceProvider } from './appearance-provider';
-import { DailyNoteSync } from './daily-note-sync';
+import { DailyNoteSync } from './health/daily-note-sync';
 import { DatabaseProvider } from './database-provider';
 import { createQueryClient } from './query-client';
-import { ReminderProvider } from './reminder-provider';
+import { ReminderProvider } from './reminders/reminder-provider';
 import { TimeZoneSync } from './time-zone-sync';
 import { TodayProvider } from './today-provider';
 

@@ -2,7 +2,7 @@ import { decodeUtf8 } from '@/models/decode-utf8';
 import { checkSnapshotSize, parseSnapshotText } from '@/models/snapshot/parse-snapshot';
 import type { Snapshot } from '@/models/snapshot/snapshot';
 import { InvalidSnapshotError } from '@/models/snapshot/snapshot-errors';
-import { toLocalDate } from '@/models/time/local-date';
+import { getLocalDate } from '@/models/time/local-date';
 
 import type { FileService } from './file-service';
 
@@ -30,7 +30,7 @@ export function shareSnapshotFile(
   namePrefix: string,
 ): Promise<void> {
   return files.shareTextFile({
-    fileName: `${namePrefix}-${toLocalDate(new Date(snapshot.exportedAt))}.json`,
+    fileName: `${namePrefix}-${getLocalDate(new Date(snapshot.exportedAt))}.json`,
     mimeType: 'application/json',
     text: JSON.stringify(snapshot),
   });

@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-import { controlHeights, spacing } from './tokens';
+import { controlSizes, spacing } from './tokens';
 
-const MIN_WEEK_WIDTH = 7 * controlHeights.small;
+const MIN_WEEK_WIDTH = 7 * controlSizes.small;
 
 /**
  * Returns how far a row of seven 44-point targets overflows each side of a container that is

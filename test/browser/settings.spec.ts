@@ -1,4 +1,4 @@
-import { restoreSnapshot } from '@/storage/snapshot-repository';
+import { restoreSnapshot } from '@/storage/data/snapshot-repository';
 
 import { makeSnapshot } from '../support/builders';
 import { makePopulatedSnapshot, openPopulatedDatabase } from '../support/populated-database';

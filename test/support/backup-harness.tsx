@@ -3,19 +3,19 @@ import { act, renderHook } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { useAccount } from '@/hooks/use-account';
-import { useAccountActions } from '@/hooks/use-account-actions';
-import { useBackupActions } from '@/hooks/use-backup-actions';
-import { DatabaseContext } from '@/hooks/use-database';
+import { useAccount } from '@/hooks/backup/use-account';
+import { useAccountActions } from '@/hooks/backup/use-account-actions';
+import { useBackupActions } from '@/hooks/backup/use-backup-actions';
+import { DatabaseContext } from '@/hooks/store/use-database';
 import { DialogContext } from '@/hooks/use-dialog';
 import { ServicesContext } from '@/hooks/use-services';
 import { ToastContext } from '@/hooks/use-toast';
 import { getBackupStatus } from '@/models/backup/backup-link';
 import type { Session } from '@/models/backup/session';
-import { BackupSync } from '@/providers/backup-sync';
+import { BackupSync } from '@/providers/backup/backup-sync';
 import { createQueryClient } from '@/providers/query-client';
 import type { Services } from '@/services/services';
-import { readBackupState } from '@/storage/backup-link-repository';
+import { readBackupState } from '@/storage/backup/backup-link-repository';
 
 import { createTestId, makeHealthEntry } from './builders';
 import { FakeBackupServer } from './fake-backup-server';

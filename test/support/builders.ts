@@ -5,11 +5,11 @@ import { healthEntrySchema, type HealthEntry } from '@/models/health/health-entr
 import { compoundSchema, type Compound } from '@/models/protocol/compound';
 import type { Protocol } from '@/models/protocol/protocol';
 import { routineSchema, type Routine } from '@/models/protocol/routine';
-import { scheduleSchema, type Schedule } from '@/models/protocol/schedule';
+import { scheduleRowSchema, type Schedule } from '@/models/protocol/schedule';
 import type { Stack } from '@/models/protocol/stack';
 import { INITIAL_SETTINGS, type Settings } from '@/models/settings/settings';
 import type { Snapshot } from '@/models/snapshot/snapshot';
-import { toLocalDate } from '@/models/time/local-date';
+import { getLocalDate } from '@/models/time/local-date';
 import { vialSchema, type Vial } from '@/models/vials/vial';
 
 let lastId = 0;
@@ -21,7 +21,7 @@ export function createTestId() {
 
 /** `now` without an offset is a wall-clock time in the test's time zone. */
 export function makeContext(now: string | Date = '2027-01-07T09:00'): ChangeContext {
-  return { now: new Date(now), today: toLocalDate(new Date(now)), createId: createTestId };
+  return { now: new Date(now), today: getLocalDate(new Date(now)), createId: createTestId };
 }
 
 export function makeCompound(overrides: Partial<Compound> = {}) {
@@ -52,7 +52,7 @@ export function makeVial(overrides: Partial<Vial> = {}) {
 }
 
 export function makeSchedule(overrides: Partial<Schedule> = {}) {
-  return scheduleSchema.parse({
+  return scheduleRowSchema.parse({
     id: 'schedule-a',
     compoundId: 'compound-a',
     doseAmount: 0.25,
@@ -80,7 +80,7 @@ export function makeStack(overrides: Partial<Stack> = {}): Stack {
 /** With a `scheduleId`, the log answers that schedule's dose on its own date unless overridden. */
 export function makeDoseLog(overrides: Partial<DoseLog> = {}): DoseLog {
   const takenAt = new Date(overrides.takenAt ?? '2027-01-06T08:00:00Z');
-  const { scheduleId = null, localDate = toLocalDate(takenAt) } = overrides;
+  const { scheduleId = null, localDate = getLocalDate(takenAt) } = overrides;
   return {
     id: createTestId(),
     compoundId: 'compound-a',

@@ -5,7 +5,7 @@ import {
   logDose,
   type DoseDetails,
   type NewDose,
-} from '@/storage/dose-log-repository';
+} from '@/storage/doses/dose-log-repository';
 import type { Database } from '@/storage/engine/database';
 import { undoCommit } from '@/storage/undo-repository';
 

@@ -7,7 +7,7 @@ import { readTable } from '@/models/import/read-table';
 import type { ImportOptions, ImportPlan } from '@/models/import/types';
 import { runTask } from '@/services/run-task';
 import type { Database } from '@/storage/engine/database';
-import { importRecords, readImportBaseline } from '@/storage/import-repository';
+import { importRecords, readImportBaseline } from '@/storage/data/import-repository';
 
 import { makeContext } from './builders';
 

@@ -1,10 +1,10 @@
 import type { Protocol } from '@/models/protocol/protocol';
 import { findDueDose } from '@/models/reminders/open-doses';
-import { toLocalDate, toTimeOfDay } from '@/models/time/local-date';
-import { createReminderSync } from '@/providers/reminder-sync';
+import { getLocalDate, toTimeOfDay } from '@/models/time/local-date';
+import { createReminderSync } from '@/providers/reminders/reminder-sync';
 import { createDeviceNotificationService } from '@/services/device/device-notification-service';
-import { skipDose } from '@/storage/dose-log-repository';
-import { readProtocol, updateProtocol } from '@/storage/protocol-repository';
+import { skipDose } from '@/storage/doses/dose-log-repository';
+import { readProtocol, updateProtocol } from '@/storage/protocol/protocol-repository';
 
 import { makeContext } from './builders';
 import { commitLog } from './dose-actions';
@@ -62,7 +62,7 @@ export async function createReminderHarness(
       system
         .listAlarms()
         .filter((alarm) => alarm.kind === kind)
-        .map(({ date }) => `${toLocalDate(date)}T${toTimeOfDay(date)}`),
+        .map(({ date }) => `${getLocalDate(date)}T${toTimeOfDay(date)}`),
     changeProtocol: (update: (protocol: Protocol) => Protocol) =>
       database.write((transaction) => updateProtocol(transaction, update)),
     async logDueDose(dueDate: string, seriesId = SERIES_ID) {

@@ -1,6 +1,6 @@
 import type { Snapshot } from '@/models/snapshot/snapshot';
 import { Database } from '@/storage/engine/database';
-import { readSnapshot, replaceWithSnapshot } from '@/storage/snapshot-repository';
+import { readSnapshot, replaceWithSnapshot } from '@/storage/data/snapshot-repository';
 
 import { makeSnapshot } from './builders';
 import { MemoryStore } from './memory-store';

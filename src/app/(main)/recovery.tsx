@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
 import { QUERY_KEYS } from '@/hooks/query-keys';
-import { useDatabase } from '@/hooks/use-database';
-import { RecoveryScreen } from '@/providers/recovery-screen';
+import { useDatabase } from '@/hooks/store/use-database';
+import { RecoveryScreen } from '@/providers/data/recovery-screen';
 
 export default function RecoveryRoute(): ReactElement {
   const database = useDatabase();

@@ -1,6 +1,6 @@
 import { groupBy } from '../collections';
 import { sortCompounds } from '../compounds/compound-groups';
-import { buildAgendas, type DayAgenda, type DoseStatus } from '../doses/agenda';
+import { buildAgendas, type DayAgenda, type AgendaStatus } from '../doses/agenda';
 import type { DoseHistory } from '../doses/dose-answers';
 import type { DoseLog } from '../doses/dose-log';
 import type { Compound } from '../protocol/compound';
@@ -24,7 +24,7 @@ export type LaneDay = {
   /** True on the first day of a phase that directly follows the opposite phase. */
   isFlip: boolean;
   /** One status for each due dose in time order, then `logged` for each extra dose. */
-  statuses: DoseStatus[];
+  statuses: AgendaStatus[];
 };
 
 /** A compound's bar in the grid. `days` is parallel to `CalendarMonth.dates`. */
@@ -60,7 +60,7 @@ function listStatuses(
   { doses, otherLogs }: DayAgenda,
   compoundId: string,
   answeringLogs: ReadonlySet<DoseLog>,
-): DoseStatus[] {
+): AgendaStatus[] {
   const statuses = doses
     .filter((dose) => dose.compound.id === compoundId)
     .map((dose) => dose.status);

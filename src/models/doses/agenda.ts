@@ -7,10 +7,10 @@ import type { DoseLog } from './dose-log';
 import type { DoseSkip } from './dose-skip';
 
 /** An unanswered dose is `missed` before today, `open` today and `planned` after today. */
-export type DoseStatus = 'logged' | 'skipped' | 'missed' | 'open' | 'planned';
+export type AgendaStatus = 'logged' | 'skipped' | 'missed' | 'open' | 'planned';
 
 export type AgendaDose = DueDose & {
-  status: DoseStatus;
+  status: AgendaStatus;
   log: DoseLog | null;
   skip: DoseSkip | null;
 };
@@ -22,7 +22,7 @@ export type DayAgenda = {
   otherLogs: DoseLog[];
 };
 
-function getUnansweredStatus(dueDate: LocalDate, today: LocalDate): DoseStatus {
+function getUnansweredStatus(dueDate: LocalDate, today: LocalDate): AgendaStatus {
   if (dueDate === today) return 'open';
   return dueDate < today ? 'missed' : 'planned';
 }

@@ -11,7 +11,7 @@ import {
 import { siteIdSchema, type SiteId } from '../sites/site';
 import {
   toInstant,
-  toLocalDate,
+  getLocalDate,
   toTimeOfDay,
   type LocalDate,
   type TimeOfDay,
@@ -38,7 +38,7 @@ export function getInitialDoseValues(data: DoseSheetData): DoseFormValues {
   const takenAt = new Date(data.initialTakenAt);
   return {
     amount: initialAmount === null ? '' : formatAmount(initialAmount),
-    date: log?.localDate ?? toLocalDate(takenAt),
+    date: log?.localDate ?? getLocalDate(takenAt),
     time: toTimeOfDay(takenAt),
     siteId: log ? log.siteId : data.suggestedSiteId,
     vialId: log ? log.vialId : (findVialInUse(data.vials, compound.id)?.id ?? null),

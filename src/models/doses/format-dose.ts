@@ -1,5 +1,10 @@
 import type { DueDose } from '../protocol/due-doses';
-import { formatDay, formatRelativeDay, formatTime, formatTimeOfDay } from '../time/format-date';
+import {
+  formatDay,
+  formatRelativeDay,
+  formatClockTime,
+  formatTimeOfDay,
+} from '../time/format-date';
 import type { LocalDate } from '../time/local-date';
 import type { DoseLog } from './dose-log';
 
@@ -16,5 +21,5 @@ export function formatDueTime({ dueDate, schedule }: DueDose, today: LocalDate):
 
 /** "yesterday, 8:12 AM" */
 export function formatLogTime({ localDate, takenAt }: DoseLog, today: LocalDate): string {
-  return `${formatInlineDay(localDate, today)}, ${formatTime(takenAt)}`;
+  return `${formatInlineDay(localDate, today)}, ${formatClockTime(takenAt)}`;
 }

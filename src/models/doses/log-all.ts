@@ -2,7 +2,7 @@ import type { ClockReading } from '../change-context';
 import { groupBy } from '../collections';
 import { getDueInstant, type DueDose } from '../protocol/due-doses';
 import { getSiteLabel, type SiteId } from '../sites/site';
-import { formatTime, formatTimeOfDay } from '../time/format-date';
+import { formatClockTime, formatTimeOfDay } from '../time/format-date';
 import { formatDoseVolume } from '../vials/dose-volume';
 import { findVialInUse, isOpenedBy, type Vial } from '../vials/vial';
 import type { AgendaDose } from './agenda';
@@ -67,7 +67,7 @@ export function formatLogAllEntry({ dose, vial, siteId, todayLog }: LogAllEntry)
     formatDoseVolume(schedule.doseAmount, compound, concentrationPerMl),
     compound.route === 'injection' && (siteId ? getSiteLabel(siteId) : 'No site'),
     `Due ${formatTimeOfDay(schedule.timeOfDay)}`,
-    todayLog && `Last logged today, ${formatTime(todayLog.takenAt)}`,
+    todayLog && `Last logged today, ${formatClockTime(todayLog.takenAt)}`,
   ];
   return lines.filter(Boolean).join('\n');
 }

@@ -1,6 +1,6 @@
 import { joinDetails } from '../text';
 import { formatDay } from '../time/format-date';
-import { toLocalDate, type LocalDate } from '../time/local-date';
+import { getLocalDate, type LocalDate } from '../time/local-date';
 
 export type ExportStatus = { lastExportAt: string | null; lastBackupAt: string | null };
 
@@ -10,7 +10,7 @@ export function formatExportStatus(
   today: LocalDate,
 ): string {
   function formatInstant(instant: string): string {
-    const date = toLocalDate(new Date(instant));
+    const date = getLocalDate(new Date(instant));
     return date === today ? 'today' : formatDay(date, today);
   }
   return (

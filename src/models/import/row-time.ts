@@ -1,5 +1,5 @@
 import type { ClockReading } from '../change-context';
-import { toInstant, toLocalDate, type LocalDate } from '../time/local-date';
+import { toInstant, getLocalDate, type LocalDate } from '../time/local-date';
 import { isDateCell, isYearless, splitDateTime } from './cells/date-cell';
 import {
   applyDayPart,
@@ -71,7 +71,7 @@ export function readRowTime(line: number, values: RowValues, context: RowContext
   const isUtcTimestamp = offset === 'Z' || (offset === '+00:00' && offsetText !== '');
   return {
     takenAt: instant.toISOString(),
-    localDate: isUtcTimestamp ? toLocalDate(instant) : date,
+    localDate: isUtcTimestamp ? getLocalDate(instant) : date,
     hasTime: true,
     sourceTime: `${date}T${time.slice(0, 5)}${offset}`,
   };

@@ -2,7 +2,7 @@ import { isAnswered, type DoseAnswers } from '../doses/dose-answers';
 import type { Compound } from '../protocol/compound';
 import { getDueInstant, listDueDoses } from '../protocol/due-doses';
 import { filterByCompound, type Protocol } from '../protocol/protocol';
-import { toLocalDate, type LocalDate } from '../time/local-date';
+import { getLocalDate, type LocalDate } from '../time/local-date';
 import {
   buildLevelCurve,
   getLevelAt,
@@ -51,7 +51,7 @@ type CompoundLevelsInput = RecentDoses & {
 };
 
 export function hasLogsBefore({ firstLogDate }: LevelsOverview, time: number): boolean {
-  return firstLogDate !== null && firstLogDate <= toLocalDate(new Date(time));
+  return firstLogDate !== null && firstLogDate <= getLocalDate(new Date(time));
 }
 
 /** Lists the compound's doses that fall due after `start`, up to `end`, and are not answered. */
@@ -61,7 +61,7 @@ export function listScheduledDoses(
   answers: DoseAnswers,
   { start, end }: TimeSpan,
 ): TimedDose[] {
-  const range = { from: toLocalDate(new Date(start)), to: toLocalDate(new Date(end)) };
+  const range = { from: getLocalDate(new Date(start)), to: getLocalDate(new Date(end)) };
   return listDueDoses(filterByCompound(protocol, compoundId), range)
     .filter((dose) => !isAnswered(answers, dose))
     .map((dose) => ({ time: getDueInstant(dose).getTime(), amount: dose.schedule.doseAmount }))

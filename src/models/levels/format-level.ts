@@ -6,10 +6,10 @@ import {
   formatHour,
   formatMonthDay,
   formatShortDay,
-  formatTime,
+  formatClockTime,
   formatWeekday,
 } from '../time/format-date';
-import { getWeekday, toLocalDate, type LocalDate } from '../time/local-date';
+import { getWeekday, getLocalDate, type LocalDate } from '../time/local-date';
 import type { TimeSpan } from './level-curve';
 import type { WindowSize } from './level-window';
 
@@ -18,7 +18,7 @@ const MAX_DECIMAL_COUNT = 4;
 const NO_BREAK_SPACE = '\u00a0';
 
 function getDateAt(time: number): LocalDate {
-  return toLocalDate(new Date(time));
+  return getLocalDate(new Date(time));
 }
 
 /** Rounds to three significant digits and at most four decimals, but keeps every whole digit. */
@@ -35,7 +35,7 @@ export function formatLevel(level: number, unit: DoseUnit): string {
 
 /** "Mon, Mar 2, 8:30 AM" */
 export function formatReadingTime(time: number): string {
-  return `${formatShortDay(getDateAt(time))}, ${formatTime(time)}`;
+  return `${formatShortDay(getDateAt(time))}, ${formatClockTime(time)}`;
 }
 
 /** "Mar 2" in a month, "Mon" in a week, and "8 AM" in a shorter window. */
@@ -49,7 +49,7 @@ export function formatExtremeTime(time: number, size: WindowSize): string {
   if (size === '1m') return formatTimeTick(time, size);
   // A week starts and ends on the same weekday, so the weekday alone is ambiguous.
   if (size === '1w') return formatShortDay(getDateAt(time));
-  return `${formatTimeTick(time, '1w')} ${formatTime(time).replaceAll(' ', NO_BREAK_SPACE)}`;
+  return `${formatTimeTick(time, '1w')} ${formatClockTime(time).replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
 /** "Mar 2 – Mar 9", or "Mar 2" within one day. */

@@ -1,5 +1,5 @@
 import { findFirst } from '../collections';
-import { toLocalDate } from '../time/local-date';
+import { getLocalDate } from '../time/local-date';
 import { getDueInstant, iteratePastDoses, iterateUpcomingDoses, type DueDose } from './due-doses';
 import { filterByCompound, type Protocol } from './protocol';
 
@@ -9,7 +9,7 @@ export function findPreviousDose(
   compoundId: string,
   instant: Date,
 ): DueDose | undefined {
-  const doses = iteratePastDoses(filterByCompound(protocol, compoundId), toLocalDate(instant));
+  const doses = iteratePastDoses(filterByCompound(protocol, compoundId), getLocalDate(instant));
   return findFirst(doses, (dose) => getDueInstant(dose) <= instant);
 }
 
@@ -19,6 +19,6 @@ export function findNextDose(
   compoundId: string,
   instant: Date,
 ): DueDose | undefined {
-  const doses = iterateUpcomingDoses(filterByCompound(protocol, compoundId), toLocalDate(instant));
+  const doses = iterateUpcomingDoses(filterByCompound(protocol, compoundId), getLocalDate(instant));
   return findFirst(doses, (dose) => getDueInstant(dose) > instant);
 }

@@ -10,7 +10,7 @@ import {
 import { getCycleLength } from './cycle';
 import { listDoseSteps } from './dose-steps';
 import type { Protocol } from './protocol';
-import { scheduleSchema, type Schedule } from './schedule';
+import { scheduleRowSchema, type Schedule } from './schedule';
 import type { ScheduleChanges, ScheduleDetails } from './schedule-details';
 import { findRowFrom, hasSameFields, splitSeries, updateSeries } from './series';
 
@@ -28,7 +28,12 @@ export function addSchedule(
   schedule: NewSchedule,
   { today, createId }: ChangeContext,
 ): Protocol {
-  const row = scheduleSchema.parse({ ...schedule, id: createId(), compoundId, enteredOn: today });
+  const row = scheduleRowSchema.parse({
+    ...schedule,
+    id: createId(),
+    compoundId,
+    enteredOn: today,
+  });
   return { ...protocol, schedules: [...protocol.schedules, row] };
 }
 

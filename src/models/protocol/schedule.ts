@@ -10,7 +10,7 @@ export const MAX_CYCLE_WEEKS = 520;
  * One row of a schedule series. A change ends a row and starts another with the same `seriesId`,
  * so the rows of a series never overlap and past rows never change.
  */
-export const scheduleSchema = z
+export const scheduleRowSchema = z
   .object({
     id: idSchema,
     compoundId: idSchema,
@@ -52,7 +52,7 @@ export const scheduleSchema = z
     intervalAnchor: intervalAnchor ?? row.startDate,
     enteredOn: enteredOn ?? row.startDate,
   }));
-export type Schedule = z.infer<typeof scheduleSchema>;
+export type Schedule = z.infer<typeof scheduleRowSchema>;
 
 export function isScheduleInEffect(schedule: Schedule, date: LocalDate): boolean {
   return schedule.startDate <= date && (schedule.endDate === null || date <= schedule.endDate);

@@ -1,5 +1,5 @@
 import { groupBy, sortBy } from '../collections';
-import { addDays, toLocalDate, type LocalDate } from '../time/local-date';
+import { addDays, getLocalDate, type LocalDate } from '../time/local-date';
 import type { ReminderNotification, Snooze } from './reminder';
 import {
   createDoseNotification,
@@ -37,7 +37,7 @@ function planSnoozes({ snoozes, openDoses, now, hideNames }: PlanRequest): Remin
 
 /** Selects the next slot of each series, and then the soonest slots, up to `maxSlotCount`. */
 function selectSlots(query: SlotQuery, maxSlotCount: number): SlotSelection {
-  const horizon = addDays(toLocalDate(query.now), MAX_HORIZON_DAYS);
+  const horizon = addDays(getLocalDate(query.now), MAX_HORIZON_DAYS);
   const slots = listNextSlots(query).slice(0, maxSlotCount);
   const nextInstants = new Set(slots.map((slot) => slot.fireAt));
   for (const slot of iterateSlots(query)) {

@@ -1,6 +1,6 @@
 import { findFirst, groupBy, sortBy } from '../collections';
 import type { DueDose } from '../protocol/due-doses';
-import { toInstant, toLocalDate, type LocalDate, type TimeOfDay } from '../time/local-date';
+import { toInstant, getLocalDate, type LocalDate, type TimeOfDay } from '../time/local-date';
 import type { OpenDoseSource } from './open-doses';
 import type { ReminderItem } from './reminder';
 
@@ -49,7 +49,7 @@ function groupIntoSlots(date: LocalDate, dayEntries: readonly SlotEntry[]): Remi
 /** Lazily yields the slots after `query.now` that are dated `from` or later, soonest first. */
 export function* iterateSlots(
   query: SlotQuery,
-  from: LocalDate = toLocalDate(query.now),
+  from: LocalDate = getLocalDate(query.now),
 ): Generator<ReminderSlot, undefined> {
   const nowInstant = query.now.toISOString();
   for (const { date, entries } of iterateDays(query, from)) {

@@ -6,7 +6,7 @@ import type { Compound } from '../protocol/compound';
 import { getSiteLabel, SITES } from '../sites/site';
 import type { Task } from '../task';
 import { joinDetails } from '../text';
-import { formatDate, formatMonthYear, formatShortDay, formatTime } from '../time/format-date';
+import { formatDate, formatMonthYear, formatShortDay, formatClockTime } from '../time/format-date';
 import { toLocalMonth } from '../time/local-date';
 import { buildHtml, renderSection, renderTable, type Html } from './html';
 import { formatDateSpan, type ReportData } from './report-data';
@@ -71,7 +71,7 @@ function renderDose(
   { amount, takenAt, siteId, note }: DoseLog,
   { name, doseUnit }: Compound,
 ): Html {
-  const details = joinDetails(formatTime(takenAt), siteId && getSiteLabel(siteId));
+  const details = joinDetails(formatClockTime(takenAt), siteId && getSiteLabel(siteId));
   const noteHtml = note !== null && buildHtml`<div class="note">${note}</div>`;
   return buildHtml`<li>${name} <b>${formatQuantity(amount, doseUnit)}</b> <span class="muted">${details}</span>${noteHtml}</li>`;
 }

@@ -6,7 +6,7 @@ import {
   addDays,
   getEarlierDate,
   getLaterDate,
-  toLocalDate,
+  getLocalDate,
   type LocalDate,
 } from '../time/local-date';
 import type { Vial } from '../vials/vial';
@@ -18,7 +18,7 @@ function completeDoseLogs({ doseLogs, schedules }: SnapshotInput): DoseLog[] {
   return doseLogs.map((log) => {
     const schedule = log.scheduleId === null ? undefined : schedulesById.get(log.scheduleId);
     const {
-      localDate = toLocalDate(new Date(log.takenAt)),
+      localDate = getLocalDate(new Date(log.takenAt)),
       seriesId = schedule?.seriesId ?? null,
       dueDate = schedule ? localDate : null,
       drawnAmount = log.vialId === null ? 0 : log.amount,
@@ -43,7 +43,7 @@ function completeVials({ vials }: SnapshotInput): Vial[] {
 
 /** An inactive stack without a recorded pause stops its compounds from the day after their last log. */
 function completeCompounds(input: SnapshotInput, doseLogs: readonly DoseLog[]): Compound[] {
-  const exportDate = toLocalDate(new Date(input.exportedAt));
+  const exportDate = getLocalDate(new Date(input.exportedAt));
   const lastLogDates = new Map<string, LocalDate>();
   for (const { compoundId, localDate } of doseLogs) {
     lastLogDates.set(

@@ -8,7 +8,7 @@ import { dailyNoteSchema } from '../health/daily-note';
 import { healthEntrySchema } from '../health/health-entry';
 import { compoundSchema } from '../protocol/compound';
 import { routineSchema } from '../protocol/routine';
-import { scheduleSchema } from '../protocol/schedule';
+import { scheduleRowSchema } from '../protocol/schedule';
 import { stackSchema } from '../protocol/stack';
 import { settingsSchema } from '../settings/settings';
 import { vialSchema } from '../vials/vial';
@@ -21,7 +21,7 @@ export const snapshotInputSchema = z.object({
   exportedAt: instantSchema,
   compounds: z.array(compoundSchema.partial({ color: true })),
   vials: z.array(vialSchema.partial({ isInUse: true })),
-  schedules: z.array(scheduleSchema),
+  schedules: z.array(scheduleRowSchema),
   routines: z.array(routineSchema),
   stacks: z.array(stackSchema),
   doseLogs: z.array(

@@ -2,7 +2,7 @@ import {
   addDays,
   countDaysBetween,
   toInstant,
-  toLocalDate,
+  getLocalDate,
   type DateRange,
   type LocalDate,
   type LocalMonth,
@@ -95,13 +95,13 @@ export function formatWeekday(
 }
 
 /** "8:30 AM". `instant` is a Date, an ISO timestamp or epoch milliseconds. */
-export function formatTime(instant: Date | string | number): string {
+export function formatClockTime(instant: Date | string | number): string {
   return getFormatter('time').format(new Date(instant));
 }
 
 /** "Mar 2, 2026, 8:30 AM" */
 export function formatDateTime(instant: string): string {
-  return `${formatDate(toLocalDate(new Date(instant)))}, ${formatTime(instant)}`;
+  return `${formatDate(getLocalDate(new Date(instant)))}, ${formatClockTime(instant)}`;
 }
 
 /** "8 AM" */
@@ -111,7 +111,7 @@ export function formatHour(instant: Date | string | number): string {
 
 /** "8:30 AM" */
 export function formatTimeOfDay(time: TimeOfDay): string {
-  return formatTime(toInstant(REFERENCE_MONDAY, time));
+  return formatClockTime(toInstant(REFERENCE_MONDAY, time));
 }
 
 /** "Today", "Yesterday", "Tomorrow", "3 days ago" or "In 3 days"; from a week away, the date. */

@@ -96,15 +96,15 @@ export function toLocalMonth(date: LocalDate): LocalMonth {
 }
 
 export function shiftMonth(month: LocalMonth, monthCount: number): LocalMonth {
-  return toLocalMonth(toLocalDate(addMonths(parseISO(month), monthCount)));
+  return toLocalMonth(getLocalDate(addMonths(parseISO(month), monthCount)));
 }
 
 export function getMonthRange(month: LocalMonth): DateRange {
-  return { from: `${month}-01`, to: toLocalDate(endOfMonth(parseISO(month))) };
+  return { from: `${month}-01`, to: getLocalDate(endOfMonth(parseISO(month))) };
 }
 
 /** Returns the date of `instant` in the device's time zone. */
-export function toLocalDate(instant: Date): LocalDate {
+export function getLocalDate(instant: Date): LocalDate {
   return formatISO(instant, { representation: 'date' });
 }
 

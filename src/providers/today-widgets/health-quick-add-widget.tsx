@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useAddHealthEntry } from '@/hooks/use-health-actions';
-import { useHealthEntries } from '@/hooks/use-health-queries';
+import { useAddHealthEntry } from '@/hooks/health/use-health-actions';
+import { useHealthEntries } from '@/hooks/health/use-health-queries';
 import { useSettings } from '@/hooks/use-settings';
 import { useToday } from '@/hooks/use-today';
 import { HealthQuickAdd } from '@/ui/components/health/health-quick-add';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getCompoundRoute } from '@/hooks/compound-routes';
+import { getCompoundRoute } from '@/hooks/compounds/compound-routes';
 import { useLevelPreview, useLevelsOverview } from '@/hooks/use-levels';
 import { useSettings } from '@/hooks/use-settings';
 import type { Compound } from '@/models/protocol/compound';

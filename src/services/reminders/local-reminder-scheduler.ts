@@ -12,7 +12,7 @@ import { addSnoozes, getSnoozeEnd } from '@/models/reminders/snooze';
 import {
   getEarlierDate,
   MS_PER_HOUR,
-  toLocalDate,
+  getLocalDate,
   type LocalDate,
   type TimeOfDay,
 } from '@/models/time/local-date';
@@ -121,7 +121,7 @@ export class LocalReminderScheduler implements ReminderScheduler {
   private readDataFor(doses: readonly DoseReference[]): Promise<ReminderData> {
     const { readData, getNow } = this.dependencies;
     const dueDates = doses.map((dose) => dose.dueDate);
-    return readData(dueDates.reduce(getEarlierDate, toLocalDate(getNow())));
+    return readData(dueDates.reduce(getEarlierDate, getLocalDate(getNow())));
   }
 
   private async runBatch(): Promise<ReminderStatus> {

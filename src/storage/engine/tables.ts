@@ -7,7 +7,7 @@ import { dailyNoteSchema } from '@/models/health/daily-note';
 import { healthEntrySchema } from '@/models/health/health-entry';
 import { compoundSchema } from '@/models/protocol/compound';
 import { routineSchema } from '@/models/protocol/routine';
-import { scheduleSchema } from '@/models/protocol/schedule';
+import { scheduleRowSchema } from '@/models/protocol/schedule';
 import { stackSchema } from '@/models/protocol/stack';
 import type { SnapshotRecords } from '@/models/snapshot/snapshot';
 import { toLocalMonth, type LocalDate } from '@/models/time/local-date';
@@ -53,7 +53,7 @@ function defineTable<StoredRecord extends { id: string }>(
 
 export const TABLES: { [Name in TableName]: TableDefinition<TableRecords[Name]> } = {
   compounds: defineTable(compoundSchema),
-  schedules: defineTable(scheduleSchema),
+  schedules: defineTable(scheduleRowSchema),
   routines: defineTable(routineSchema),
   stacks: defineTable(stackSchema),
   goals: defineTable(goalSchema),

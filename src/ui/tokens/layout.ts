@@ -2,9 +2,9 @@ import type { ColorScheme } from './colors';
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32 } as const;
 
-export const radii = { sm: 8, md: 14, lg: 20, xl: 24, pill: 999 } as const;
+export const cornerRadii = { sm: 8, md: 14, lg: 20, xl: 24, pill: 999 } as const;
 
-export const controlHeights = { small: 44, medium: 48, large: 56 } as const;
+export const controlSizes = { small: 44, medium: 48, large: 56 } as const;
 
 export const iconSizes = { small: 16, medium: 20, large: 24 } as const;
 

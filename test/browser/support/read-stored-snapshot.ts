@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { Database } from '@/storage/engine/database';
-import { readSnapshot } from '@/storage/snapshot-repository';
+import { readSnapshot } from '@/storage/data/snapshot-repository';
 
 import { DATABASE_NAME, OBJECT_STORE_NAME } from '../../../dev/browser/indexed-db-names';
 import { createMemoryStore } from '../../../dev/memory-store';

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { REQUEST_TIMEOUT_MS } from '@/services/backup/http-backup-api';
-import { restoreSnapshot } from '@/storage/snapshot-repository';
+import { restoreSnapshot } from '@/storage/data/snapshot-repository';
 
 import { advanceTime, launchSignedInApp, MINUTE_MS, SESSION } from '../../support/backup-harness';
 import { makeSnapshot } from '../../support/builders';

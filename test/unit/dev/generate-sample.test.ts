@@ -8,7 +8,7 @@ import { listDueDoses } from '@/models/protocol/due-doses';
 import { SITE_IDS } from '@/models/sites/site';
 import { parseSnapshot } from '@/models/snapshot/parse-snapshot';
 import type { Snapshot } from '@/models/snapshot/snapshot';
-import { toLocalDate } from '@/models/time/local-date';
+import { getLocalDate } from '@/models/time/local-date';
 
 import { generateSample } from '../../../dev/samples/generate-sample';
 
@@ -42,7 +42,7 @@ describe('a week at any time and seed', () => {
 
   it.each(['semaglutide', 'bpc-157'])("leaves today's %s dose open", (compoundId) => {
     assertForWeekSamples((sample, now) => {
-      const today = toLocalDate(now);
+      const today = getLocalDate(now);
       const dueDoses = listDueDoses(sample, { from: today, to: today });
       const answers = [...sample.doseLogs, ...sample.doseSkips].filter(
         ({ dueDate }) => dueDate === today,

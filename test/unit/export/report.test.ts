@@ -1,7 +1,7 @@
 import { renderReport } from '@/models/report/render-report';
 import type { Snapshot } from '@/models/snapshot/snapshot';
 import { runTask } from '@/services/run-task';
-import { readReportData } from '@/storage/report-repository';
+import { readReportData } from '@/storage/data/report-repository';
 
 import {
   makeCompound,

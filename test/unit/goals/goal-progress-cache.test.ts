@@ -6,8 +6,8 @@ import type { Snapshot } from '@/models/snapshot/snapshot';
 import { addDays, listDates, listWeeks } from '@/models/time/local-date';
 import { Database } from '@/storage/engine/database';
 import type { Transaction } from '@/storage/engine/transaction';
-import { readAllGoalProgress } from '@/storage/goal-progress-repository';
-import { restoreSnapshot } from '@/storage/snapshot-repository';
+import { readAllGoalProgress } from '@/storage/goals/goal-progress-repository';
+import { restoreSnapshot } from '@/storage/data/snapshot-repository';
 
 import {
   makeCompound,

@@ -1,7 +1,7 @@
 import { changeGoalTarget } from '@/models/goals/goal';
 import { changeSchedule } from '@/models/protocol/schedule-changes';
 import type { Snapshot } from '@/models/snapshot/snapshot';
-import { readAllGoalProgress } from '@/storage/goal-progress-repository';
+import { readAllGoalProgress } from '@/storage/goals/goal-progress-repository';
 
 import {
   makeCompound,

@@ -2,11 +2,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 
-import { DatabaseContext } from '@/hooks/use-database';
+import { DatabaseContext } from '@/hooks/store/use-database';
 import { DialogContext } from '@/hooks/use-dialog';
-import { useReplaceData } from '@/hooks/use-replace-data';
+import { useReplaceData } from '@/hooks/data/use-replace-data';
 import { ServicesContext } from '@/hooks/use-services';
-import { useExportSnapshot } from '@/hooks/use-snapshot-file';
+import { useExportSnapshot } from '@/hooks/data/use-snapshot-file';
 import { ToastContext } from '@/hooks/use-toast';
 import { createBackupLink } from '@/models/backup/backup-link';
 import { parseSnapshotText } from '@/models/snapshot/parse-snapshot';

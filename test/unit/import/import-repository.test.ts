@@ -1,7 +1,7 @@
 import { buildDoseCsv } from '@/models/export/dose-csv';
 import { parseSnapshot } from '@/models/snapshot/parse-snapshot';
 import { runTask } from '@/services/run-task';
-import { importRecords } from '@/storage/import-repository';
+import { importRecords } from '@/storage/data/import-repository';
 import { undoCommit } from '@/storage/undo-repository';
 
 import { setSuiteTimeZone } from '../../jest/time-zone';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { formatCyclePosition, getCyclePosition } from '@/models/protocol/cycle';
 import { getDueInstant, listDueDoses } from '@/models/protocol/due-doses';
 import type { Schedule } from '@/models/protocol/schedule';
-import { addDays, toLocalDate } from '@/models/time/local-date';
+import { addDays, getLocalDate } from '@/models/time/local-date';
 
 import { setSuiteTimeZone } from '../../jest/time-zone';
 import { makeCompound, makeProtocol, makeSchedule } from '../../support/builders';
@@ -101,7 +101,7 @@ describe.each(TIME_ZONES)('in %s', (timeZone) => {
     (timeOfDay) => {
       const doses = listDoses([{ timeOfDay }], '2027-01-01', '2027-12-31');
 
-      expect(doses.map((dose) => toLocalDate(getDueInstant(dose)))).toEqual(
+      expect(doses.map((dose) => getLocalDate(getDueInstant(dose)))).toEqual(
         Array.from({ length: 365 }, (_, index) => getCalendarDay(index).date),
       );
     },

@@ -3,7 +3,7 @@ import type { Protocol } from '@/models/protocol/protocol';
 import { parseSnapshot } from '@/models/snapshot/parse-snapshot';
 import { addDays } from '@/models/time/local-date';
 import { listDueDoses } from '@/models/protocol/due-doses';
-import { replaceWithSnapshot } from '@/storage/snapshot-repository';
+import { replaceWithSnapshot } from '@/storage/data/snapshot-repository';
 
 import { setSuiteTimeZone } from '../../jest/time-zone';
 import { makeSnapshot, makeStack } from '../../support/builders';

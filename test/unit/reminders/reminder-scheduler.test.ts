@@ -1,5 +1,5 @@
 import { reconcileItems } from '@/services/reminders/reminder-scheduler';
-import { readReminderRecords, REMINDERS_KEY } from '@/storage/reminder-repository';
+import { readReminderRecords, REMINDERS_KEY } from '@/storage/reminders/reminder-repository';
 
 import { RecordingReminderScheduler } from '../../support/recording-reminder-scheduler';
 import {

@@ -2,8 +2,8 @@ import { act, renderHook } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 
-import { DatabaseContext } from '@/hooks/use-database';
-import { useNotificationResponses } from '@/hooks/use-notification-responses';
+import { DatabaseContext } from '@/hooks/store/use-database';
+import { useNotificationResponses } from '@/hooks/reminders/use-notification-responses';
 import { ServicesContext } from '@/hooks/use-services';
 import { TimeZoneSync } from '@/providers/time-zone-sync';
 import type { Services } from '@/services/services';

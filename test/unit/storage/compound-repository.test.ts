@@ -2,9 +2,9 @@ import type { CompoundEdit } from '@/models/compounds/compound-form';
 import { removePlannedStep } from '@/models/protocol/dose-steps';
 import { checkIntegrity } from '@/models/snapshot/check-integrity';
 import type { Snapshot } from '@/models/snapshot/snapshot';
-import { deleteCompound, editCompound } from '@/storage/compound-repository';
+import { deleteCompound, editCompound } from '@/storage/protocol/compound-repository';
 import type { Transaction } from '@/storage/engine/transaction';
-import { updateProtocol } from '@/storage/protocol-repository';
+import { updateProtocol } from '@/storage/protocol/protocol-repository';
 
 import {
   makeCompound,

@@ -1,6 +1,6 @@
 import { Database } from '@/storage/engine/database';
 import { StorageWriteError } from '@/storage/engine/errors';
-import { restoreSnapshot } from '@/storage/snapshot-repository';
+import { restoreSnapshot } from '@/storage/data/snapshot-repository';
 
 import {
   makeCompound,

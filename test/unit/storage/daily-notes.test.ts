@@ -1,10 +1,14 @@
 import { INSUFFICIENT_DATA_TEXT, NO_PATTERNS_TEXT } from '@/models/health/note-content';
 import type { Snapshot } from '@/models/snapshot/snapshot';
-import { readNoteContent } from '@/storage/daily-note-repository';
-import { readDayView } from '@/storage/day-repository';
+import { readNoteContent } from '@/storage/health/daily-note-repository';
+import { readDayView } from '@/storage/views/day-repository';
 import { Database } from '@/storage/engine/database';
-import { addHealthEntry, deleteHealthEntry, editHealthEntry } from '@/storage/health-repository';
-import { refreshStoredNotes } from '@/storage/stored-note-repository';
+import {
+  addHealthEntry,
+  deleteHealthEntry,
+  editHealthEntry,
+} from '@/storage/health/health-repository';
+import { refreshStoredNotes } from '@/storage/health/stored-note-repository';
 
 import {
   makeCompound,

@@ -1,9 +1,9 @@
 import { summarizeSnapshot } from '@/models/snapshot/data-summary';
-import { readDataSummary } from '@/storage/data-summary-repository';
+import { readDataSummary } from '@/storage/data/data-summary-repository';
 import { Database } from '@/storage/engine/database';
 import { NewerStoreError, StorageReadError, StorageWriteError } from '@/storage/engine/errors';
 import { ROOT_KEYS } from '@/storage/engine/keys';
-import { replaceWithSnapshot, restoreSnapshot } from '@/storage/snapshot-repository';
+import { replaceWithSnapshot, restoreSnapshot } from '@/storage/data/snapshot-repository';
 import { undoCommit } from '@/storage/undo-repository';
 
 import { makeSettings, makeSnapshot } from '../../support/builders';

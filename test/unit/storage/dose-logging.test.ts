@@ -3,11 +3,11 @@ import { findNextDose } from '@/models/protocol/adjacent-doses';
 import { getDueInstant } from '@/models/protocol/due-doses';
 import { OverdrawError } from '@/models/vials/overdraw-error';
 import { recountVial, type Vial } from '@/models/vials/vial';
-import { readDoseHistory } from '@/storage/dose-history-repository';
-import { AlreadyLoggedError, skipDose } from '@/storage/dose-log-repository';
+import { readDoseHistory } from '@/storage/doses/dose-history-repository';
+import { AlreadyLoggedError, skipDose } from '@/storage/doses/dose-log-repository';
 import type { Database } from '@/storage/engine/database';
-import { readProtocol } from '@/storage/protocol-repository';
-import { readVial, updateVial } from '@/storage/vial-repository';
+import { readProtocol } from '@/storage/protocol/protocol-repository';
+import { readVial, updateVial } from '@/storage/protocol/vial-repository';
 
 import {
   makeContext,

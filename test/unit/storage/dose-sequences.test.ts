@@ -6,7 +6,7 @@ import { parseSnapshot } from '@/models/snapshot/parse-snapshot';
 import { MS_PER_DAY } from '@/models/time/local-date';
 import { recountVial } from '@/models/vials/vial';
 import type { Database } from '@/storage/engine/database';
-import { updateVial } from '@/storage/vial-repository';
+import { updateVial } from '@/storage/protocol/vial-repository';
 
 import { makeContext, makeProtocol, makeSnapshot, makeVial } from '../../support/builders';
 import { commitDeletion, commitEdit, commitLog, commitUndo } from '../../support/dose-actions';

@@ -1,5 +1,5 @@
 import type { HealthEntry } from '@/models/health/health-entry';
-import { addHealthEntry, readRecentTexts } from '@/storage/health-repository';
+import { addHealthEntry, readRecentTexts } from '@/storage/health/health-repository';
 
 import { makeContext, makeHealthEntry, makeSnapshot } from '../../support/builders';
 import { openTestDatabase, readAllData } from '../../support/test-database';

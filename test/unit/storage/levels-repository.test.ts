@@ -1,12 +1,12 @@
 import type { Snapshot } from '@/models/snapshot/snapshot';
 import { MS_PER_HOUR } from '@/models/time/local-date';
-import { changeDoseLogs } from '@/storage/dose-log-repository';
+import { changeDoseLogs } from '@/storage/doses/dose-log-repository';
 import type { Database } from '@/storage/engine/database';
 import {
   readCompoundLevels,
   readLevelsOverview,
   type LevelsRequest,
-} from '@/storage/levels-repository';
+} from '@/storage/views/levels-repository';
 
 import {
   makeCompound,

@@ -2,8 +2,8 @@ import { formatLogAllEntry } from '@/models/doses/log-all';
 import { listDueDoses } from '@/models/protocol/due-doses';
 import { SITE_IDS } from '@/models/sites/site';
 import type { Snapshot } from '@/models/snapshot/snapshot';
-import { AlreadyLoggedError } from '@/storage/dose-log-repository';
-import { logAllEntries, readLogAllEntries } from '@/storage/log-all-repository';
+import { AlreadyLoggedError } from '@/storage/doses/dose-log-repository';
+import { logAllEntries, readLogAllEntries } from '@/storage/doses/log-all-repository';
 
 import {
   makeCompound,

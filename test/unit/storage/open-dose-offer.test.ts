@@ -1,5 +1,5 @@
 import type { Snapshot } from '@/models/snapshot/snapshot';
-import { readDoseSheetData } from '@/storage/dose-sheet-repository';
+import { readDoseSheetData } from '@/storage/doses/dose-sheet-repository';
 
 import { makeContext, makeDoseLog, makeSchedule } from '../../support/builders';
 import { makeDailyDoseSnapshot } from '../../support/daily-dose-snapshot';

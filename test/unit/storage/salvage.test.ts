@@ -4,7 +4,7 @@ import { parseSnapshot } from '@/models/snapshot/parse-snapshot';
 import { describeOmissions } from '@/models/snapshot/salvage-report';
 import { ROOT_KEYS } from '@/storage/engine/keys';
 import { salvageStore } from '@/storage/recovery/salvage-store';
-import { restoreSnapshot } from '@/storage/snapshot-repository';
+import { restoreSnapshot } from '@/storage/data/snapshot-repository';
 
 import { makeCompound, makeSnapshot } from '../../support/builders';
 import { commitEdit, commitLog, commitUndo } from '../../support/dose-actions';

@@ -1,6 +1,6 @@
 import type { SiteId } from '@/models/sites/site';
 import { shiftMonth } from '@/models/time/local-date';
-import { readLatestSiteLogs } from '@/storage/log-summary-repository';
+import { readLatestSiteLogs } from '@/storage/doses/log-summary-repository';
 
 import { makeDoseLog } from '../../support/builders';
 import { makeDailyDoseSnapshot } from '../../support/daily-dose-snapshot';

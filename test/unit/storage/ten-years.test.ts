@@ -2,7 +2,7 @@ import { sortBy } from '@/models/collections';
 import { summarizeSnapshot } from '@/models/snapshot/data-summary';
 import { parseSnapshotText } from '@/models/snapshot/parse-snapshot';
 import type { Snapshot } from '@/models/snapshot/snapshot';
-import { readDataSummary } from '@/storage/data-summary-repository';
+import { readDataSummary } from '@/storage/data/data-summary-repository';
 import { Database } from '@/storage/engine/database';
 
 import { generateSample } from '../../../dev/samples/generate-sample';

@@ -3,8 +3,8 @@ import { createHash } from 'node:crypto';
 
 import { parseSnapshotText } from '@/models/snapshot/parse-snapshot';
 import { Database } from '@/storage/engine/database';
-import { readCompoundSummaries } from '@/storage/log-summary-repository';
-import { readReminderRecords } from '@/storage/reminder-repository';
+import { readCompoundSummaries } from '@/storage/doses/log-summary-repository';
+import { readReminderRecords } from '@/storage/reminders/reminder-repository';
 import { undoCommit } from '@/storage/undo-repository';
 
 import storeEntries from '../../fixtures/version-1/device-store.json';

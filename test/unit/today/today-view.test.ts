@@ -1,5 +1,5 @@
 import type { Snapshot } from '@/models/snapshot/snapshot';
-import { readTodayView } from '@/storage/today-repository';
+import { readTodayView } from '@/storage/views/today-repository';
 
 import { generateSample } from '../../../dev/samples/generate-sample';
 import {

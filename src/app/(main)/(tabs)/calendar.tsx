@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getCompoundRoute } from '@/hooks/compound-routes';
-import { useCalendarMonth } from '@/hooks/use-calendar-month';
-import { useCompoundFilter } from '@/hooks/use-compound-filter';
+import { getCompoundRoute } from '@/hooks/compounds/compound-routes';
+import { useCalendarMonth } from '@/hooks/calendar/use-calendar-month';
+import { useCompoundFilter } from '@/hooks/calendar/use-compound-filter';
 import { useProtocol } from '@/hooks/use-protocol';
 import { useToday } from '@/hooks/use-today';
 import { filterLanes } from '@/models/calendar/calendar-month';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { getCompoundRoute } from '@/hooks/compound-routes';
-import { useCompoundListView } from '@/hooks/use-compound-queries';
+import { getCompoundRoute } from '@/hooks/compounds/compound-routes';
+import { useCompoundListView } from '@/hooks/compounds/use-compound-queries';
 import { useProtocol } from '@/hooks/use-protocol';
 import { useToday } from '@/hooks/use-today';
 import type { CompoundListView } from '@/models/compounds/compound-view';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { getCompoundRoute } from '@/hooks/compound-routes';
+import { getCompoundRoute } from '@/hooks/compounds/compound-routes';
 import { useCompoundLevels, useLevelsOverview } from '@/hooks/use-levels';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { hasLogsBefore } from '@/models/levels/compound-levels';
@@ -11,7 +11,7 @@ import { getWindowSpan, type LevelWindow, type WindowSize } from '@/models/level
 import type { Compound } from '@/models/protocol/compound';
 import { EmptyLevels } from '@/providers/empty-levels';
 import { QueryBoundary } from '@/providers/query-boundary';
-import type { LevelsRequest } from '@/storage/levels-repository';
+import type { LevelsRequest } from '@/storage/views/levels-repository';
 import {
   Button,
   Chip,
@@ -28,7 +28,7 @@ import {
 import { LEVEL_CARD_HEIGHT, LevelCard } from '@/ui/components/levels/level-card';
 import { LevelMethodSheet } from '@/ui/components/levels/level-method-sheet';
 import { LevelWindowControls } from '@/ui/components/levels/level-window-controls';
-import { radii, spacing } from '@/ui/tokens';
+import { cornerRadii, spacing } from '@/ui/tokens';
 
 function LevelListItem(request: LevelsRequest): ReactElement {
   const query = useCompoundLevels(request);
@@ -184,7 +184,7 @@ const styles = StyleSheet.create({
   switch: {
     marginTop: spacing.xs,
     marginBottom: -spacing.md,
-    borderRadius: radii.lg,
+    borderRadius: cornerRadii.lg,
     overflow: 'hidden',
   },
   item: { minHeight: LEVEL_CARD_HEIGHT },

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useDoseSheet } from '@/hooks/use-dose-sheet';
-import { useLogAll } from '@/hooks/use-log-all';
+import { useDoseSheet } from '@/hooks/doses/use-dose-sheet';
+import { useLogAll } from '@/hooks/doses/use-log-all';
 import { useProtocol } from '@/hooks/use-protocol';
-import { useHasReminders } from '@/hooks/use-reminders';
+import { useHasReminders } from '@/hooks/reminders/use-reminders';
 import { useSettings } from '@/hooks/use-settings';
 import { useToday } from '@/hooks/use-today';
 import { useTodayView } from '@/hooks/use-today-view';
@@ -14,7 +14,7 @@ import type { TodayView } from '@/models/today/today-view';
 import { trimTodayView } from '@/models/today/trim-today';
 import { EmptyToday } from '@/providers/empty-today';
 import { QueryBoundary } from '@/providers/query-boundary';
-import { ReminderBanner } from '@/providers/reminder-banner';
+import { ReminderBanner } from '@/providers/reminders/reminder-banner';
 import { HealthQuickAddWidget } from '@/providers/today-widgets/health-quick-add-widget';
 import { TodayWidgets } from '@/providers/today-widgets/today-widgets';
 import { EmptyState, IconButton, Screen } from '@/ui/components/base';

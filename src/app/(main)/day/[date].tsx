@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
-import { useDayView } from '@/hooks/use-health-queries';
+import { useDayView } from '@/hooks/health/use-health-queries';
 import { useToday } from '@/hooks/use-today';
 import { localDateSchema } from '@/models/field-schemas';
 import { formatDay, formatWeekday } from '@/models/time/format-date';
@@ -14,7 +14,7 @@ import {
   type DateRange,
   type LocalDate,
 } from '@/models/time/local-date';
-import { DayContent } from '@/providers/day-content';
+import { DayContent } from '@/providers/health/day-content';
 import { QueryBoundary } from '@/providers/query-boundary';
 import { EmptyState, IconButton, Screen } from '@/ui/components/base';
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
 import { useCurrentWeekDueCount, useGoals } from '@/hooks/use-goals';
-import { useScreenForm } from '@/hooks/use-screen-form';
-import { useStoreMutation } from '@/hooks/use-store-mutation';
+import { useScreenForm } from '@/hooks/forms/use-screen-form';
+import { useStoreMutation } from '@/hooks/store/use-store-mutation';
 import type { GoalKind } from '@/models/goals/goal';
 import { getDefaultGoalKind, getNewGoalValues, goalFormSchema } from '@/models/goals/goal-form';
 import { FormQueryBoundary } from '@/providers/form-query-boundary';
-import { createGoal } from '@/storage/goal-repository';
+import { createGoal } from '@/storage/goals/goal-repository';
 import { FormCard, FormScreen, SegmentedField } from '@/ui/components/form';
 import { GoalTargetField } from '@/ui/components/goals/goal-target-field';
 

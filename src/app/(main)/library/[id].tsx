@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getCompoundRoute } from '@/hooks/compound-routes';
-import { openNewCompound } from '@/hooks/library-routes';
+import { getCompoundRoute } from '@/hooks/compounds/compound-routes';
+import { openNewCompound } from '@/hooks/compounds/library-routes';
 import { navigateBack } from '@/hooks/navigation';
 import { useProtocol } from '@/hooks/use-protocol';
 import { findLibraryEntry } from '@/models/library/library';
-import { MissingRecordScreen } from '@/providers/compound-boundary';
+import { MissingRecordScreen } from '@/providers/compounds/compound-boundary';
 import { Button, ListGroup, ListRow, Screen } from '@/ui/components/base';
 import {
   LibraryEntryDetails,

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { openLibraryEntry, openNewCompound } from '@/hooks/library-routes';
+import { openLibraryEntry, openNewCompound } from '@/hooks/compounds/library-routes';
 import { navigateBack } from '@/hooks/navigation';
 import { MAX_NAME_LENGTH } from '@/models/field-schemas';
 import { LIBRARY_NOTICE } from '@/models/library/format-library';

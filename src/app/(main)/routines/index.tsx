@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
 import { useProtocol } from '@/hooks/use-protocol';
-import { useRoutineActions } from '@/hooks/use-routine-actions';
+import { useRoutineActions } from '@/hooks/compounds/use-routine-actions';
 import { useToday } from '@/hooks/use-today';
 import { sortRoutines } from '@/models/protocol/routine';
 import { listCurrentSchedules } from '@/models/routines/current-schedules';

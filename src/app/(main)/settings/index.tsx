@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
-import { useBackupSummary } from '@/hooks/use-backup-summary';
+import { useBackupSummary } from '@/hooks/backup/use-backup-summary';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
-import { DataSettingsRow } from '@/providers/data-settings-row';
-import { ReminderBanner } from '@/providers/reminder-banner';
-import { ReminderSettingsRow } from '@/providers/reminder-settings-row';
-import { UndoReplacementBanner } from '@/providers/undo-replacement-banner';
+import { DataSettingsRow } from '@/providers/data/data-settings-row';
+import { ReminderBanner } from '@/providers/reminders/reminder-banner';
+import { ReminderSettingsRow } from '@/providers/reminders/reminder-settings-row';
+import { UndoReplacementBanner } from '@/providers/data/undo-replacement-banner';
 import { AccountRow } from '@/ui/components/account/account-row';
 import { ListGroup, ListRow, Screen, Section } from '@/ui/components/base';
 import {

@@ -4,15 +4,15 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { navigateBack } from '@/hooks/navigation';
 import { useProtocol } from '@/hooks/use-protocol';
-import { useReminderPermission } from '@/hooks/use-reminder-permission';
-import { useReminders } from '@/hooks/use-reminders';
+import { useReminderPermission } from '@/hooks/reminders/use-reminder-permission';
+import { useReminders } from '@/hooks/reminders/use-reminders';
 import { useServices } from '@/hooks/use-services';
-import { useSetCompoundReminder } from '@/hooks/use-set-compound-reminder';
+import { useSetCompoundReminder } from '@/hooks/reminders/use-set-compound-reminder';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { useToday } from '@/hooks/use-today';
 import { listCompoundReminders } from '@/models/reminders/compound-reminders';
 import { formatReminderStatus } from '@/models/reminders/format-reminder-status';
-import { ReminderBanner } from '@/providers/reminder-banner';
+import { ReminderBanner } from '@/providers/reminders/reminder-banner';
 import {
   EmptyState,
   listContentStyle,

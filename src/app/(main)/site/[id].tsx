@@ -6,7 +6,7 @@ import { useSetSiteEnabled, useSiteLogs, useSiteStatuses } from '@/hooks/use-sit
 import { useToday } from '@/hooks/use-today';
 import { SITES } from '@/models/sites/site';
 import type { SiteStatus } from '@/models/sites/site-status';
-import { LOG_PAGE_SIZE, LogHistoryList } from '@/providers/log-history-list';
+import { LOG_PAGE_SIZE, LogHistoryList } from '@/providers/doses/log-history-list';
 import { QueryBoundary } from '@/providers/query-boundary';
 import { EmptyState, Screen } from '@/ui/components/base';
 import { SiteHistoryHeader } from '@/ui/components/sites/site-history-header';

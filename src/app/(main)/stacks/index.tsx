@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
 import { useProtocol } from '@/hooks/use-protocol';
-import { useStackActions } from '@/hooks/use-stack-actions';
+import { useStackActions } from '@/hooks/compounds/use-stack-actions';
 import { sortBy } from '@/models/collections';
 import { AppText, EmptyState, IconButton, Screen } from '@/ui/components/base';
 import { StackCard } from '@/ui/components/stacks/stack-card';

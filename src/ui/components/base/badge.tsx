@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/ui/icons';
 import { useTheme } from '@/ui/theme';
-import { radii, spacing, tones, type Tone } from '@/ui/tokens';
+import { cornerRadii, spacing, tones, type Tone } from '@/ui/tokens';
 
 import { AppText } from './app-text';
 
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
-    borderRadius: radii.md,
+    borderRadius: cornerRadii.md,
   },
   label: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/ui/icons';
 import { createStyles, useTheme } from '@/ui/theme';
-import { radii, spacing, tones, type Tone } from '@/ui/tokens';
+import { cornerRadii, spacing, tones, type Tone } from '@/ui/tokens';
 import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { AppText } from './app-text';
@@ -69,7 +69,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexWrap: 'wrap',
     gap: spacing.md,
     padding: spacing.lg,
-    borderRadius: radii.lg,
+    borderRadius: cornerRadii.lg,
   },
   content: { flex: 1, gap: spacing.xxs },
   wideContent: { minWidth: '100%' },

@@ -3,7 +3,7 @@ import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 're
 
 import { Icon, type IconName } from '@/ui/icons';
 import { createStyles, useTheme } from '@/ui/theme';
-import { controlHeights, spacing, type ColorName } from '@/ui/tokens';
+import { controlSizes, spacing, type ColorName } from '@/ui/tokens';
 
 import { AppText } from './app-text';
 import { interactionStyles } from './interaction-styles';
@@ -22,7 +22,7 @@ export type ButtonAction = {
 
 type ButtonProps = ButtonAction & {
   variant?: ButtonVariant;
-  size?: keyof typeof controlHeights;
+  size?: keyof typeof controlSizes;
   maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 };
@@ -90,14 +90,14 @@ const useStyles = createStyles(({ colors }) => ({
     maxWidth: '100%',
     paddingVertical: spacing.sm,
     // A pill with one line of text, and a rounded rectangle with more.
-    borderRadius: controlHeights.large / 2,
+    borderRadius: controlSizes.large / 2,
   },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.accentSoft },
   quiet: { backgroundColor: 'transparent' },
   danger: { backgroundColor: colors.dangerSoft },
-  small: { minHeight: controlHeights.small, paddingHorizontal: spacing.lg },
-  medium: { minHeight: controlHeights.medium, paddingHorizontal: spacing.page },
-  large: { minHeight: controlHeights.large, paddingHorizontal: spacing.xl },
+  small: { minHeight: controlSizes.small, paddingHorizontal: spacing.lg },
+  medium: { minHeight: controlSizes.medium, paddingHorizontal: spacing.page },
+  large: { minHeight: controlSizes.large, paddingHorizontal: spacing.xl },
 }));

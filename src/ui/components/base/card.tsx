@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
+import { cornerRadii, spacing } from '@/ui/tokens';
 
 import { interactionStyles } from './interaction-styles';
 
@@ -50,7 +50,7 @@ export function Card({
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  card: { borderRadius: radii.lg, borderCurve: 'continuous' },
+  card: { borderRadius: cornerRadii.lg, borderCurve: 'continuous' },
   padded: { padding: spacing.lg, gap: spacing.md },
   surface: { backgroundColor: colors.surface, boxShadow: shadows.card },
   accent: { backgroundColor: colors.accentSoft },

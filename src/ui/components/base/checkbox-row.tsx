@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/ui/icons';
 import { createStyles } from '@/ui/theme';
-import { iconSizes, radii } from '@/ui/tokens';
+import { iconSizes, cornerRadii } from '@/ui/tokens';
 
 import { interactionStyles } from './interaction-styles';
 import { RowContent, useRowStyles } from './row-content';
@@ -63,7 +63,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.borderStrong,
   },
-  checkbox: { borderRadius: radii.sm },
-  radio: { borderRadius: radii.pill },
+  checkbox: { borderRadius: cornerRadii.sm },
+  radio: { borderRadius: cornerRadii.pill },
   checked: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

@@ -4,7 +4,7 @@ import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import type { CompoundColor } from '@/models/protocol/compound';
 import { Icon, type IconName } from '@/ui/icons';
 import { createStyles, useTheme } from '@/ui/theme';
-import { controlHeights, iconSizes, radii, spacing } from '@/ui/tokens';
+import { controlSizes, iconSizes, cornerRadii, spacing } from '@/ui/tokens';
 
 import { AppText } from './app-text';
 import { interactionStyles } from './interaction-styles';
@@ -116,18 +116,18 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    minHeight: controlHeights.small,
-    minWidth: controlHeights.small,
+    minHeight: controlSizes.small,
+    minWidth: controlSizes.small,
     maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    borderRadius: radii.xl,
+    borderRadius: cornerRadii.xl,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   label: { flexShrink: 1 },
-  dot: { width: spacing.md, height: spacing.md, borderRadius: radii.pill, borderWidth: 2 },
+  dot: { width: spacing.md, height: spacing.md, borderRadius: cornerRadii.pill, borderWidth: 2 },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   scrollingRow: { marginHorizontal: -spacing.page },
   scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.page },

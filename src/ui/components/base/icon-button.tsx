@@ -3,7 +3,7 @@ import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/ui/icons';
 import { createStyles } from '@/ui/theme';
-import { controlHeights, radii, type ColorName } from '@/ui/tokens';
+import { controlSizes, cornerRadii, type ColorName } from '@/ui/tokens';
 
 import { interactionStyles } from './interaction-styles';
 
@@ -56,11 +56,11 @@ export function IconButton({
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   button: {
-    width: controlHeights.small,
-    height: controlHeights.small,
+    width: controlSizes.small,
+    height: controlSizes.small,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
+    borderRadius: cornerRadii.pill,
   },
   quiet: { backgroundColor: 'transparent' },
   surface: { backgroundColor: colors.surface, boxShadow: shadows.card },

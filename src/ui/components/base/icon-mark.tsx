@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/ui/icons';
 import { useTheme } from '@/ui/theme';
-import { radii, tones, type Tone } from '@/ui/tokens';
+import { cornerRadii, tones, type Tone } from '@/ui/tokens';
 
 export const markSizes = { small: 32, medium: 40, large: 56 } as const;
 
@@ -30,7 +30,7 @@ export function IconMark({ icon, tone = 'accent', size = 'medium' }: IconMarkPro
 }
 
 const styles = StyleSheet.create({
-  mark: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  mark: { alignItems: 'center', justifyContent: 'center', borderRadius: cornerRadii.pill },
   small: { width: markSizes.small, height: markSizes.small },
   medium: { width: markSizes.medium, height: markSizes.medium },
   large: { width: markSizes.large, height: markSizes.large },

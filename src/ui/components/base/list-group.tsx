@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactElement, type ReactNode }
 import { View } from 'react-native';
 
 import { createStyles } from '@/ui/theme';
-import { radii } from '@/ui/tokens';
+import { cornerRadii } from '@/ui/tokens';
 
 import { Card } from './card';
 import { Divider } from './divider';
@@ -40,6 +40,6 @@ export function ListGroupItem({ index, count, children }: ListGroupItemProps): R
 
 const useStyles = createStyles(({ colors }) => ({
   item: { overflow: 'hidden', backgroundColor: colors.surface },
-  first: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
-  last: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
+  first: { borderTopLeftRadius: cornerRadii.lg, borderTopRightRadius: cornerRadii.lg },
+  last: { borderBottomLeftRadius: cornerRadii.lg, borderBottomRightRadius: cornerRadii.lg },
 }));

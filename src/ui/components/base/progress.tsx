@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { createStyles, useTheme } from '@/ui/theme';
-import { radii } from '@/ui/tokens';
+import { cornerRadii } from '@/ui/tokens';
 
 type ProgressProps = {
   /** A fraction from 0 to 1. Values outside the range are clamped. */
@@ -93,8 +93,12 @@ export function ProgressRing({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
-  fill: { borderRadius: radii.pill },
+  track: {
+    overflow: 'hidden',
+    borderRadius: cornerRadii.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+  fill: { borderRadius: cornerRadii.pill },
   ring: { transform: [{ rotate: '-90deg' }] },
   ringContent: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/ui/icons';
 import { createStyles } from '@/ui/theme';
-import { controlHeights, spacing } from '@/ui/tokens';
+import { controlSizes, spacing } from '@/ui/tokens';
 import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { AppText } from './app-text';
@@ -70,7 +70,7 @@ export const useRowStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: controlHeights.large,
+    minHeight: controlSizes.large,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },

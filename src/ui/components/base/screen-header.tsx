@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE_LIMIT, controlHeights, spacing } from '@/ui/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, controlSizes, spacing } from '@/ui/tokens';
 import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { AppText } from './app-text';
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.sm,
   },
-  largeHeader: { minHeight: controlHeights.small + spacing.xl, paddingTop: spacing.lg },
+  largeHeader: { minHeight: controlSizes.small + spacing.xl, paddingTop: spacing.lg },
   titles: { flex: 1 },
   subtitle: { width: '100%' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

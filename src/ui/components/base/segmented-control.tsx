@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { createStyles } from '@/ui/theme';
-import { COMPACT_FONT_SCALE_LIMIT, controlHeights, radii, spacing } from '@/ui/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, controlSizes, cornerRadii, spacing } from '@/ui/tokens';
 
 import { AppText } from './app-text';
 import { interactionStyles } from './interaction-styles';
@@ -64,16 +64,21 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    borderRadius: radii.xl,
+    borderRadius: cornerRadii.xl,
     backgroundColor: colors.surfaceMuted,
   },
   target: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: controlHeights.small,
-    minHeight: controlHeights.small,
+    minWidth: controlSizes.small,
+    minHeight: controlSizes.small,
     padding: spacing.xs,
   },
-  segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.lg },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderRadius: cornerRadii.lg,
+  },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.card },
 }));

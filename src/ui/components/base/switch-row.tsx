@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { createStyles } from '@/ui/theme';
-import { motion, radii } from '@/ui/tokens';
+import { motion, cornerRadii } from '@/ui/tokens';
 
 import { interactionStyles } from './interaction-styles';
 import { RowContent, useRowStyles, type RowContentProps } from './row-content';
@@ -59,14 +59,14 @@ const useStyles = createStyles(({ colors }) => ({
   track: {
     width: TRACK_WIDTH,
     padding: TRACK_PADDING,
-    borderRadius: radii.pill,
+    borderRadius: cornerRadii.pill,
     backgroundColor: colors.borderStrong,
   },
   checkedTrack: { backgroundColor: colors.accent },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
-    borderRadius: radii.pill,
+    borderRadius: cornerRadii.pill,
     backgroundColor: colors.switchThumb,
   },
   checkedThumb: { backgroundColor: colors.onAccent },

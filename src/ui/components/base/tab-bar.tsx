@@ -4,7 +4,7 @@ import { Platform, Pressable, View } from 'react-native';
 
 import { Icon } from '@/ui/icons';
 import { createStyles } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
+import { cornerRadii, spacing } from '@/ui/tokens';
 
 import { AppText } from './app-text';
 import { Divider } from './divider';
@@ -85,7 +85,7 @@ const useStyles = createStyles(({ colors }) => ({
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
+    borderRadius: cornerRadii.pill,
     backgroundColor: colors.surface,
   },
   selectedIndicator: { backgroundColor: colors.accentSoft },

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { LocalDate } from '@/models/time/local-date';
 import { AppText } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
-import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/ui/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, cornerRadii, spacing } from '@/ui/tokens';
 
 import { COLUMN_COUNT } from './grid-layout';
 
@@ -55,11 +55,11 @@ const useStyles = createStyles(({ colors }) => ({
     width: `${Math.floor(10_000 / COLUMN_COUNT) / 100}%`,
     alignItems: 'center',
     paddingTop: spacing.xs,
-    borderRadius: radii.sm,
+    borderRadius: cornerRadii.sm,
   },
   pressed: { backgroundColor: colors.surfaceMuted },
   number: { minWidth: 26, paddingVertical: 1 },
-  today: { overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.accent },
+  today: { overflow: 'hidden', borderRadius: cornerRadii.pill, backgroundColor: colors.accent },
   flip: {
     position: 'absolute',
     top: 11,

@@ -1,4 +1,4 @@
-import type { DoseStatus } from '@/models/doses/agenda';
+import type { AgendaStatus } from '@/models/doses/agenda';
 
 /** SVG path data for each way of painting. A whole lane is one path per layer. */
 export type LanePaths = Record<'tinted' | 'dotted' | 'solid' | 'outlined' | 'flip', string>;
@@ -6,7 +6,7 @@ export type LanePaths = Record<'tinted' | 'dotted' | 'solid' | 'outlined' | 'fli
 /** A rectangle whose `y` is its vertical center. */
 export type Box = { x: number; y: number; width: number; height: number };
 
-export type LaneSymbol = DoseStatus | 'on' | 'off' | 'flip';
+export type LaneSymbol = AgendaStatus | 'on' | 'off' | 'flip';
 
 function createPillPath({ x, y, width, height }: Box): string {
   const radius = Math.min(width, height) / 2;

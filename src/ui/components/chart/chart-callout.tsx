@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/ui/components/base';
-import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/ui/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, cornerRadii, spacing } from '@/ui/tokens';
 
 type ChartCalloutProps = {
   text: string;
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
-    borderRadius: radii.md,
+    borderRadius: cornerRadii.md,
     pointerEvents: 'none',
   },
 });

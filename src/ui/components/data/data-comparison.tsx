@@ -6,7 +6,7 @@ import { formatCount } from '@/models/text';
 import { formatDate, formatDateTime } from '@/models/time/format-date';
 import { AppText } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
+import { cornerRadii, spacing } from '@/ui/tokens';
 
 type DataComparisonProps = {
   /** `null` if the stored data cannot be read. */
@@ -66,7 +66,7 @@ const useStyles = createStyles(({ colors }) => ({
   panel: {
     gap: spacing.xxs,
     padding: spacing.md,
-    borderRadius: radii.md,
+    borderRadius: cornerRadii.md,
     backgroundColor: colors.surfaceMuted,
   },
 }));

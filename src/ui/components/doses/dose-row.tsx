@@ -2,11 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { formatQuantity } from '@/models/amounts/dose-unit';
-import type { AgendaDose, DoseStatus } from '@/models/doses/agenda';
+import type { AgendaDose, AgendaStatus } from '@/models/doses/agenda';
 import { formatLogTime } from '@/models/doses/format-dose';
 import { formatCyclePosition, getCyclePosition } from '@/models/protocol/cycle';
 import { joinDetails } from '@/models/text';
-import { formatRelativeDay, formatTime, formatTimeOfDay } from '@/models/time/format-date';
+import { formatRelativeDay, formatClockTime, formatTimeOfDay } from '@/models/time/format-date';
 import type { LocalDate } from '@/models/time/local-date';
 import { AppText, Badge, CompoundMark } from '@/ui/components/base';
 import { useRowStyles } from '@/ui/components/base/row-content';
@@ -26,7 +26,7 @@ type DoseRowProps = {
 
 const STATUS_ICON_SIZE = 28;
 
-const STATUS_MARKS: Record<DoseStatus, ReactElement> = {
+const STATUS_MARKS: Record<AgendaStatus, ReactElement> = {
   open: <Icon name="pending" size={STATUS_ICON_SIZE} color="borderStrong" />,
   logged: <Icon name="done" size={STATUS_ICON_SIZE} color="accent" />,
   skipped: <Badge label="Skipped" />,
@@ -39,7 +39,8 @@ function formatAmountAndTime({ dose, today, showDay }: DoseRowProps): string {
   const { compound, schedule, dueDate, log } = dose;
   const amount = formatQuantity(log?.amount ?? schedule.doseAmount, compound.doseUnit);
   if (log) {
-    const time = log.localDate === dueDate ? formatTime(log.takenAt) : formatLogTime(log, today);
+    const time =
+      log.localDate === dueDate ? formatClockTime(log.takenAt) : formatLogTime(log, today);
     return joinDetails(amount, `Logged ${time}`);
   }
   const time = formatTimeOfDay(schedule.timeOfDay);

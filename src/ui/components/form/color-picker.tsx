@@ -5,7 +5,7 @@ import { COMPOUND_COLORS, type CompoundColor } from '@/models/protocol/compound'
 import { interactionStyles } from '@/ui/components/base';
 import { Icon } from '@/ui/icons';
 import { useTheme } from '@/ui/theme';
-import { controlHeights, radii, spacing } from '@/ui/tokens';
+import { controlSizes, cornerRadii, spacing } from '@/ui/tokens';
 
 import { Field, type FieldProps } from './field';
 
@@ -62,12 +62,17 @@ const styles = StyleSheet.create({
   // Just under a fifth, so that pixel rounding cannot wrap the fifth cell.
   cell: { flexBasis: '19%', flexGrow: 1, alignItems: 'center' },
   ring: {
-    width: controlHeights.small,
-    height: controlHeights.small,
+    width: controlSizes.small,
+    height: controlSizes.small,
     padding: 3,
-    borderRadius: radii.pill,
+    borderRadius: cornerRadii.pill,
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  swatch: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: cornerRadii.pill,
+  },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
-import { controlHeights, radii, spacing } from '@/ui/tokens';
+import { controlSizes, cornerRadii, spacing } from '@/ui/tokens';
 
 type InputBoxProps = {
   isFocused?: boolean;
@@ -55,9 +55,9 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: controlHeights.medium,
+    minHeight: controlSizes.medium,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.md,
+    borderRadius: cornerRadii.md,
     borderCurve: 'continuous',
     borderWidth: 1,
     borderColor: colors.border,

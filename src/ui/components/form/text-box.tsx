@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { usePlatformControls } from '@/ui/platform-controls';
 import { createStyles, useTheme } from '@/ui/theme';
-import { controlHeights, spacing, typography } from '@/ui/tokens';
+import { controlSizes, spacing, typography } from '@/ui/tokens';
 
 import { SheetContext } from '../overlay/sheet-context';
 import { InputBox } from './input-box';
@@ -91,7 +91,7 @@ const useStyles = createStyles(({ colors }) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: controlHeights.small,
+    minHeight: controlSizes.small,
     paddingHorizontal: 0,
     paddingVertical: spacing.sm,
     color: colors.text,
@@ -103,7 +103,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   prominent: { fontFamily: typography.title.fontFamily, fontSize: typography.title.fontSize },
   multiline: {
-    minHeight: 2 * controlHeights.small,
+    minHeight: 2 * controlSizes.small,
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { formatWeekday } from '@/models/time/format-date';
 import { AppText, Button, interactionStyles, toggleValue } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
-import { COMPACT_FONT_SCALE_LIMIT, controlHeights, radii, spacing } from '@/ui/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, controlSizes, cornerRadii, spacing } from '@/ui/tokens';
 import { useWeekOverflow } from '@/ui/use-week-overflow';
 
 import { Field, type FieldProps } from './field';
@@ -91,17 +91,17 @@ const useStyles = createStyles(({ colors }) => ({
   inlineTarget: { flex: 1 },
   wrappedTarget: { width: '25%' },
   target: {
-    minHeight: controlHeights.small,
+    minHeight: controlSizes.small,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.xxs,
   },
   day: {
     width: '100%',
-    maxWidth: controlHeights.small,
-    maxHeight: controlHeights.small,
+    maxWidth: controlSizes.small,
+    maxHeight: controlSizes.small,
     aspectRatio: 1,
-    borderRadius: radii.pill,
+    borderRadius: cornerRadii.pill,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.surfaceMuted,

@@ -13,7 +13,7 @@ import type { LocalDate } from '@/models/time/local-date';
 import { AppText, Badge, Card, IconButton, IconMark, ProgressBar } from '@/ui/components/base';
 import { Icon, type IconName } from '@/ui/icons';
 import { createStyles } from '@/ui/theme';
-import { iconSizes, radii, spacing } from '@/ui/tokens';
+import { iconSizes, cornerRadii, spacing } from '@/ui/tokens';
 
 import { GOAL_ICONS } from './goal-icons';
 import { RecentWeeks } from './recent-weeks';
@@ -106,7 +106,7 @@ const useStyles = createStyles(({ colors }) => ({
     minWidth: '48%',
     gap: spacing.xxs,
     padding: spacing.md,
-    borderRadius: radii.md,
+    borderRadius: cornerRadii.md,
     backgroundColor: colors.background,
   },
   highlightedTile: { backgroundColor: colors.sand },

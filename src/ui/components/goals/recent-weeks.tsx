@@ -8,7 +8,7 @@ import { formatDateRange, formatDay } from '@/models/time/format-date';
 import type { LocalDate } from '@/models/time/local-date';
 import { AppText } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
-import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/ui/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, cornerRadii, spacing } from '@/ui/tokens';
 
 import { WEEK_MARK_SIZE, WeekMark } from './week-mark';
 
@@ -67,7 +67,7 @@ const useStyles = createStyles(({ colors }) => ({
     width: DOT_SIZE,
     height: DOT_SIZE,
     margin: (WEEK_MARK_SIZE - DOT_SIZE) / 2,
-    borderRadius: radii.pill,
+    borderRadius: cornerRadii.pill,
     backgroundColor: colors.border,
   },
 }));

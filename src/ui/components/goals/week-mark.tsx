@@ -5,7 +5,7 @@ import type { WeekStatus } from '@/models/goals/goal-week';
 import { ProgressRing } from '@/ui/components/base';
 import { Icon } from '@/ui/icons';
 import { createStyles } from '@/ui/theme';
-import { iconSizes, radii } from '@/ui/tokens';
+import { iconSizes, cornerRadii } from '@/ui/tokens';
 
 export const WEEK_MARK_SIZE = 28;
 
@@ -40,7 +40,7 @@ const useStyles = createStyles(({ colors }) => ({
     height: WEEK_MARK_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
+    borderRadius: cornerRadii.pill,
   },
   met: { backgroundColor: colors.accent },
   metWithMissedDay: {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Field } from '@/ui/components/form';
 import { useTheme } from '@/ui/theme';
-import { controlHeights, spacing } from '@/ui/tokens';
+import { controlSizes, spacing } from '@/ui/tokens';
 
 import { RatingOptions, type RatingOptionsProps } from './rating-options';
 
@@ -45,5 +45,5 @@ export function RatingField(props: RatingOptionsProps & { value: number }): Reac
 const styles = StyleSheet.create({
   // The thumb's centre stops one radius short of each end of the track.
   track: { marginHorizontal: -spacing.md },
-  slider: { height: controlHeights.small },
+  slider: { height: controlSizes.small },
 });

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { AppText, interactionStyles } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
-import { COMPACT_FONT_SCALE_LIMIT, controlHeights, radii, spacing } from '@/ui/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, controlSizes, cornerRadii, spacing } from '@/ui/tokens';
 
 export type RatingOptionsProps = {
   label: string;
@@ -62,9 +62,9 @@ const useStyles = createStyles(({ colors }) => ({
   option: {
     flex: 1,
     alignItems: 'center',
-    minHeight: controlHeights.large,
+    minHeight: controlSizes.large,
     paddingVertical: spacing.sm,
-    borderRadius: radii.md,
+    borderRadius: cornerRadii.md,
     backgroundColor: colors.surfaceMuted,
   },
   selected: { backgroundColor: colors.accent },

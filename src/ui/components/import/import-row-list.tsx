@@ -8,7 +8,7 @@ import type { ImportPlan, PlannedDose, PlannedWeight } from '@/models/import/typ
 import type { UnitSystem } from '@/models/settings/settings';
 import { getSiteLabel } from '@/models/sites/site';
 import { joinDetails } from '@/models/text';
-import { formatDate, formatTime } from '@/models/time/format-date';
+import { formatDate, formatClockTime } from '@/models/time/format-date';
 import {
   AppText,
   listContentStyle,
@@ -36,7 +36,7 @@ function PreviewListRow({ row, units }: { row: PreviewRow; units: UnitSystem }):
     );
   }
   const { localDate, takenAt, siteId, amount } = row.log;
-  const timeText = joinDetails(formatDate(localDate), formatTime(takenAt));
+  const timeText = joinDetails(formatDate(localDate), formatClockTime(takenAt));
   return (
     <ListRow
       title={row.compound.name}

@@ -6,7 +6,7 @@ import type { CompoundLevels } from '@/models/levels/compound-levels';
 import type { LevelReading } from '@/models/levels/level-reading';
 import { formatDuration } from '@/models/time/format-duration';
 import { AppText, Card, Divider, interactionStyles } from '@/ui/components/base';
-import { controlHeights, spacing } from '@/ui/tokens';
+import { controlSizes, spacing } from '@/ui/tokens';
 
 import { LevelChart } from './level-chart';
 import { LevelFigure } from './level-figure';
@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginBottom: -spacing.xs,
   },
-  titles: { justifyContent: 'flex-end', gap: spacing.xs, minHeight: controlHeights.small },
+  titles: { justifyContent: 'flex-end', gap: spacing.xs, minHeight: controlSizes.small },
 });

@@ -6,7 +6,7 @@ import type { LibraryEntry } from '@/models/library/library-entry';
 import { searchLibrary } from '@/models/library/library-search';
 import { AppText, Divider, ListRow } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
+import { cornerRadii, spacing } from '@/ui/tokens';
 
 import { LibraryRow } from './library-row';
 
@@ -52,6 +52,6 @@ export function LibrarySuggestions({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  list: { overflow: 'hidden', borderRadius: radii.md, backgroundColor: colors.background },
+  list: { overflow: 'hidden', borderRadius: cornerRadii.md, backgroundColor: colors.background },
   title: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

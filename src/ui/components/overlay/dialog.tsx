@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Button, type ButtonAction, type ButtonVariant } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
+import { cornerRadii, spacing } from '@/ui/tokens';
 import { useIsLargeText } from '@/ui/use-is-large-text';
 
 export type DialogAction = ButtonAction & { variant?: ButtonVariant };
@@ -86,7 +86,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     marginVertical: spacing.xl,
     paddingTop: spacing.xl,
     paddingBottom: spacing.page,
-    borderRadius: radii.xl,
+    borderRadius: cornerRadii.xl,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, IconButton } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
-import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/ui/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, cornerRadii, spacing } from '@/ui/tokens';
 import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { SheetContext, SheetScrollContext } from './sheet-context';
@@ -132,7 +132,7 @@ const useStyles = createStyles(({ colors }) => ({
     width: 36,
     height: spacing.xs,
     marginTop: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: cornerRadii.pill,
     backgroundColor: colors.border,
   },
   header: {

@@ -18,7 +18,7 @@ import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/ui/theme';
-import { motion, radii, spacing } from '@/ui/tokens';
+import { motion, cornerRadii, spacing } from '@/ui/tokens';
 
 import { SheetBackdrop } from './sheet-backdrop';
 import { SheetOpenListenerContext } from './sheet-context';
@@ -156,8 +156,8 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
-    borderTopLeftRadius: radii.xl,
-    borderTopRightRadius: radii.xl,
+    borderTopLeftRadius: cornerRadii.xl,
+    borderTopRightRadius: cornerRadii.xl,
     backgroundColor: colors.background,
     boxShadow: `0 -1px 0 ${colors.divider}`,
     pointerEvents: 'none',

@@ -11,7 +11,7 @@ import {
   type ButtonAction,
 } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
-import { controlHeights, motion, radii, spacing } from '@/ui/tokens';
+import { controlSizes, motion, cornerRadii, spacing } from '@/ui/tokens';
 
 type ToastProps = { message: string; action?: Pick<ButtonAction, 'label' | 'onPress'> };
 
@@ -51,8 +51,8 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: controlHeights.medium,
-    borderRadius: radii.md,
+    minHeight: controlSizes.medium,
+    borderRadius: cornerRadii.md,
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
   },

@@ -15,7 +15,7 @@ import { joinDetails } from '@/models/text';
 import type { LocalDate } from '@/models/time/local-date';
 import { AppText, Badge, IconButton } from '@/ui/components/base';
 import { createStyles, useTheme } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
+import { cornerRadii, spacing } from '@/ui/tokens';
 
 type TimelineStepRowProps = {
   step: TimelineStep;
@@ -87,9 +87,9 @@ const DOT_SIZE = 12;
 const useStyles = createStyles(({ colors }) => ({
   step: { flexDirection: 'row', gap: spacing.md },
   rail: { alignItems: 'center', gap: spacing.xs, paddingTop: DOT_SIZE / 2 },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.pill, borderWidth: 2 },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: cornerRadii.pill, borderWidth: 2 },
   pastDot: { borderColor: colors.border, backgroundColor: colors.border },
-  line: { flex: 1, width: 2, borderRadius: radii.pill, backgroundColor: colors.divider },
+  line: { flex: 1, width: 2, borderRadius: cornerRadii.pill, backgroundColor: colors.divider },
   texts: { flex: 1, gap: spacing.xxs },
   spaced: { paddingBottom: spacing.lg },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },

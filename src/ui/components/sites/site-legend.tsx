@@ -5,7 +5,7 @@ import { SHADE_LABELS } from '@/models/sites/format-site';
 import type { SiteShade } from '@/models/sites/site-rotation';
 import { AppText } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
+import { cornerRadii, spacing } from '@/ui/tokens';
 
 import { Swatch } from './site-marker';
 
@@ -54,7 +54,7 @@ const useStyles = createStyles(({ siteColors }) => ({
     width: SWATCH_SIZE,
     height: SWATCH_SIZE,
     borderWidth: 2,
-    borderRadius: radii.pill,
+    borderRadius: cornerRadii.pill,
     borderColor: siteColors.suggestion,
   },
 }));

@@ -5,7 +5,7 @@ import { formatMarkerText } from '@/models/sites/format-site';
 import type { SiteStatus } from '@/models/sites/site-status';
 import { AppText, markSizes } from '@/ui/components/base';
 import { useTheme } from '@/ui/theme';
-import { radii, type SiteColors } from '@/ui/tokens';
+import { cornerRadii, type SiteColors } from '@/ui/tokens';
 
 type MarkerVariant = keyof SiteColors['markers'];
 
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
-    borderRadius: radii.pill,
+    borderRadius: cornerRadii.pill,
   },
   dashed: { borderStyle: 'dashed' },
 });

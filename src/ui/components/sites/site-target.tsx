@@ -6,7 +6,7 @@ import type { SiteStatus } from '@/models/sites/site-status';
 import type { LocalDate } from '@/models/time/local-date';
 import { Icon } from '@/ui/icons';
 import { createStyles } from '@/ui/theme';
-import { iconSizes, radii } from '@/ui/tokens';
+import { iconSizes, cornerRadii } from '@/ui/tokens';
 
 import { getSiteGeometry, TARGET_SIZE, type ViewBox } from './site-geometry';
 import { MarkerText } from './site-marker';
@@ -64,14 +64,14 @@ export function SiteTarget({
 
 const useStyles = createStyles(({ colors, siteColors }) => ({
   target: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  pressed: { borderRadius: radii.md, backgroundColor: siteColors.pressed },
+  pressed: { borderRadius: cornerRadii.md, backgroundColor: siteColors.pressed },
   checkMark: {
     width: iconSizes.large,
     height: iconSizes.large,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,
-    borderRadius: radii.pill,
+    borderRadius: cornerRadii.pill,
     borderColor: colors.onAccent,
     backgroundColor: colors.accent,
   },

@@ -5,7 +5,7 @@ import { Path } from 'react-native-svg';
 import type { SiteStatus } from '@/models/sites/site-status';
 import { markSizes } from '@/ui/components/base';
 import { createStyles, useTheme } from '@/ui/theme';
-import { radii } from '@/ui/tokens';
+import { cornerRadii } from '@/ui/tokens';
 
 import { FigureCanvas } from './figure-canvas';
 import { getSiteGeometry, VIEW_BOXES } from './site-geometry';
@@ -42,5 +42,5 @@ export function SiteThumbnail({ site }: { site: SiteStatus }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  frame: { overflow: 'hidden', borderRadius: radii.md, backgroundColor: colors.accentSoft },
+  frame: { overflow: 'hidden', borderRadius: cornerRadii.md, backgroundColor: colors.accentSoft },
 }));

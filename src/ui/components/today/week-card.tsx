@@ -7,7 +7,7 @@ import { getWeekday, type LocalDate } from '@/models/time/local-date';
 import type { TodayView } from '@/models/today/today-view';
 import { AppText, Badge, Card, interactionStyles, ProgressRing } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
-import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/ui/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, cornerRadii, spacing } from '@/ui/tokens';
 import { useWeekOverflow } from '@/ui/use-week-overflow';
 
 type DayButtonProps = { day: DayProgress; isToday: boolean; onPress: (date: LocalDate) => void };
@@ -97,7 +97,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
-    borderRadius: radii.md,
+    borderRadius: cornerRadii.md,
   },
   today: { backgroundColor: colors.accentSoft },
 }));

@@ -22,7 +22,7 @@ import type { FrequencyRule } from '@/models/protocol/frequency';
 import { findOpenPause } from '@/models/protocol/pause';
 import type { Protocol } from '@/models/protocol/protocol';
 import { assignSchedule, deleteRoutine, saveRoutine } from '@/models/protocol/routine-changes';
-import { scheduleSchema } from '@/models/protocol/schedule';
+import { scheduleRowSchema } from '@/models/protocol/schedule';
 import { changeSchedule, setScheduleEnd } from '@/models/protocol/schedule-changes';
 import type { ScheduleChanges } from '@/models/protocol/schedule-details';
 import { getSeries } from '@/models/protocol/series';
@@ -215,6 +215,6 @@ it('leaves no overlap or gap between the rows of a series', () => {
 
 it('produces only rows that can be stored', () => {
   assertAllTransitions((_before, { schedules }) => {
-    expect(scheduleSchema.array().parse(schedules)).toEqual(schedules);
+    expect(scheduleRowSchema.array().parse(schedules)).toEqual(schedules);
   });
 });

@@ -3,7 +3,7 @@ import {
   formatLongDay,
   formatMonthDay,
   formatRelativeDay,
-  formatTime,
+  formatClockTime,
   formatTimeOfDay,
   formatWeekday,
 } from '@/models/time/format-date';
@@ -52,6 +52,6 @@ describe('west of UTC', () => {
   });
 
   test('a time of day matches an instant at that local time', () => {
-    expect(formatTimeOfDay('08:30')).toBe(formatTime('2026-07-01T15:30:00Z'));
+    expect(formatTimeOfDay('08:30')).toBe(formatClockTime('2026-07-01T15:30:00Z'));
   });
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { returnToCompound } from '@/hooks/compound-routes';
-import { useHasRecordedAmounts } from '@/hooks/use-compound-queries';
+import { returnToCompound } from '@/hooks/compounds/compound-routes';
+import { useHasRecordedAmounts } from '@/hooks/compounds/use-compound-queries';
 import { useProtocol } from '@/hooks/use-protocol';
-import { useScreenForm } from '@/hooks/use-screen-form';
-import { useStoreMutation } from '@/hooks/use-store-mutation';
+import { useScreenForm } from '@/hooks/forms/use-screen-form';
+import { useStoreMutation } from '@/hooks/store/use-store-mutation';
 import { DOSE_UNITS, listConvertibleUnits } from '@/models/amounts/dose-unit';
 import {
   createCompoundEditSchema,
@@ -15,8 +15,8 @@ import {
 import { formatUnitHint } from '@/models/compounds/format-compound';
 import { getLibraryLinkValues } from '@/models/library/library-prefill';
 import type { Compound } from '@/models/protocol/compound';
-import { CompoundBoundary } from '@/providers/compound-boundary';
-import { editCompound } from '@/storage/compound-repository';
+import { CompoundBoundary } from '@/providers/compounds/compound-boundary';
+import { editCompound } from '@/storage/protocol/compound-repository';
 import { CompoundColorCard, CompoundUnitFields } from '@/ui/components/compounds/compound-fields';
 import { CompoundNameFields } from '@/ui/components/compounds/compound-name-fields';
 import { DoseReplacementSection } from '@/ui/components/compounds/dose-replacement-section';

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
-import { returnToCompound } from '@/hooks/compound-routes';
-import { useCompoundLogs } from '@/hooks/use-compound-queries';
-import { useDoseSheet } from '@/hooks/use-dose-sheet';
+import { returnToCompound } from '@/hooks/compounds/compound-routes';
+import { useCompoundLogs } from '@/hooks/compounds/use-compound-queries';
+import { useDoseSheet } from '@/hooks/doses/use-dose-sheet';
 import type { Compound } from '@/models/protocol/compound';
 import { formatCount, joinDetails } from '@/models/text';
-import { CompoundBoundary } from '@/providers/compound-boundary';
-import { LOG_PAGE_SIZE, LogHistoryList } from '@/providers/log-history-list';
+import { CompoundBoundary } from '@/providers/compounds/compound-boundary';
+import { LOG_PAGE_SIZE, LogHistoryList } from '@/providers/doses/log-history-list';
 import { EmptyState, Screen } from '@/ui/components/base';
 
 function HistoryPage({ compound: { id, name } }: { compound: Compound }): ReactElement {

@@ -1,23 +1,23 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getCompoundRoute } from '@/hooks/compound-routes';
-import { openLibraryEntry } from '@/hooks/library-routes';
+import { getCompoundRoute } from '@/hooks/compounds/compound-routes';
+import { openLibraryEntry } from '@/hooks/compounds/library-routes';
 import { navigateBack } from '@/hooks/navigation';
-import { useCompoundActions } from '@/hooks/use-compound-actions';
-import { useCompoundView } from '@/hooks/use-compound-queries';
-import { useDoseSheet } from '@/hooks/use-dose-sheet';
+import { useCompoundActions } from '@/hooks/compounds/use-compound-actions';
+import { useCompoundView } from '@/hooks/compounds/use-compound-queries';
+import { useDoseSheet } from '@/hooks/doses/use-dose-sheet';
 import { useProtocol } from '@/hooks/use-protocol';
-import { useScheduleActions } from '@/hooks/use-schedule-actions';
+import { useScheduleActions } from '@/hooks/compounds/use-schedule-actions';
 import { useToday } from '@/hooks/use-today';
-import { useVialActions } from '@/hooks/use-vial-actions';
+import { useVialActions } from '@/hooks/compounds/use-vial-actions';
 import type { CompoundView } from '@/models/compounds/compound-view';
 import { buildTimelines } from '@/models/compounds/schedule-timeline';
 import { findLibraryEntry } from '@/models/library/library';
 import type { Compound } from '@/models/protocol/compound';
 import { getCompoundStatus } from '@/models/protocol/compound-status';
-import { CompoundBoundary } from '@/providers/compound-boundary';
-import { CompoundLevelPreview } from '@/providers/compound-level-preview';
+import { CompoundBoundary } from '@/providers/compounds/compound-boundary';
+import { CompoundLevelPreview } from '@/providers/compounds/compound-level-preview';
 import { QueryBoundary } from '@/providers/query-boundary';
 import {
   AppText,

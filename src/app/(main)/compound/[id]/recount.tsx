@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { returnToCompound } from '@/hooks/compound-routes';
-import { useScreenForm } from '@/hooks/use-screen-form';
-import { useStoreMutation } from '@/hooks/use-store-mutation';
+import { returnToCompound } from '@/hooks/compounds/compound-routes';
+import { useScreenForm } from '@/hooks/forms/use-screen-form';
+import { useStoreMutation } from '@/hooks/store/use-store-mutation';
 import { formatQuantity } from '@/models/amounts/dose-unit';
 import { createTypedAmount } from '@/models/amounts/typed-amount';
 import type { Compound } from '@/models/protocol/compound';
 import { recountVial, type Vial } from '@/models/vials/vial';
 import { createRecountFormSchema } from '@/models/vials/vial-form';
-import { VialBoundary } from '@/providers/vial-boundary';
-import { updateVial } from '@/storage/vial-repository';
+import { VialBoundary } from '@/providers/compounds/vial-boundary';
+import { updateVial } from '@/storage/protocol/vial-repository';
 import { AppText } from '@/ui/components/base';
 import { bindField, FormCard, FormScreen, TypedAmountField } from '@/ui/components/form';
 

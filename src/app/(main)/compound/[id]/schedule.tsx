@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { returnToCompound } from '@/hooks/compound-routes';
+import { returnToCompound } from '@/hooks/compounds/compound-routes';
 import { useProtocol } from '@/hooks/use-protocol';
-import { useScheduleMutation } from '@/hooks/use-schedule-mutation';
-import { useScreenForm } from '@/hooks/use-screen-form';
+import { useScheduleMutation } from '@/hooks/compounds/use-schedule-mutation';
+import { useScreenForm } from '@/hooks/forms/use-screen-form';
 import { useToday } from '@/hooks/use-today';
 import {
   applyScheduleEdit,
@@ -19,7 +19,7 @@ import { createScheduleFormSchema, getScheduleValues } from '@/models/compounds/
 import type { Compound } from '@/models/protocol/compound';
 import { addSchedule } from '@/models/protocol/schedule-changes';
 import { findRowFrom, getSeries } from '@/models/protocol/series';
-import { CompoundBoundary, MissingRecordScreen } from '@/providers/compound-boundary';
+import { CompoundBoundary, MissingRecordScreen } from '@/providers/compounds/compound-boundary';
 import { FormCard, FormScreen } from '@/ui/components/form';
 import { ScheduleChangeFields } from '@/ui/components/schedules/schedule-change-fields';
 import { ScheduleFields } from '@/ui/components/schedules/schedule-fields';

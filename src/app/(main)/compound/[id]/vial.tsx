@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { returnToCompound } from '@/hooks/compound-routes';
-import { useLatestVials } from '@/hooks/use-compound-queries';
-import { useScreenForm } from '@/hooks/use-screen-form';
-import { useStoreMutation } from '@/hooks/use-store-mutation';
+import { returnToCompound } from '@/hooks/compounds/compound-routes';
+import { useLatestVials } from '@/hooks/compounds/use-compound-queries';
+import { useScreenForm } from '@/hooks/forms/use-screen-form';
+import { useStoreMutation } from '@/hooks/store/use-store-mutation';
 import { useToday } from '@/hooks/use-today';
 import type { Compound } from '@/models/protocol/compound';
 import { capitalizeText } from '@/models/text';
@@ -16,10 +16,10 @@ import {
   getStoredVialValues,
   type VialFormValues,
 } from '@/models/vials/vial-form';
-import { CompoundBoundary } from '@/providers/compound-boundary';
+import { CompoundBoundary } from '@/providers/compounds/compound-boundary';
 import { FormQueryBoundary } from '@/providers/form-query-boundary';
-import { VialBoundary } from '@/providers/vial-boundary';
-import { addVial, updateVial } from '@/storage/vial-repository';
+import { VialBoundary } from '@/providers/compounds/vial-boundary';
+import { addVial, updateVial } from '@/storage/protocol/vial-repository';
 import { bindField, ChipField, FormCard, FormScreen } from '@/ui/components/form';
 import { VialFields } from '@/ui/components/vials/vial-fields';
 

@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useDiscardGuard } from '@/hooks/forms/use-discard-guard';
 import {
   useCommitImport,
   useImportPlan,
   useOpenImportFile,
   type ImportFile,
-} from '@/hooks/use-import';
+} from '@/hooks/data/use-import';
 import {
   collectImportRecords,
   findImportBlocker,

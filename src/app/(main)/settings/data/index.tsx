@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
-import { useDeleteAllData } from '@/hooks/use-delete-all-data';
+import { useDeleteAllData } from '@/hooks/data/use-delete-all-data';
 import {
   EXPORT_FAILURE_MESSAGE,
   useDataSummary,
   useExportCsv,
   useExportStatus,
-} from '@/hooks/use-exports';
-import { useExportSnapshot, useRestoreFromFile } from '@/hooks/use-snapshot-file';
-import { UndoReplacementBanner } from '@/providers/undo-replacement-banner';
+} from '@/hooks/data/use-exports';
+import { useExportSnapshot, useRestoreFromFile } from '@/hooks/data/use-snapshot-file';
+import { UndoReplacementBanner } from '@/providers/data/undo-replacement-banner';
 import { ListGroup, ListRow, Screen, Section } from '@/ui/components/base';
 import { DataSummaryCard } from '@/ui/components/data/data-summary-card';
 import { hasTaskStatus, TaskStatus } from '@/ui/components/data/task-status';

@@ -1,7 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
-import { EXPORT_FAILURE_MESSAGE, useExportReport, useFirstEntryDate } from '@/hooks/use-exports';
+import {
+  EXPORT_FAILURE_MESSAGE,
+  useExportReport,
+  useFirstEntryDate,
+} from '@/hooks/data/use-exports';
 import { useToday } from '@/hooks/use-today';
 import {
   findRangeError,

@@ -1,0 +1,58 @@
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+
+import { useDialog } from '@/hooks/use-dialog';
+import { DISCARD_CONFIRMATION } from '@/hooks/forms/use-discard-guard';
+import { useDoseForm } from '@/hooks/doses/use-dose-form';
+import { DoseSheetContext, type DoseSheetApi } from '@/hooks/doses/use-dose-sheet';
+import { useDoseSheetActions } from '@/hooks/doses/use-dose-sheet-actions';
+import { useStoreSheet } from '@/hooks/store/use-store-sheet';
+import { useToday } from '@/hooks/use-today';
+import type { DoseSheetData } from '@/models/doses/dose-sheet';
+import { readDoseSheetData } from '@/storage/doses/dose-sheet-repository';
+import { DoseSheet } from '@/ui/components/doses/dose-sheet';
+
+type ConnectedDoseSheetProps = { data: DoseSheetData; isOpen: boolean; onClose: () => void };
+
+function ConnectedDoseSheet({ data, isOpen, onClose }: ConnectedDoseSheetProps): ReactElement {
+  const today = useToday();
+  const { requestConfirmation } = useDialog();
+  const { saveDose, secondaryAction, errorMessage } = useDoseSheetActions(data, onClose);
+  const { hasTypedText, submitForm, ...form } = useDoseForm(data, saveDose);
+
+  async function requestClose(): Promise<void> {
+    const canClose = !hasTypedText || (await requestConfirmation(DISCARD_CONFIRMATION));
+    if (canClose) onClose();
+  }
+
+  return (
+    <DoseSheet
+      isOpen={isOpen}
+      data={data}
+      form={form}
+      today={today}
+      errorMessage={errorMessage}
+      secondaryAction={secondaryAction}
+      onSubmit={submitForm}
+      onClose={requestClose}
+    />
+  );
+}
+
+export function DoseSheetProvider({ children }: PropsWithChildren): ReactElement {
+  const { sheet, openSheet, closeSheet } = useStoreSheet(readDoseSheetData);
+  const api = useMemo<DoseSheetApi>(() => ({ openDoseSheet: openSheet }), [openSheet]);
+
+  return (
+    <DoseSheetContext value={api}>
+      {children}
+      {sheet && (
+        <ConnectedDoseSheet
+          key={sheet.openCount}
+          data={sheet.data}
+          isOpen={sheet.isOpen}
+          onClose={closeSheet}
+        />
+      )}
+    </DoseSheetContext>
+  );
+}

@@ -1,0 +1,90 @@
+import { useRef, type ReactElement } from 'react';
+
+import { useDialog } from '@/hooks/use-dialog';
+import { DISCARD_CONFIRMATION } from '@/hooks/forms/use-discard-guard';
+import {
+  useAddHealthEntry,
+  useDeleteHealthEntry,
+  useEditHealthEntry,
+} from '@/hooks/health/use-health-actions';
+import { useRecentHealthTexts } from '@/hooks/health/use-health-queries';
+import { useSchemaForm } from '@/hooks/forms/use-schema-form';
+import { useSettings } from '@/hooks/use-settings';
+import { useToday } from '@/hooks/use-today';
+import type { HealthEntry, HealthKind } from '@/models/health/health-entry';
+import {
+  createHealthFormSchema,
+  createHealthFormValues,
+  type HealthDetails,
+} from '@/models/health/health-form';
+import { formatLongDay } from '@/models/time/format-date';
+import type { LocalDate } from '@/models/time/local-date';
+import { HealthEntrySheet } from '@/ui/components/health/health-entry-sheet';
+
+type HealthEntryEditorProps = {
+  date: LocalDate;
+  kind: HealthKind;
+  /** The entry to edit, or `null` to add one. */
+  entry: HealthEntry | null;
+  isOpen: boolean;
+  onClose: () => void;
+};
+
+/** Holds the draft of one entry. Give it a new `key` for each opening. */
+export function HealthEntryEditor({
+  date,
+  kind,
+  entry,
+  isOpen,
+  onClose,
+}: HealthEntryEditorProps): ReactElement {
+  const today = useToday();
+  const { units } = useSettings();
+  const { requestConfirmation } = useDialog();
+  const recentTexts = useRecentHealthTexts(kind);
+  const addMutation = useAddHealthEntry('caller');
+  const editMutation = useEditHealthEntry();
+  const deleteMutation = useDeleteHealthEntry();
+  const subject = { kind, entry, units };
+  const form = useSchemaForm({
+    initialValues: createHealthFormValues(subject),
+    schema: (values) => createHealthFormSchema(subject, values),
+    onSubmit: saveEntry,
+  });
+  // The buttons stay pressable during the closing animation.
+  const isFinishedRef = useRef(false);
+
+  function finishEditing(): void {
+    isFinishedRef.current = true;
+    onClose();
+  }
+
+  async function saveEntry(details: HealthDetails): Promise<void> {
+    if (isFinishedRef.current) return;
+    if (entry) await editMutation.mutateAsync({ ...entry, ...details });
+    else await addMutation.mutateAsync({ date, kind, ...details });
+    finishEditing();
+  }
+
+  function deleteEntry(): void {
+    if (!entry || isFinishedRef.current || deleteMutation.isPending) return;
+    deleteMutation.mutate(entry, { onSuccess: finishEditing });
+  }
+
+  async function requestClose(): Promise<void> {
+    if (!form.hasChanges || (await requestConfirmation(DISCARD_CONFIRMATION))) finishEditing();
+  }
+
+  return (
+    <HealthEntrySheet
+      isOpen={isOpen}
+      subtitle={formatLongDay(date, today)}
+      kind={kind}
+      units={units}
+      form={form}
+      recentTexts={recentTexts}
+      onDelete={entry ? deleteEntry : undefined}
+      onClose={requestClose}
+    />
+  );
+}
