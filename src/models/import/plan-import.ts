@@ -10,6 +10,7 @@ import { checkTotalSize, countJsonBytes, MAX_COMPOUND_COUNT } from './limits';
 import { groupRowsByName, matchGroups, planDoses } from './plan-doses';
 import { readRows } from './read-rows';
 import { resolveDates } from './resolve-dates';
+import { listSplitNumberQuestions } from './split-numbers';
 import type { ImportOptions, ImportPlan, ImportTable } from './types';
 import { planWeights } from './weights';
 
@@ -65,7 +66,11 @@ export function* planImport(
   if (amountCheck.columnError) return { ...EMPTY_PLAN, ...amountCheck };
 
   const dates = yield* scaleProgress(resolveDates(table, options, context.today), 0, 0.1);
-  const fileQuestions = [...amountCheck.questions, ...dates.questions];
+  const fileQuestions = [
+    ...listSplitNumberQuestions(table, options),
+    ...amountCheck.questions,
+    ...dates.questions,
+  ];
   const pendingPlan = { ...EMPTY_PLAN, questions: fileQuestions };
   if (hasOpenQuestions(pendingPlan)) return pendingPlan;
 

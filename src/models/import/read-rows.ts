@@ -11,6 +11,7 @@ import {
 import { catchRowError, RowError, type SkippedRow } from './row-error';
 import type { RowContext } from './row-time';
 import { IMPORT_FIELDS, SPREADSHEET_SOURCE } from './sources';
+import { checkNoSplitNumber, createExtraCellCheck } from './split-numbers';
 import type {
   ColumnMapping,
   DoseRow,
@@ -62,19 +63,19 @@ function splitSharedCells(cells: string[], columns: ColumnMapping): string[][] {
 
 /** Reads every row into doses, a weight, or the reason why it is skipped. */
 export function* readRows(
-  { source, headers, rows }: ImportTable,
-  { columns, compoundName }: ImportOptions,
+  table: ImportTable,
+  options: ImportOptions,
   datesByLine: RowContext['datesByLine'],
   { now, today }: ClockReading,
 ): Task<FileRows> {
+  const { source, headers, rows } = table;
+  const { columns, compoundName } = options;
   const doseRows: DoseRow[] = [];
   const weightRows: WeightRow[] = [];
   const skippedRows: SkippedRow[] = [];
   const headerQualifiers = headers.map((header) => parseHeader(header).qualifier);
   const context = { now, today, datesByLine, qualifiers: getRowValues(headerQualifiers, columns) };
-  // Some exporters end every data row, but not the header, with a delimiter.
-  const minimumCellCount = rows.reduce((count, row) => Math.min(count, row.cells.length), Infinity);
-  const expectedCellCount = Math.max(headers.length, minimumCellCount);
+  const hasExtraCells = createExtraCellCheck(table);
 
   function readDose(line: number, values: RowValues): void {
     if (columns.status !== undefined) checkTaken(values.status);
@@ -85,11 +86,12 @@ export function* readRows(
   }
 
   function readRow({ line, cells }: TableRow): void {
-    if (cells.length > expectedCellCount || cells.slice(headers.length).join('').trim() !== '') {
+    if (hasExtraCells(cells)) {
       throw new RowError(
         'It has more cells than there are columns. A comma may have split a value.',
       );
     }
+    checkNoSplitNumber(cells, options);
     const values = getRowValues(cells, columns);
     if (values.weight !== '') {
       catchRowError(line, skippedRows, () => weightRows.push(readWeightRow(line, values, context)));

@@ -130,5 +130,5 @@ export function readTable(bytes: Uint8Array): ImportTable {
   }
   checkRowCount(rows.length);
   if (rows.length === 0) throw new UserFacingError('This file has column names but no rows.');
-  return { source, headers, rows };
+  return { source, delimiter, headers, rows };
 }

@@ -12,7 +12,12 @@ import type { ImportField, ImportSource } from './sources';
 /** `line` is the 1-based line of the file on which the row starts. */
 export type TableRow = { line: number; cells: string[] };
 
-export type ImportTable = { source: ImportSource; headers: string[]; rows: TableRow[] };
+export type ImportTable = {
+  source: ImportSource;
+  delimiter: string;
+  headers: string[];
+  rows: TableRow[];
+};
 
 /** The column index of each assigned field. */
 export type ColumnMapping = Partial<Record<ImportField, number>>;

@@ -30,7 +30,7 @@ function QuestionField({ question, value, onChange }: QuestionFieldProps): React
     );
   }
   return (
-    <Field label={label}>
+    <Field label={label} hint={hint}>
       <ChipGroup label={label} options={options} value={value} onChange={onChange} />
     </Field>
   );
