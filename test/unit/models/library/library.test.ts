@@ -90,6 +90,14 @@ describe('search', () => {
     expect(searchNames(query)[0]).toBe(expected);
   });
 
+  test.each(['fish oil', 'omega 3', 'Omega-3'])('for "%s" finds both fatty acids', (query) => {
+    expect(searchNames(query)).toEqual(['DHA', 'EPA']);
+  });
+
+  test.each(['ozempic', 'wegovy'])('for "%s" offers the injection and the tablet', (query) => {
+    expect(searchNames(query)).toEqual(['Semaglutide', 'Semaglutide (oral)']);
+  });
+
   test('marks the similar name of another compound as approximate', () => {
     expect(searchLibrary('Melanotan II').isApproximate).toBe(true);
   });
@@ -139,6 +147,17 @@ describe('prefill', () => {
         vial: null,
       });
     }
+  });
+
+  test.each([
+    ['Ozempic', 'injection', 'mg'],
+    ['Rybelsus', 'oral', 'mg'],
+    ['hCG', 'injection', 'IU'],
+    ['Ovidrel', 'injection', 'mcg'],
+  ])('gives %s the route %s and the unit %s', (query, route, doseUnit) => {
+    const { entry } = searchLibrary(query).hits[0]!;
+
+    expect(prefillFromLibrary(blankValues, entry)).toMatchObject({ route, doseUnit });
   });
 
   test('keeps the unit in which a dose was already typed', () => {

@@ -1,0 +1,14 @@
+import { planCsv } from '../../support/import-csv';
+
+async function planCompound(name: string) {
+  const { compounds } = await planCsv(`Date,Compound,Dose\n2026-11-25,${name},7 mg`);
+  return compounds[0]?.compound;
+}
+
+test('a brand without a stated route takes the route of its own form', async () => {
+  expect(await planCompound('Rybelsus')).toMatchObject({ name: 'Rybelsus', route: 'oral' });
+});
+
+test('a mixture does not take the half-life of one ingredient', async () => {
+  expect(await planCompound('Fish oil')).toMatchObject({ libraryRef: null, halfLifeHours: null });
+});
