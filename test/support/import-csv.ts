@@ -13,6 +13,7 @@ import { makeContext } from './builders';
 
 const EMPTY_BASELINE: ImportBaseline = {
   compounds: [],
+  vials: [],
   doseLogs: [],
   healthEntries: [],
   byteCount: 0,

@@ -12,7 +12,7 @@ const OPTIONS = [
 const COLUMN_ERROR = 'Choose the column with the amounts.';
 
 /**
- * Checks a spreadsheet that has unassigned numbers and no amount column. In it, the quantity of
+ * Checks a spreadsheet that has unread numbers and no amount column. In it, the quantity of
  * "Tirzepatide 10 mg" may be the size of the vial.
  */
 export function checkAmountInName(
@@ -20,14 +20,14 @@ export function checkAmountInName(
   { columns, answers }: ImportOptions,
 ): Pick<ImportPlan, 'columnError' | 'questions'> {
   const { source, headers } = table;
-  const isUnassignedNumberColumn = (index: number): boolean =>
-    findColumnField(columns, index) === null &&
+  const isUnreadNumberColumn = (index: number): boolean =>
+    (findColumnField(columns, index) === null || index === columns.concentration) &&
     listSampleValues(table, index).some((value) => /^\.?\d/.test(value));
   if (
     source !== SPREADSHEET_SOURCE ||
     columns.amount !== undefined ||
     columns.compound === undefined ||
-    !headers.some((_, index) => isUnassignedNumberColumn(index))
+    !headers.some((_, index) => isUnreadNumberColumn(index))
   ) {
     return { columnError: null, questions: [] };
   }

@@ -6,15 +6,19 @@ import {
 } from '../amounts/amount';
 import { DOSE_UNITS, formatQuantity, type DoseUnit } from '../amounts/dose-unit';
 import { parseNumber } from '../amounts/parse-number';
+import { formatDate } from '../time/format-date';
 import { findUnit, isScaleUnit, splitQuantity } from './cells/quantity-cell';
 import { quoteCell } from './row-error';
+import type { PeriodsByRow, StrengthPeriod } from './strength-periods';
 import type { DoseRow, ImportAnswers, ImportQuestion } from './types';
 
 const SCALED_DIGIT_COUNT = 5;
 const SCALE_HINT =
-  'Type the amount with mg, mcg, IU or mL. Other rows are scaled to match, so if the strength changed, import each strength as its own file.';
+  'Type the amount with mg, mcg, IU or mL. Every row of these dates is scaled to match. If the strength changed in between, add a Concentration column to the file first.';
 
 type Quantity = { amount: number; unit: DoseUnit };
+
+type QuestionScope = { nameKey: string; periodsByRow: PeriodsByRow };
 
 type AmountResolver = {
   /** Returns `null` while a question about the row is unanswered. */
@@ -44,25 +48,34 @@ function formatRowAmount(amount: number, { unit }: DoseRow): string {
   return isScaleUnit(unit) ? `${formatAmount(amount)} ${unit}` : formatQuantity(amount, unit);
 }
 
+function formatPeriod({ concentration, range: { from, to } }: StrengthPeriod): string {
+  const dates =
+    from === to ? `on ${formatDate(from)}` : `from ${formatDate(from)} to ${formatDate(to)}`;
+  return concentration ? ` at ${quoteCell(concentration)}, ${dates}` : `, ${dates}`;
+}
+
 /** Returns `null` while the row's unit depends on an unanswered question. */
 export function resolveUnit(
-  nameKey: string,
-  { unit }: DoseRow,
+  { nameKey, periodsByRow }: QuestionScope,
+  row: DoseRow,
   answers: ImportAnswers,
 ): DoseUnit | null {
-  if (isScaleUnit(unit))
-    return parseTypedQuantity(answers[`${unit}:${nameKey}`] ?? '')?.unit ?? null;
-  return unit ?? DOSE_UNITS.find((doseUnit) => doseUnit === answers[`unit:${nameKey}`]) ?? null;
+  if (isScaleUnit(row.unit)) {
+    const { questionId } = periodsByRow.get(row)!;
+    return parseTypedQuantity(answers[questionId] ?? '')?.unit ?? null;
+  }
+  return row.unit ?? DOSE_UNITS.find((doseUnit) => doseUnit === answers[`unit:${nameKey}`]) ?? null;
 }
 
 /** Resolves the rows of one compound, because "1.250" mg and "5.000" IU can stand in one file. */
 export function createAmountResolver(
-  nameKey: string,
+  scope: QuestionScope,
   name: string,
   answers: ImportAnswers,
 ): AmountResolver {
+  const { nameKey, periodsByRow } = scope;
   const questions = new Map<string, ImportQuestion>();
-  /** By scale unit, the number of marks that its question quotes. */
+  /** By question id, the number of marks that the question quotes. */
   const quotedMarkCounts = new Map<string, number>();
 
   /** Records the first question on each `topic`, and returns its answer. */
@@ -102,15 +115,15 @@ export function createAmountResolver(
     return answer === 'each' ? product : amount;
   }
 
-  function resolveMarks(markCount: number, row: DoseRow): Quantity | null {
-    const id = `${row.unit}:${nameKey}`;
+  function resolveMarks(markCount: number, row: DoseRow, period: StrengthPeriod): Quantity | null {
+    const id = period.questionId;
     const text = answers[id] ?? '';
     const quantity = parseTypedQuantity(text);
     if (!questions.has(id)) {
       quotedMarkCounts.set(id, markCount);
       questions.set(id, {
         id,
-        label: `How much ${name} is ${formatRowAmount(markCount, row)}?`,
+        label: `How much ${name} is ${formatRowAmount(markCount, row)}${formatPeriod(period)}?`,
         hint: SCALE_HINT,
         options: null,
         error: text !== '' && !quantity ? formatQuantityError(text) : undefined,
@@ -132,8 +145,9 @@ export function createAmountResolver(
     }
     const amount = resolveTotal(row);
     if (amount === null) return null;
-    if (isScaleUnit(row.unit)) return resolveMarks(amount, row);
-    const unit = resolveUnit(nameKey, row, answers);
+    const period = periodsByRow.get(row);
+    if (period) return resolveMarks(amount, row, period);
+    const unit = resolveUnit(scope, row, answers);
     return unit && { amount, unit };
   }
 

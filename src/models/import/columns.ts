@@ -15,7 +15,12 @@ const SAMPLE_ROW_COUNT = 200;
 const QUALIFIER_WORD_PATTERN = /^(kg|lbs?|utc|units)$/;
 const NUMERAL_PATTERN = /[\d½¼¾]/;
 const COUNTER_NAMES = ['shot', 'injection', 'item'];
-const KNOWN_NAMES = new Set(Object.values(COMMON_NAMES).flat());
+/** Omits the concentration, which a block of vial details above the header may also name. */
+const KNOWN_NAMES = new Set(
+  IMPORT_FIELDS.filter((field) => field !== 'concentration').flatMap(
+    (field) => COMMON_NAMES[field],
+  ),
+);
 
 /** "Dose (mcg)" has the `fullName` "dose mcg", the `name` "dose" and the `qualifier` "mcg". */
 type Header = { fullName: string; name: string; qualifier: string };

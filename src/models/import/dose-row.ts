@@ -102,6 +102,7 @@ export function readDoseRow(line: number, values: RowValues, context: RowContext
     parsedAmount,
     unit: readUnit(unitText, values.unit, context.qualifiers.amount),
     count: readCount(values.count),
+    concentration: values.concentration,
     siteText: values.site,
     siteId: findSiteId(values.site),
     note: joinDetails(

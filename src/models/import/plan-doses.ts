@@ -4,12 +4,14 @@ import { canConvertUnit } from '../compounds/compound-form';
 import { createDueLink } from '../doses/dose-answers';
 import type { DoseLog } from '../doses/dose-log';
 import { MAX_AMOUNT, MAX_NOTE_LENGTH } from '../field-schemas';
-import { pickCompoundColor, type Compound } from '../protocol/compound';
+import { pickCompoundColor } from '../protocol/compound';
+import type { SnapshotLists } from '../snapshot/snapshot';
 import { mapItems, type Task } from '../task';
 import { joinDetails } from '../text';
 import { createAmountResolver, resolveUnit } from './amount-questions';
 import { createCompoundDraft, getNameKey, listMatchingCompounds } from './match-compounds';
 import { catchRowError, RowError } from './row-error';
+import { findStrengthPeriods, type PeriodsByRow } from './strength-periods';
 import type {
   CompoundDraft,
   DoseRow,
@@ -26,6 +28,7 @@ const MAX_ID_PART_LENGTH = 100;
 export type CompoundGroup = {
   nameKey: string;
   rows: DoseRow[];
+  periodsByRow: PeriodsByRow;
   candidates: [CompoundDraft, ...CompoundDraft[]];
   isNew: boolean;
 };
@@ -41,21 +44,21 @@ export function groupRowsByName(rows: readonly DoseRow[]): Map<string, DoseRow[]
 export function matchGroups(
   rowsByNameKey: Map<string, DoseRow[]>,
   answers: ImportAnswers,
-  storedCompounds: readonly Compound[],
+  { compounds, vials }: Pick<SnapshotLists, 'compounds' | 'vials'>,
   createId: () => string,
 ): CompoundGroup[] {
-  const usedColors = storedCompounds
-    .filter(({ deletedAt }) => !deletedAt)
-    .map(({ color }) => color);
+  const usedColors = compounds.filter(({ deletedAt }) => !deletedAt).map(({ color }) => color);
   return [...rowsByNameKey].map(([nameKey, rows]) => {
-    const [match, ...otherMatches] = listMatchingCompounds(rows[0]!.name, storedCompounds);
-    if (match) return { nameKey, rows, candidates: [match, ...otherMatches], isNew: false };
+    const [match, ...otherMatches] = listMatchingCompounds(rows[0]!.name, compounds);
+    const matchVials = vials.filter(({ compoundId }) => compoundId === match?.id);
+    const group = { nameKey, rows, periodsByRow: findStrengthPeriods(nameKey, rows, matchVials) };
+    if (match) return { ...group, candidates: [match, ...otherMatches], isNew: false };
 
     const color = pickCompoundColor(usedColors);
     usedColors.push(color);
-    const rowUnits = rows.map((row) => resolveUnit(nameKey, row, answers));
+    const rowUnits = rows.map((row) => resolveUnit(group, row, answers));
     const draft = createCompoundDraft(rows, rowUnits, { id: createId(), color });
-    return { nameKey, rows, candidates: [draft], isNew: true };
+    return { ...group, candidates: [draft], isNew: true };
   });
 }
 
@@ -80,9 +83,9 @@ export function* planDoses(
 ): Task<DosePlan> {
   const plan: DosePlan = { questions: [], doses: [], skippedRows: [] };
   const resolvers = new Map(
-    groups.map(({ nameKey, candidates }) => [
-      nameKey,
-      createAmountResolver(nameKey, candidates[0].name, answers),
+    groups.map((group) => [
+      group.nameKey,
+      createAmountResolver(group, group.candidates[0].name, answers),
     ]),
   );
   const createLogId = createLogIdGenerator();

@@ -15,7 +15,10 @@ import type { ImportOptions, ImportPlan, ImportTable } from './types';
 import { planWeights } from './weights';
 
 /** The stored data that a plan is computed against. */
-export type ImportBaseline = Pick<SnapshotLists, 'compounds' | 'doseLogs' | 'healthEntries'> & {
+export type ImportBaseline = Pick<
+  SnapshotLists,
+  'compounds' | 'vials' | 'doseLogs' | 'healthEntries'
+> & {
   /** The size of all stored records as JSON. */
   byteCount: number;
   dataRevision: number;
@@ -85,7 +88,7 @@ export function* planImport(
     return { ...EMPTY_PLAN, columnError };
   }
 
-  const groups = matchGroups(rowsByNameKey, answers, baseline.compounds, context.createId);
+  const groups = matchGroups(rowsByNameKey, answers, baseline, context.createId);
   const dosePlan = yield* scaleProgress(planDoses(groups, options), 0.6, 0.8);
   const duplicates = yield* scaleProgress(
     findDuplicateDoses(dosePlan.doses, groups, baseline.doseLogs),

@@ -68,6 +68,8 @@ export type DoseRow = RowTime & {
   unit: DoseUnit | ScaleUnit | null;
   /** The value of a column such as "Qty", or 1. */
   count: number;
+  /** The text of the concentration column. It only tells strengths apart, and is never parsed. */
+  concentration: string;
   siteText: string;
   siteId: SiteId | null;
   note: string;

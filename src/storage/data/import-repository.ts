@@ -24,8 +24,15 @@ export async function readImportBaseline(
   const snapshot = await readSnapshot(reader, now, onProgress);
   const records = SNAPSHOT_LIST_NAMES.flatMap<unknown>((listName) => snapshot[listName]);
   const byteCount = await runTask(countJsonBytes(records));
-  const { compounds, doseLogs, healthEntries } = snapshot;
-  return { compounds, doseLogs, healthEntries, byteCount, dataRevision: reader.dataRevision };
+  const { compounds, vials, doseLogs, healthEntries } = snapshot;
+  return {
+    compounds,
+    vials,
+    doseLogs,
+    healthEntries,
+    byteCount,
+    dataRevision: reader.dataRevision,
+  };
 }
 
 /**

@@ -8,11 +8,17 @@ async function listAmounts(csv: string, answers = {}) {
 describe('marks on a syringe', () => {
   const csv = 'Date,Compound,Dose\n2026-11-24,A,10 units\n2026-11-25,A,15u';
 
-  test('raise one typed question per compound', async () => {
+  test('raise one typed question that states its dates', async () => {
     expect(await planCsv(csv)).toMatchObject({
       doses: [],
       skippedRows: [],
-      questions: [{ label: 'How much A is 10 units?', options: null, value: null }],
+      questions: [
+        {
+          label: 'How much A is 10 units, from Nov 24, 2026 to Nov 25, 2026?',
+          options: null,
+          value: null,
+        },
+      ],
     });
   });
 
