@@ -13,6 +13,8 @@ import type { ColumnMapping, ImportTable } from './types';
 
 const SAMPLE_ROW_COUNT = 200;
 const QUALIFIER_WORD_PATTERN = /^(kg|lbs?|utc|units)$/;
+const APPROXIMATION_PATTERN = /,?\s?(\b(approx(imate(ly)?)?|estimated)\b\.?|\best\.|~),?/gi;
+const EMPTY_BRACKETS_PATTERN = /[([]\s*[)\]]/g;
 const NUMERAL_PATTERN = /[\d½¼¾]/;
 const COUNTER_NAMES = ['shot', 'injection', 'item'];
 /** Omits the concentration, which a block of vial details above the header may also name. */
@@ -31,7 +33,8 @@ function normalizeName(text: string): string {
   return splitWords(spacedText.replace('#', ' number ')).join(' ');
 }
 
-export function parseHeader(text: string): Header {
+export function parseHeader(header: string): Header {
+  const text = header.replace(APPROXIMATION_PATTERN, '').replace(EMPTY_BRACKETS_PATTERN, '');
   const fullName = normalizeName(text);
   const [, prefix, bracketedText] = /^([^([]*)[([]([^)\]]*)/.exec(text) ?? [];
   if (prefix && bracketedText) {

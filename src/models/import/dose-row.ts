@@ -3,8 +3,11 @@ import { MAX_NAME_LENGTH } from '../field-schemas';
 import { halfLifeHoursSchema, type Route } from '../protocol/compound';
 import { joinDetails } from '../text';
 import {
+  findScaleUnit,
+  findUnit,
   parseCellNumber,
   parseUnit,
+  splitCount,
   splitNameAndQuantity,
   splitQuantity,
   splitRestatement,
@@ -23,6 +26,7 @@ const STATUSES = indexSynonyms({
 const NOT_SKIPPED_PATTERN = /^(no?|false|0|nein|falsch|non|faux)?$/i;
 const SKIP_REMARK_PATTERN =
   /^(skip(ped)?|missed|forgot|not taken)( (it|dose|shot))?\s*($|[-–,.:;!(])/i;
+const CONCENTRATION_PATTERN = /[a-z]\s?(\/|per)\s?[\d.,]*\s?(ml|cc)$/i;
 const ROUTES = indexSynonyms<Route>({
   injection: 'injection subq sub-q sq sc subcutaneous im intramuscular',
   oral: 'oral po',
@@ -46,6 +50,15 @@ export function checkNoSkipRemark({ site, note }: RowValues): void {
   if (remark) throw new RowError(`It says ${quoteCell(remark)}.`);
 }
 
+function parseHeaderUnit(text: string): DoseRow['unit'] {
+  if (text === '') return null;
+  const unit = findUnit(text) ?? findScaleUnit(text);
+  if (unit) return unit;
+  throw new RowError(
+    `It has no unit, and ${quoteCell(text)} in its column’s name isn’t one that Ebbline knows.`,
+  );
+}
+
 /** A unit in the row takes precedence over the header's. Two units in one row must agree. */
 function readUnit(amountSuffix: string, unitCell: string, headerUnit: string): DoseRow['unit'] {
   const amountUnit = parseUnit(amountSuffix);
@@ -53,7 +66,7 @@ function readUnit(amountSuffix: string, unitCell: string, headerUnit: string): D
   if (amountUnit && columnUnit && amountUnit !== columnUnit) {
     throw new RowError(`The amount says ${amountUnit}, but the unit says ${columnUnit}.`);
   }
-  return amountUnit ?? columnUnit ?? parseUnit(headerUnit);
+  return amountUnit ?? columnUnit ?? parseHeaderUnit(headerUnit);
 }
 
 function readCount(text: string): number {
@@ -62,6 +75,17 @@ function readCount(text: string): number {
   if (parsed.status !== 'valid') throw new RowError(`${quoteCell(text)} isn’t a count like 2.`);
   if (parsed.value === 0) throw new RowError('The count is 0.');
   return parsed.value;
+}
+
+/** A count in the amount and one in the count column must agree. */
+function readRowCount(amountCount: string, countCell: string): number {
+  const count = readCount(amountCount || countCell);
+  if (countCell !== '' && readCount(countCell) !== count) {
+    throw new RowError(
+      `The amount has a count of ${count}, but the count says ${quoteCell(countCell)}.`,
+    );
+  }
+  return count;
 }
 
 function readHalfLife(text: string): number | null {
@@ -85,8 +109,14 @@ export function readDoseRow(line: number, values: RowValues, context: RowContext
     throw new RowError(`The name is longer than ${MAX_NAME_LENGTH} characters.`);
   }
   if (values.amount === '') throw new RowError('It has no amount.');
+  if (CONCENTRATION_PATTERN.test(values.amount)) {
+    throw new RowError(
+      `${quoteCell(values.amount)} may be a concentration. Write only how much you took.`,
+    );
+  }
 
-  const { quantityText, restatement } = splitRestatement(values.amount);
+  const { amountText, countText } = splitCount(values.amount);
+  const { quantityText, restatement } = splitRestatement(amountText);
   const { numberText, unitText } = splitQuantity(quantityText);
   const parsedAmount = parseCellNumber(numberText);
   if (parsedAmount.status === 'empty' || parsedAmount.status === 'invalid' || /\d/.test(unitText)) {
@@ -101,7 +131,7 @@ export function readDoseRow(line: number, values: RowValues, context: RowContext
     numberText,
     parsedAmount,
     unit: readUnit(unitText, values.unit, context.qualifiers.amount),
-    count: readCount(values.count),
+    count: readRowCount(countText, values.count),
     concentration: values.concentration,
     siteText: values.site,
     siteId: findSiteId(values.site),

@@ -113,7 +113,12 @@ export function* planImport(
   const dosesByNameKey = groupBy(doses, ({ nameKey }) => nameKey);
   return {
     columnError: null,
-    questions: [...fileQuestions, ...dosePlan.questions, ...weightPlan.questions],
+    questions: [
+      ...fileQuestions,
+      ...fileRows.questions,
+      ...dosePlan.questions,
+      ...weightPlan.questions,
+    ],
     compounds: groups.map(({ nameKey, candidates, isNew }) => ({
       nameKey,
       compound: candidates[0],

@@ -16,18 +16,25 @@ import type {
   ColumnMapping,
   DoseRow,
   ImportOptions,
+  ImportQuestion,
   ImportTable,
   RowValues,
   TableRow,
   WeightRow,
 } from './types';
 import { readWeightRow } from './weights';
+import { createZoneNameChecker } from './zone-names';
 
 const VALUE_SEPARATOR_PATTERN = /[|\n]/;
 const PER_DOSE_FIELDS = ['compound', 'time', 'site', 'status', 'note'] as const;
 const PLACEHOLDER_PATTERN = /^([-–—]|n\/?a|null)$/i;
 
-type FileRows = { doseRows: DoseRow[]; weightRows: WeightRow[]; skippedRows: SkippedRow[] };
+type FileRows = {
+  doseRows: DoseRow[];
+  weightRows: WeightRow[];
+  skippedRows: SkippedRow[];
+  questions: ImportQuestion[];
+};
 
 function getRowValues(cells: readonly string[], columns: ColumnMapping): RowValues {
   const values = {} as RowValues;
@@ -74,7 +81,9 @@ export function* readRows(
   const weightRows: WeightRow[] = [];
   const skippedRows: SkippedRow[] = [];
   const headerQualifiers = headers.map((header) => parseHeader(header).qualifier);
-  const context = { now, today, datesByLine, qualifiers: getRowValues(headerQualifiers, columns) };
+  const qualifiers = getRowValues(headerQualifiers, columns);
+  const { checkZoneName, questions } = createZoneNameChecker(options.answers);
+  const context = { now, today, datesByLine, qualifiers, checkZoneName };
   const hasExtraCells = createExtraCellCheck(table);
 
   function readDose(line: number, values: RowValues): void {
@@ -110,5 +119,5 @@ export function* readRows(
   }
 
   yield* mapItems(rows, (row) => catchRowError(row.line, skippedRows, () => readRow(row)));
-  return { doseRows, weightRows, skippedRows };
+  return { doseRows, weightRows, skippedRows, questions: [...questions.values()] };
 }

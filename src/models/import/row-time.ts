@@ -4,6 +4,7 @@ import { isDateCell, isYearless, splitDateTime } from './cells/date-cell';
 import {
   applyDayPart,
   isDayPart,
+  isZoneName,
   parseClockTime,
   parseUtcOffset,
   splitTimeZone,
@@ -19,6 +20,7 @@ export type RowContext = ClockReading & {
   datesByLine: RowDates['datesByLine'];
   /** The qualifier of each field's header, such as "mcg" in "Dose (mcg)". */
   qualifiers: RowValues;
+  checkZoneName: (zoneName: string) => void;
 };
 
 export function readRowDate(line: number, values: RowValues, context: RowContext): LocalDate {
@@ -46,6 +48,14 @@ function getTimeText({ date, time }: RowValues): string {
   return /\d/.test(dateText) && timeText !== '' ? timeText : time;
 }
 
+/** Returns '' for the device's time zone. */
+function readUtcOffset(zoneText: string | undefined, { checkZoneName }: RowContext): string {
+  if (!zoneText) return '';
+  if (!isZoneName(zoneText)) return parseUtcOffset(zoneText);
+  checkZoneName(zoneText);
+  return '';
+}
+
 /** A time without a UTC offset is in the device's time zone. A row without a time gets noon. */
 export function readRowTime(line: number, values: RowValues, context: RowContext): RowTime {
   const { now, qualifiers } = context;
@@ -58,17 +68,18 @@ export function readRowTime(line: number, values: RowValues, context: RowContext
   }
 
   const date = readStatedDate(line, values, context);
-  const { clockText, offsetText } = splitTimeZone(timeText.replace(/[()]/g, ''));
+  const { clockText, zoneSuffix } = splitTimeZone(timeText.replace(/[()]/g, ''));
   const time = parseClockTime(applyDayPart(clockText, values.meridiem));
-  const headerZone = [qualifiers.time, qualifiers.date].find((text) => /^(utc|gmt)/i.test(text));
-  const zoneText = offsetText || values.utcOffset || headerZone;
-  const offset = zoneText ? parseUtcOffset(zoneText) : '';
+  const headerZone = [qualifiers.time, qualifiers.date].find(
+    (text) => /^(utc|gmt)/i.test(text) || isZoneName(text),
+  );
+  const offset = readUtcOffset(zoneSuffix || values.utcOffset || headerZone, context);
   const instant = offset ? new Date(`${date}T${time}${offset}`) : toInstant(date, time);
   if (instant > now) {
     throw new RowError(`${quoteCell(`${values.date} ${values.time}`.trim())} is in the future.`);
   }
   // A timestamp in UTC says nothing about where the dose was taken. Any other offset does.
-  const isUtcTimestamp = offset === 'Z' || (offset === '+00:00' && offsetText !== '');
+  const isUtcTimestamp = offset === 'Z' || (offset === '+00:00' && zoneSuffix !== '');
   return {
     takenAt: instant.toISOString(),
     localDate: isUtcTimestamp ? getLocalDate(instant) : date,

@@ -94,3 +94,38 @@ test.each(['A 250mcg + B 2mg', 'A 2 x 500mg'])('skips the shot %s', async (text)
     skippedRows: [{ reason: expect.stringContaining('several amounts') }],
   });
 });
+
+describe('a count in the amount', () => {
+  test('raises a question', async () => {
+    const plan = await planCsv('Date,Compound,Dose\n2026-11-25,A,2 x 500 mg');
+
+    expect(plan).toMatchObject({ doses: [], questions: [{ id: 'count:a' }] });
+  });
+
+  test.each(['2 x 500 mg', '2×500mg', '500 mg x2'])('multiplies %s if confirmed', async (text) => {
+    const csv = `Date,Compound,Dose\n2026-11-25,A,${text}`;
+
+    expect(await listAmounts(csv, { 'count:a': 'each' })).toEqual(['1000 mg']);
+  });
+});
+
+describe('a remark in the amount header', () => {
+  test('is not taken for a unit', async () => {
+    const plan = await planCsv('Date,Compound,Dose (approx)\n2026-11-25,A,5');
+
+    expect(plan).toMatchObject({ skippedRows: [], questions: [{ id: 'unit:a' }] });
+  });
+
+  test.each(['Dose (approx. mg)', '"Dose (mg, approx)"', 'Dose mg (est.)', 'Approx dose (mg)'])(
+    'leaves the unit of %s readable',
+    async (header) => {
+      expect(await listAmounts(`Date,Compound,${header}\n2026-11-25,A,5`)).toEqual(['5 mg']);
+    },
+  );
+
+  test('is named as the cause if it is unknown', async () => {
+    const { skippedRows } = await planCsv('Date,Compound,Dose (weekly)\n2026-11-25,A,5');
+
+    expect(skippedRows[0]?.reason).toContain('“weekly” in its column’s name');
+  });
+});

@@ -30,6 +30,8 @@ const QUANTITY_PATTERN = /^([^a-z\u00b5\u03bc\u039c]*(?:e[+-]?\d+)?)(.*)$/is;
 /** The number has no spaces, so that the digits of a name such as "BPC 157" stay in the name. */
 const TRAILING_QUANTITY_PATTERN = /^(.+?)\s\(?([\d.,]+\s?[a-z\u00b5\u03bc]+)\)?$/i;
 const SECOND_QUANTITY_PATTERN = /\d\s?(mg|mcg|iu|ml)\b|\s\d+\s?[x×]$/i;
+const LEADING_COUNT_PATTERN = /^(\d{1,2})\s?[x×*]\s?(\.?\d.*)$/i;
+const TRAILING_COUNT_PATTERN = /^(\.?\d.*?)\s?[x×*]\s?(\d{1,2})$/i;
 
 export function findUnit(text: string): DoseUnit | undefined {
   // NFKC maps the micro sign to the Greek letter mu.
@@ -70,6 +72,14 @@ export function parseCellNumber(text: string, prefilledText?: string): ParsedNum
 export function splitQuantity(text: string): { numberText: string; unitText: string } {
   const [, numberText = '', unitText = ''] = QUANTITY_PATTERN.exec(text) ?? [];
   return { numberText: numberText.trim(), unitText: unitText.trim() };
+}
+
+/** Splits "2 x 500 mg" or "500 mg x 2". Without a count, `countText` is empty. */
+export function splitCount(text: string): { amountText: string; countText: string } {
+  const leading = LEADING_COUNT_PATTERN.exec(text);
+  if (leading) return { amountText: leading[2]!, countText: leading[1]! };
+  const [, amountText = text, countText = ''] = TRAILING_COUNT_PATTERN.exec(text) ?? [];
+  return { amountText, countText };
 }
 
 function isVolume(text: string): boolean {

@@ -8,6 +8,8 @@ const CLOCK_PATTERN =
 const AMBIGUOUS_TIME_PATTERN = /^0\.\d\d$/;
 const DAY_FRACTION_PATTERN = /^0[.,]\d+$/;
 const ZONE_START_PATTERN = /z$|utc|gmt|[+-]\d\d:?\d\d$|[+-]\d\d$/i;
+const ZONE_NAME_PATTERN =
+  /\b([ecmp][sd]?t|a[kecw]?[sd]t|[cew]es?t|mes?z|[bhijkn]st|nz[sd]t|sast|msk|sgt|hkt)$/i;
 const OFFSET_PATTERN = /^(?:z|utc|gmt)?\s?(?:([+-])([01]?\d)(?::?([0-5]\d))?)?$/i;
 const DAY_PART_PATTERN =
   /\b([ap]\.?m|morning|(after)?noon|midday|evening|night|bed(time)?|waking|fasted|breakfast|lunch|dinner|workout|morgens|mittags|abends|matin|midi|soir|tarde|noche)\b/i;
@@ -31,11 +33,16 @@ export function applyDayPart(clockText: string, dayPart: string): string {
   return clockText + (hour < 6 || hour === 12 ? 'am' : 'pm');
 }
 
-/** Splits "08:00+01:00" into its clock time and its UTC offset, which may be empty. */
-export function splitTimeZone(text: string): { clockText: string; offsetText: string } {
-  const index = text.search(ZONE_START_PATTERN);
-  if (index < 0) return { clockText: text, offsetText: '' };
-  return { clockText: text.slice(0, index).trim(), offsetText: text.slice(index) };
+/** True for an abbreviation such as "EST". */
+export function isZoneName(text: string): boolean {
+  return text.search(ZONE_NAME_PATTERN) === 0;
+}
+
+/** Splits "08:00+01:00" or "08:00 EST" into its clock time and its zone, which may be empty. */
+export function splitTimeZone(text: string): { clockText: string; zoneSuffix: string } {
+  const match = ZONE_START_PATTERN.exec(text) ?? ZONE_NAME_PATTERN.exec(text);
+  if (!match) return { clockText: text, zoneSuffix: '' };
+  return { clockText: text.slice(0, match.index).trim(), zoneSuffix: text.slice(match.index) };
 }
 
 /** Returns `Z` or `±HH:mm`. */
