@@ -73,8 +73,8 @@ export function useCompoundActions(compound: Compound): CompoundActions {
     const keepLogs = await requestChoice({
       title: `Delete ${name}?`,
       message: hasLogs
-        ? `Its schedules are removed. You can keep its ${formatCount(logCount, 'logged dose')} in your history.`
-        : 'Its schedules are removed too.',
+        ? `Its schedules are removed. If you keep its ${formatCount(logCount, 'logged dose')}, past days and streaks stay as they are.`
+        : 'Its schedules are removed too, with any skipped or missed days. Archive it instead to keep those.',
       choices: hasLogs
         ? [
             { value: true, label: 'Delete and keep logs', variant: 'secondary' },

@@ -5,7 +5,7 @@ import type { DoseHistory } from '../doses/dose-answers';
 import type { DoseLog } from '../doses/dose-log';
 import type { Compound } from '../protocol/compound';
 import { getCycleLength } from '../protocol/cycle';
-import type { Protocol } from '../protocol/protocol';
+import { includePastSchedules, type Protocol } from '../protocol/protocol';
 import { isScheduleInEffect } from '../protocol/schedule';
 import { endsBefore } from '../protocol/series';
 import {
@@ -88,7 +88,7 @@ export function buildCalendarMonth(
   const agendas = buildAgendas(protocol, history, range, today);
   const answeringLogs = new Set(listAnsweringLogs(protocol, history, agendas, today));
   const rowsByCompoundId = groupBy(
-    protocol.schedules.filter(
+    includePastSchedules(protocol).schedules.filter(
       (row) => row.startDate <= range.to && !endsBefore(row, dayBeforeMonth),
     ),
     (row) => row.compoundId,

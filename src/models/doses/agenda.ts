@@ -1,6 +1,6 @@
 import { groupBy } from '../collections';
 import { listDueDoses, type DueDose } from '../protocol/due-doses';
-import type { Protocol } from '../protocol/protocol';
+import { includePastSchedules, type Protocol } from '../protocol/protocol';
 import { listDates, type DateRange, type LocalDate } from '../time/local-date';
 import { indexAnswers, type DoseAnswers, type DoseHistory } from './dose-answers';
 import type { DoseLog } from './dose-log';
@@ -43,7 +43,10 @@ export function buildAgendas(
   today: LocalDate,
 ): DayAgenda[] {
   const answers = indexAnswers(history);
-  const dosesByDate = groupBy(listDueDoses(protocol, range), (dose) => dose.dueDate);
+  const dosesByDate = groupBy(
+    listDueDoses(includePastSchedules(protocol), range),
+    (dose) => dose.dueDate,
+  );
   const logsByDate = groupBy(history.logs, (log) => log.localDate);
   return listDates(range).map((date) => {
     const doses = (dosesByDate.get(date) ?? []).map((dose) => resolveDose(dose, answers, today));

@@ -2,7 +2,7 @@ import { groupBy } from '../collections';
 import { createDueLink, indexAnswers, isAnswered, type DoseHistory } from '../doses/dose-answers';
 import type { DoseLog } from '../doses/dose-log';
 import { getDueInstant, listDueDoses, type DueDose } from '../protocol/due-doses';
-import type { Protocol } from '../protocol/protocol';
+import { includePastSchedules, type Protocol } from '../protocol/protocol';
 import type { DateRange } from '../time/local-date';
 
 /**
@@ -17,7 +17,9 @@ export function linkDueDoses(
 ): DoseLog[] {
   const answers = indexAnswers(history);
   const openDoses = groupBy(
-    listDueDoses(protocol, range).filter((dose) => !isAnswered(answers, dose)),
+    listDueDoses(includePastSchedules(protocol), range).filter(
+      (dose) => !isAnswered(answers, dose),
+    ),
     ({ dueDate, compound }) => `${dueDate}/${compound.id}`,
   );
   const pairs = logs.flatMap((log) =>

@@ -69,6 +69,7 @@ export function createCompoundDraft(
     color,
     archivedAt: null,
     deletedAt: null,
+    pastSchedules: [],
     pauses: [],
     note: null,
   };

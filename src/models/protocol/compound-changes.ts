@@ -1,8 +1,16 @@
 import { UserFacingError } from '../errors';
-import type { LocalDate } from '../time/local-date';
+import { addDays, getEarlierDate, type LocalDate } from '../time/local-date';
 import type { Compound } from './compound';
 import { closePause, openPause } from './pause';
-import { findCompound, type Protocol } from './protocol';
+import { filterByCompound, findCompound, type Protocol } from './protocol';
+import type { Schedule } from './schedule';
+
+type CompoundRemoval = {
+  compoundId: string;
+  keepRecord: boolean;
+  /** The series whose dose of today is logged or skipped, and so belongs to the past. */
+  answeredSeriesIds?: readonly string[];
+};
 
 export function updateCompound(
   protocol: Protocol,
@@ -53,13 +61,29 @@ export function unarchiveCompound(
   });
 }
 
+function listPastRows(
+  protocol: Protocol,
+  { compoundId, answeredSeriesIds = [] }: CompoundRemoval,
+  today: LocalDate,
+): Schedule[] {
+  return filterByCompound(protocol, compoundId).schedules.flatMap((row) => {
+    const lastDate = answeredSeriesIds.includes(row.seriesId) ? today : addDays(today, -1);
+    if (row.startDate > lastDate) return [];
+    return { ...row, endDate: getEarlierDate(row.endDate ?? lastDate, lastDate) };
+  });
+}
+
 /** Removes a compound's schedules and stack memberships, and its record unless `keepRecord`. */
 export function removeCompound(
   protocol: Protocol,
-  { compoundId, keepRecord }: { compoundId: string; keepRecord: boolean },
+  removal: CompoundRemoval,
   today: LocalDate,
 ): Protocol {
-  const { compounds } = updateCompound(protocol, compoundId, () => ({ deletedAt: today }));
+  const { compoundId, keepRecord } = removal;
+  const { compounds } = updateCompound(protocol, compoundId, () => ({
+    deletedAt: today,
+    pastSchedules: listPastRows(protocol, removal, today),
+  }));
   return {
     ...protocol,
     compounds: compounds.filter(({ id }) => keepRecord || id !== compoundId),

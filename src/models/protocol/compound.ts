@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { doseUnitSchema } from '../amounts/dose-unit';
 import { idSchema, localDateSchema, nameSchema, noteSchema } from '../field-schemas';
 import { pauseSchema } from './pause';
+import { scheduleRowSchema } from './schedule';
 
 export const ROUTES = ['injection', 'oral', 'topical', 'other'] as const;
 export type Route = (typeof ROUTES)[number];
@@ -39,6 +40,8 @@ export const compoundSchema = z.object({
   archivedAt: localDateSchema.nullable().default(null),
   /** Set on a deleted compound whose record remains to label the logs that were kept. */
   deletedAt: localDateSchema.nullable().default(null),
+  /** A deleted compound's schedule rows up to `deletedAt`, which keep its past days unchanged. */
+  pastSchedules: z.array(scheduleRowSchema).default([]),
   color: z.enum(COMPOUND_COLORS),
   pauses: z.array(pauseSchema).default([]),
   note: noteSchema.nullable().default(null),

@@ -33,10 +33,11 @@ export function getDueInstant({ dueDate, schedule }: DueDose): Date {
   return toInstant(dueDate, schedule.timeOfDay);
 }
 
-/** Returns false on days when the compound is deleted, archived or paused, also by its stacks. */
+/** Returns false after the compound's deletion, and while it is archived or paused, also by stacks. */
 export function isCompoundRunning(compound: Compound, date: LocalDate): boolean {
   const isArchived = compound.archivedAt !== null && compound.archivedAt <= date;
-  return compound.deletedAt === null && !isArchived && !isPausedOn(compound.pauses, date);
+  const isDeleted = compound.deletedAt !== null && compound.deletedAt < date;
+  return !isDeleted && !isArchived && !isPausedOn(compound.pauses, date);
 }
 
 /** The one rule that says whether a schedule row is due on a date. */

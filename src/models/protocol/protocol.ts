@@ -20,3 +20,10 @@ export function filterByCompound(protocol: Protocol, compoundId: string): Protoc
   const schedules = protocol.schedules.filter((schedule) => schedule.compoundId === compoundId);
   return { ...protocol, schedules };
 }
+
+/** Adds the `pastSchedules` of deleted compounds, for whatever shows or counts past days. */
+export function includePastSchedules(protocol: Protocol): Protocol {
+  const pastRows = protocol.compounds.flatMap((compound) => compound.pastSchedules);
+  if (pastRows.length === 0) return protocol;
+  return { ...protocol, schedules: [...protocol.schedules, ...pastRows] };
+}

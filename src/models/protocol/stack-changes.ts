@@ -33,6 +33,7 @@ export function getStackEffects(
   const stacks = getChangedStacks(protocol.stacks, change);
   const effects: StackEffects = { startedCompounds: [], stoppedCompounds: [] };
   for (const compound of protocol.compounds) {
+    if (compound.deletedAt !== null) continue;
     const wasRunning = isCompoundRunning(compound, today);
     const isRunning = isCompoundRunning(syncStackPause(compound, stacks, today), today);
     if (!wasRunning && isRunning) effects.startedCompounds.push(compound);

@@ -3,6 +3,7 @@ import { ROUTE_LABELS } from '../compounds/format-compound';
 import { buildTimelines } from '../compounds/schedule-timeline';
 import type { Compound } from '../protocol/compound';
 import { formatCycle, formatSchedule } from '../protocol/format-schedule';
+import { includePastSchedules } from '../protocol/protocol';
 import { joinDetails } from '../text';
 import { addDays, getEarlierDate, type LocalDate } from '../time/local-date';
 import { buildHtml, renderSection, renderTable, type Html, type HtmlContent } from './html';
@@ -19,7 +20,9 @@ type ProtocolPeriod = { from: LocalDate; to: LocalDate | null; description: stri
 /** Lists the dosing steps, pauses and archived time that overlap the report's range. */
 function listPeriods(compound: Compound, { protocol, range, today }: ReportData): ProtocolPeriod[] {
   const { id, doseUnit, pauses, archivedAt } = compound;
-  const steps = buildTimelines(protocol, id, today).flatMap((timeline) => timeline.steps);
+  const steps = buildTimelines(includePastSchedules(protocol), id, today).flatMap(
+    (timeline) => timeline.steps,
+  );
   let periods: ProtocolPeriod[] = [
     ...steps.map(({ row }) => ({
       from: row.startDate,

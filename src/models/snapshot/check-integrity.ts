@@ -48,6 +48,13 @@ function checkReferences(lists: SnapshotLists): void {
       compounds.has(compoundId),
     );
   }
+  checkRecords(
+    lists,
+    'compounds',
+    'has past schedules that don’t belong to it',
+    ({ id, deletedAt, pastSchedules }) =>
+      pastSchedules.every((row) => deletedAt !== null && row.compoundId === id),
+  );
   checkRecords(lists, 'stacks', 'refers to a missing compound', ({ compoundIds }) =>
     compoundIds.every((compoundId) => compounds.has(compoundId)),
   );

@@ -1,6 +1,6 @@
 import type { ClockReading } from '../change-context';
 import { findFirst, groupBy, indexById } from '../collections';
-import { buildAgendas, type AgendaDose } from '../doses/agenda';
+import { buildAgendas, type AgendaDose, type DayAgenda } from '../doses/agenda';
 import { getDayProgress, type DayProgress } from '../doses/day-progress';
 import {
   indexAnswers,
@@ -63,6 +63,10 @@ function groupByRoutine(
     .filter((group) => group.doses.length > 0);
 }
 
+function omitDeletedCompounds(agenda: DayAgenda): DayAgenda {
+  return { ...agenda, doses: agenda.doses.filter(({ compound }) => compound.deletedAt === null) };
+}
+
 function findNextOpenDose(
   protocol: Protocol,
   compoundId: string,
@@ -79,7 +83,7 @@ export function buildTodayView(
 ): TodayView {
   const answers = indexAnswers(history);
   const weekAgendas = buildAgendas(protocol, history, getWeekRange(today), today);
-  const agenda = weekAgendas[getWeekday(today) - 1]!;
+  const agenda = omitDeletedCompounds(weekAgendas[getWeekday(today) - 1]!);
   const activeCompounds = listActiveCompounds(protocol, today);
   const activeCompoundsById = indexById(activeCompounds);
   return {

@@ -1,4 +1,5 @@
 import { listDueDoses } from '@/models/protocol/due-doses';
+import { includePastSchedules } from '@/models/protocol/protocol';
 import { countByDate, type DailyCounts } from '@/models/time/daily-counts';
 import type { DateRange, LocalDate } from '@/models/time/local-date';
 import { yieldToEventLoop } from '@/services/yield-to-event-loop';
@@ -37,7 +38,7 @@ export async function readDueCounts(
   reader: StoreReader,
   weeks: readonly DateRange[],
 ): Promise<DailyCounts[]> {
-  const protocol = await readProtocol(reader);
+  const protocol = includePastSchedules(await readProtocol(reader));
   const counts = await getCachedCounts(reader);
   const uncachedWeeks = weeks.filter((week) => !counts.has(week.from));
   for (const [index, week] of uncachedWeeks.entries()) {

@@ -6,10 +6,12 @@ import { UserFacingError } from '@/models/errors';
 import { compoundSchema, type Compound } from '@/models/protocol/compound';
 import { removeCompound, updateCompound } from '@/models/protocol/compound-changes';
 import { addSchedule } from '@/models/protocol/schedule-changes';
+import type { LocalDate } from '@/models/time/local-date';
 import { discardVial } from '@/models/vials/vial';
 import { createVial } from '@/models/vials/vial-changes';
 
 import { hasRecordedAmounts, readCompoundRecords } from './compound-view-repository';
+import { readDoseHistory } from '../doses/dose-history-repository';
 import { changeDoseLogs } from '../doses/dose-log-repository';
 import type { Transaction } from '../engine/transaction';
 import { readCompound, updateProtocol } from './protocol-repository';
@@ -95,7 +97,14 @@ export async function editCompound(
   });
 }
 
-/** With `keepLogs`, the compound and its vials remain as records that the logs refer to. */
+async function readAnsweredSeriesIds(transaction: Transaction, date: LocalDate): Promise<string[]> {
+  const { logs, skips } = await readDoseHistory(transaction, { from: date, to: date });
+  return [...logs, ...skips]
+    .filter(({ dueDate }) => dueDate === date)
+    .flatMap(({ seriesId }) => seriesId ?? []);
+}
+
+/** With `keepLogs`, the compound, its vials and its skips remain as records of the past. */
 export async function deleteCompound(
   transaction: Transaction,
   { compoundId, keepLogs }: { compoundId: string; keepLogs: boolean },
@@ -112,10 +121,11 @@ export async function deleteCompound(
     const logs = await readCompoundRecords(transaction, 'doseLogs', compoundId);
     await changeDoseLogs(transaction, { remove: logs });
     await transaction.changeRecords('vials', { remove: vials });
+    const skips = await readCompoundRecords(transaction, 'doseSkips', compoundId);
+    await transaction.changeRecords('doseSkips', { remove: skips });
   }
-  const skips = await readCompoundRecords(transaction, 'doseSkips', compoundId);
-  await transaction.changeRecords('doseSkips', { remove: skips });
+  const answeredSeriesIds = await readAnsweredSeriesIds(transaction, today);
   await updateProtocol(transaction, (protocol) =>
-    removeCompound(protocol, { compoundId, keepRecord: keepLogs }, today),
+    removeCompound(protocol, { compoundId, keepRecord: keepLogs, answeredSeriesIds }, today),
   );
 }

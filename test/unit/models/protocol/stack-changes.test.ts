@@ -1,4 +1,4 @@
-import { pauseCompound } from '@/models/protocol/compound-changes';
+import { pauseCompound, removeCompound } from '@/models/protocol/compound-changes';
 import type { Protocol } from '@/models/protocol/protocol';
 import type { Stack } from '@/models/protocol/stack';
 import {
@@ -88,4 +88,15 @@ it.each<[string, Stack[], StackChange, string]>([
 ])('reports the effect of %s', (_name, stacks, change, expectedText) => {
   const protocol = saveStacks(makeProtocol(), stacks, '2027-01-02');
   expect(formatStackEffects(getStackEffects(protocol, change, TODAY))).toBe(expectedText);
+});
+
+test('reports no effect on a compound that was deleted today', () => {
+  const pausedProtocol = saveStacks(makeProtocol(), [INACTIVE_STACK], '2027-01-02');
+  const protocol = removeCompound(
+    pausedProtocol,
+    { compoundId: 'compound-a', keepRecord: true },
+    TODAY,
+  );
+  const effects = getStackEffects(protocol, { kind: 'delete', stack: INACTIVE_STACK }, TODAY);
+  expect(formatStackEffects(effects)).toBe('');
 });
