@@ -38,7 +38,7 @@ export function getInitialDoseValues(data: DoseSheetData): DoseFormValues {
   const takenAt = new Date(data.initialTakenAt);
   return {
     amount: initialAmount === null ? '' : formatAmount(initialAmount),
-    date: log?.localDate ?? getLocalDate(takenAt),
+    date: getLocalDate(takenAt),
     time: toTimeOfDay(takenAt),
     siteId: log ? log.siteId : data.suggestedSiteId,
     vialId: log ? log.vialId : (findVialInUse(data.vials, compound.id)?.id ?? null),
@@ -49,8 +49,9 @@ export function getInitialDoseValues(data: DoseSheetData): DoseFormValues {
 
 /** Lists the vials that a dose on `date` can draw from. A log that keeps its date keeps its vial. */
 export function listEligibleVials({ vials, log }: DoseSheetData, date: LocalDate): Vial[] {
+  const isDateUnchanged = log !== null && date === getLocalDate(new Date(log.takenAt));
   return vials.filter(
-    (vial) => isOpenedBy(vial, date) || (vial.id === log?.vialId && date === log.localDate),
+    (vial) => isOpenedBy(vial, date) || (isDateUnchanged && vial.id === log.vialId),
   );
 }
 

@@ -5,7 +5,7 @@ import {
   formatClockTime,
   formatTimeOfDay,
 } from '../time/format-date';
-import type { LocalDate } from '../time/local-date';
+import { getLocalDate, type LocalDate } from '../time/local-date';
 import type { DoseLog } from './dose-log';
 
 /** Formats a day for use inside a sentence: "today", "3 days ago" or "Mar 2". */
@@ -19,7 +19,14 @@ export function formatDueTime({ dueDate, schedule }: DueDose, today: LocalDate):
   return `${formatInlineDay(dueDate, today)}, ${formatTimeOfDay(schedule.timeOfDay)}`;
 }
 
-/** "yesterday, 8:12 AM" */
+/**
+ * "yesterday, 8:12 AM". The time is in the device's zone, so a log whose date differs there shows
+ * both dates: "Mar 2 (Mar 1, 5:00 PM in this time zone)".
+ */
 export function formatLogTime({ localDate, takenAt }: DoseLog, today: LocalDate): string {
-  return `${formatInlineDay(localDate, today)}, ${formatClockTime(takenAt)}`;
+  const dayText = formatInlineDay(localDate, today);
+  const timeText = formatClockTime(takenAt);
+  const deviceDate = getLocalDate(new Date(takenAt));
+  if (deviceDate === localDate) return `${dayText}, ${timeText}`;
+  return `${dayText} (${formatDay(deviceDate, today)}, ${timeText} in this time zone)`;
 }

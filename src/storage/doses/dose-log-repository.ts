@@ -2,6 +2,7 @@ import type { ChangeContext } from '@/models/change-context';
 import { createDueLink } from '@/models/doses/dose-answers';
 import type { DoseLog } from '@/models/doses/dose-log';
 import type { DoseSkip } from '@/models/doses/dose-skip';
+import { getEditedLocalDate } from '@/models/doses/log-date';
 import { UserFacingError } from '@/models/errors';
 import type { DueDose } from '@/models/protocol/due-doses';
 import { getLocalDate } from '@/models/time/local-date';
@@ -116,17 +117,14 @@ export async function logDose(
   return stageLog(transaction, log, { allowOverdraw }, context);
 }
 
-/** Edits a log. It keeps the due dose that it answers, and its date unless the time changes. */
+/** Edits a log. It keeps the due dose that it answers. */
 export async function editDoseLog(
   transaction: Transaction,
   { log, allowOverdraw, ...details }: DoseDetails & { log: DoseLog },
   context: ChangeContext,
 ): Promise<DoseLog> {
   const storedLog = await readStoredLog(transaction, log);
-  const localDate =
-    details.takenAt === storedLog.takenAt
-      ? storedLog.localDate
-      : getLocalDate(new Date(details.takenAt));
+  const localDate = getEditedLocalDate(storedLog, details.takenAt);
   return stageLog(
     transaction,
     { ...storedLog, ...details, localDate },
