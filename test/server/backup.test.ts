@@ -22,6 +22,11 @@ function putBackup(body: unknown, headers?: Record<string, string>) {
   return sendRequest(cluster.first, 'PUT /backup', { token, body, headers });
 }
 
+/** Uploads a snapshot that holds `note`, and returns its revision. */
+async function storeBackup(note: string, baseRevision: number | null = null): Promise<number> {
+  return (await putBackup(makeUpload(note, baseRevision))).body.revision;
+}
+
 function getBackup(bearerToken = token, headers?: Record<string, string>) {
   return sendRequest(cluster.second, 'GET /backup', { token: bearerToken, headers });
 }
@@ -48,8 +53,8 @@ describe('storage', () => {
     ['indentation', Buffer.from(JSON.stringify(makeUpload('stored'), null, 2))],
   ])('an upload with %s produces the same download', async (_name, body) => {
     const { savedAt, snapshot } = makeUpload('stored');
-    await putBackup(body);
-    expect((await getBackup()).body).toEqual({ savedAt, revision: 1, snapshot });
+    const { revision } = (await putBackup(body)).body;
+    expect((await getBackup()).body).toEqual({ savedAt, revision, snapshot });
   });
 
   test('a gzip body is accepted', async () => {
@@ -78,9 +83,9 @@ describe('storage', () => {
   });
 
   test('an account cannot read or replace the backup of another', async () => {
-    await putBackup(makeUpload('private'));
+    const revision = await storeBackup('private');
     const otherToken = await signIn(cluster.backend, cluster.second);
-    const overwrite = { token: otherToken, body: makeUpload('other', 1) };
+    const overwrite = { token: otherToken, body: makeUpload('other', revision) };
     expect((await getBackup(otherToken)).status).toBe(404);
     expect((await sendRequest(cluster.second, 'PUT /backup', overwrite)).status).toBe(409);
     expect((await getBackup()).body.snapshot.note).toBe('private');
@@ -89,7 +94,7 @@ describe('storage', () => {
 
 describe('revisions', () => {
   test.each([null, undefined, 0, 2])(
-    'baseRevision %s conflicts with revision 1',
+    'baseRevision %s conflicts with the stored revision',
     async (baseRevision) => {
       await putBackup(makeUpload('stored'));
       const response = await putBackup({ ...makeUpload('stale'), baseRevision });
@@ -99,15 +104,38 @@ describe('revisions', () => {
   );
 
   test('a repeated upload succeeds with the same revision', async () => {
-    await putBackup(makeUpload('stored'));
+    const revision = await storeBackup('stored');
     expect(await putBackup(makeUpload('stored'))).toMatchObject({
       status: 200,
-      body: { revision: 1 },
+      body: { revision },
     });
   });
 
+  test('a revision from before a database restore cannot replace a newer backup', async () => {
+    const { runQuery } = cluster.backend.database;
+    const dumpedRevision = await storeBackup('dumped');
+    await runQuery('create table dumped_backups as table backups');
+    const lostRevision = await storeBackup('lost', dumpedRevision);
+    await runQuery('delete from backups');
+    await runQuery('insert into backups table dumped_backups');
+    await storeBackup('newer', dumpedRevision);
+
+    expect((await putBackup(makeUpload('stale', lostRevision))).status).toBe(409);
+    expect((await getBackup()).body.snapshot.note).toBe('newer');
+  });
+
+  test('a small revision from an earlier release is accepted as baseRevision', async () => {
+    const revision = await storeBackup('stored');
+    await cluster.backend.database.runQuery(
+      `update backups set revision = 3 where revision = ${revision}`,
+    );
+
+    expect((await putBackup(makeUpload('next', 3))).status).toBe(200);
+  });
+
   test('two racing uploads get one 200 and one 409', async () => {
-    for (const baseRevision of [null, 1, 2, 3, 4]) {
+    for (let round = 0; round < 5; round += 1) {
+      const baseRevision = (await getBackup()).body.revision ?? null;
       const responses = await Promise.all(
         [cluster.first, cluster.second].map((instance, index) =>
           sendRequest(instance, 'PUT /backup', {
@@ -128,7 +156,7 @@ describe('rejected uploads', () => {
     ['snapshot.format', { ...makeUpload(''), snapshot: { format: 'other', version: 1 } }],
     ['snapshot.version', { ...makeUpload(''), snapshot: { format: 'ebbline', version: '1' } }],
     ['savedAt', { ...makeUpload(''), savedAt: 'yesterday' }],
-    ['baseRevision', makeUpload('', 2 ** 31)],
+    ['baseRevision', makeUpload('', 2 ** 53)],
     ['JSON', Buffer.from('{"savedAt":')],
   ])('invalid %s gets a 400 that names it', async (name, body) => {
     const expectedBody = { error: 'invalid_request', message: expect.stringContaining(name) };

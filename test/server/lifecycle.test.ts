@@ -41,19 +41,20 @@ describe('termination', () => {
   async function startPartialUpload() {
     const instance = await cluster.backend.startInstance();
     const token = await signIn(cluster.backend, instance);
-    await sendRequest(instance, 'PUT /backup', { token, body: makeUpload('old') });
-    const body = JSON.stringify(makeUpload('new'.repeat(100_000), 1));
+    const response = await sendRequest(instance, 'PUT /backup', { token, body: makeUpload('old') });
+    const { revision } = response.body;
+    const body = JSON.stringify(makeUpload('new'.repeat(100_000), revision));
     const { request, status } = await openUpload(instance, token, body.length);
     await new Promise((resolve) => request.write(body.slice(0, -100), resolve));
-    return { instance, token, status, finishUpload: () => request.end(body.slice(-100)) };
+    return { instance, token, revision, status, finishUpload: () => request.end(body.slice(-100)) };
   }
 
   test('SIGKILL during an upload leaves the old backup intact', async () => {
-    const { instance, token, status } = await startPartialUpload();
+    const { instance, token, revision, status } = await startPartialUpload();
     await instance.stop('SIGKILL');
     const { body } = await sendRequest(cluster.second, 'GET /backup', { token });
     expect(await status).toBeNull();
-    expect(body).toMatchObject({ revision: 1, snapshot: makeUpload('old').snapshot });
+    expect(body).toMatchObject({ revision, snapshot: makeUpload('old').snapshot });
   });
 
   test('SIGTERM lets an upload finish and exits with code 0', async () => {

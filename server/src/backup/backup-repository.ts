@@ -6,7 +6,8 @@ import { ApiError } from '../errors';
 import type { PreparedBackup } from './prepare-backup';
 
 /**
- * Stores a backup with one compare-and-swap statement. Repeating a stored upload succeeds.
+ * Stores a backup with one compare-and-swap statement, and returns its revision. Repeating the
+ * stored upload returns the stored revision.
  *
  * @throws ApiError `revision_conflict` if `baseRevision` is not the stored revision.
  */
@@ -14,7 +15,7 @@ export async function saveBackup(
   database: Database,
   accountId: string,
   { baseRevision, ...values }: PreparedBackup,
-): Promise<void> {
+): Promise<number> {
   const matchesAccount = eq(backups.accountId, accountId);
   const { rowCount } =
     baseRevision === null
@@ -26,11 +27,15 @@ export async function saveBackup(
           .update(backups)
           .set(values)
           .where(and(matchesAccount, eq(backups.revision, baseRevision)));
-  if (rowCount === 1) return;
+  if (rowCount === 1) return values.revision;
 
   const matchesBody = eq(backups.bodyHash, values.bodyHash);
-  const isAlreadyStored = (await database.$count(backups, and(matchesAccount, matchesBody))) === 1;
-  if (!isAlreadyStored) throw new ApiError('revision_conflict');
+  const [storedBackup] = await database
+    .select({ revision: backups.revision })
+    .from(backups)
+    .where(and(matchesAccount, matchesBody));
+  if (!storedBackup) throw new ApiError('revision_conflict');
+  return storedBackup.revision;
 }
 
 export async function readGzipBody(database: Database, accountId: string): Promise<Buffer | null> {

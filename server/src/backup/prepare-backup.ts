@@ -9,7 +9,6 @@ import { parseInput } from '../parse-input';
 
 /** A snapshot of 64 MiB, and 1 KiB for the other fields of the body. */
 export const MAX_UPLOAD_BYTES = 64 * 1024 * 1024 + 1024;
-const MAX_REVISION = 2 ** 31 - 1;
 /** Each chunk is one round trip to the thread pool. The default is 16 KiB. */
 const ZLIB_CHUNK_BYTES = 1024 * 1024;
 const GZIP_MAGIC_BYTES = Buffer.from([0x1f, 0x8b]);
@@ -19,7 +18,7 @@ const gunzip = promisify(zlib.gunzip);
 
 const uploadSchema = z.looseObject({
   savedAt: z.iso.datetime({ offset: true }),
-  baseRevision: z.int().nonnegative().lt(MAX_REVISION).nullable().default(null),
+  baseRevision: z.int().nonnegative().nullable().default(null),
   snapshot: z.looseObject({ format: z.literal('ebbline'), version: z.int().positive() }),
 });
 type Upload = z.infer<typeof uploadSchema>;
@@ -70,14 +69,22 @@ function encodeResponse(upload: Upload, requestBytes: Buffer, revision: number):
   return Buffer.concat([Buffer.from(responsePrefix), requestBytes.subarray(requestPrefix.length)]);
 }
 
+/**
+ * Returns the epoch milliseconds, or more if needed to exceed `baseRevision`. A counter would repeat
+ * after a restore of the database, and a stale `baseRevision` could then match a newer backup.
+ */
+function createRevision(baseRevision: number | null): number {
+  return Math.max(Date.now(), (baseRevision ?? 0) + 1);
+}
+
 /** Validates an upload and encodes the response that `GET /backup` will send for it. */
 export async function prepareBackup(rawUpload: RawUpload): Promise<PreparedBackup> {
   const requestBytes = await decompressBody(rawUpload);
   const upload = parseInput(uploadSchema, parseJson(requestBytes));
   const { baseRevision } = upload;
-  const revision = (baseRevision ?? 0) + 1;
+  const revision = createRevision(baseRevision);
   const body = encodeResponse(upload, requestBytes, revision);
   const options = { level: zlib.constants.Z_BEST_SPEED, chunkSize: ZLIB_CHUNK_BYTES };
   const gzipBody = await gzip(body, options);
-  return { baseRevision, revision, gzipBody, bodyHash: hash('sha256', body) };
+  return { baseRevision, revision, gzipBody, bodyHash: hash('sha256', requestBytes) };
 }

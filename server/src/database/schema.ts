@@ -1,4 +1,13 @@
-import { customType, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  customType,
+  index,
+  integer,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
@@ -23,10 +32,10 @@ export const backups = pgTable('backups', {
   accountId: uuid('account_id')
     .primaryKey()
     .references(() => accounts.id, { onDelete: 'cascade' }),
-  revision: integer('revision').notNull(),
+  revision: bigint('revision', { mode: 'number' }).notNull(),
   /** The response body of `GET /backup`, compressed. */
   gzipBody: bytea('gzip_body').notNull(),
-  /** The SHA-256 hash of the uncompressed body, which identifies a repeated upload. */
+  /** The SHA-256 hash of the uncompressed request body, which identifies a repeated upload. */
   bodyHash: text('body_hash').notNull(),
 });
 

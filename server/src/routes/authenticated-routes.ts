@@ -45,8 +45,7 @@ export async function registerAuthenticatedRoutes(
       body: request.body ?? Buffer.alloc(0),
       contentEncoding: request.headers['content-encoding']?.toLowerCase() ?? 'identity',
     });
-    await saveBackup(database, getSession(request).accountId, backup);
-    return { revision: backup.revision };
+    return { revision: await saveBackup(database, getSession(request).accountId, backup) };
   });
 
   app.get('/backup', async (request, reply) => {

@@ -1,0 +1,1 @@
+ALTER TABLE "backups" ALTER COLUMN "revision" SET DATA TYPE bigint;
