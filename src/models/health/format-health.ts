@@ -1,7 +1,13 @@
 import { formatAmount } from '../amounts/amount';
 import type { UnitSystem } from '../settings/settings';
 import { joinDetails } from '../text';
-import { isRatedKind, type HealthEntry, type HealthKind, type RatedKind } from './health-entry';
+import {
+  isOutsideScale,
+  isRatedKind,
+  type HealthEntry,
+  type HealthKind,
+  type RatedKind,
+} from './health-entry';
 import { buildDailySeries, type HealthMeasure } from './health-measures';
 import { getHealthUnit, toDisplayValue } from './health-units';
 
@@ -38,6 +44,12 @@ export function formatDayValue(
   units: UnitSystem,
 ): string {
   const [value] = buildDailySeries(entries, kind).values();
+  if (
+    value === undefined &&
+    entries.some((entry) => entry.kind === kind && isOutsideScale(entry))
+  ) {
+    return 'Outside the scale';
+  }
   const [protein] = kind === 'nutrition' ? buildDailySeries(entries, 'protein').values() : [];
   return joinDetails(
     value !== undefined && isRatedKind(kind) && RATING_LABELS[kind][value - 1],

@@ -1,6 +1,6 @@
 import { addAmounts } from '../amounts/amount';
 import type { LocalDate } from '../time/local-date';
-import { HEALTH_KINDS, type HealthEntry, type HealthKind } from './health-entry';
+import { HEALTH_KINDS, isOutsideScale, type HealthEntry, type HealthKind } from './health-entry';
 
 /** Each kind measures its `value`. Nutrition also measures protein, its `value2`. */
 export const HEALTH_MEASURES = [...HEALTH_KINDS, 'protein'] as const;
@@ -57,7 +57,7 @@ export function buildDailySeries(
   const series = new Map<LocalDate, number>();
   for (const entry of entries) {
     const value = getMeasureValue(entry, measure);
-    if (value === null) continue;
+    if (value === null || isOutsideScale(entry)) continue;
     const previous = series.get(entry.date);
     series.set(entry.date, previous === undefined ? value : aggregateValues(previous, value));
   }

@@ -1,4 +1,5 @@
 import { groupBy, indexById, sortBy } from '../collections';
+import { isOutsideScale } from '../health/health-entry';
 import {
   SNAPSHOT_LIST_NAMES,
   type SnapshotListName,
@@ -111,6 +112,16 @@ function checkSeries(lists: SnapshotLists): void {
     'schedules',
     'conflicts with an earlier step of its series',
     ({ id }) => !conflictingIds.has(id),
+  );
+}
+
+/** @throws InvalidSnapshotError for the first mood or severity that is not a step of its scale. */
+export function checkRatings(lists: SnapshotLists): void {
+  checkRecords(
+    lists,
+    'healthEntries',
+    'isn’t a whole mood from 1 to 5 or severity from 1 to 3',
+    (entry) => !isOutsideScale(entry),
   );
 }
 

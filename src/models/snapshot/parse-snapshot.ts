@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { checkIntegrity } from './check-integrity';
+import { checkIntegrity, checkRatings } from './check-integrity';
 import { completeSnapshot } from './complete-snapshot';
 import {
   MAX_SNAPSHOT_BYTES,
@@ -52,6 +52,10 @@ export function parseSnapshot(value: unknown): Snapshot {
   if (!input.success) throw createFieldError(header.data, input.error.issues[0]?.path ?? []);
   const snapshot = completeSnapshot(input.data);
   checkIntegrity(snapshot);
+  // The app's own exports and backups, which always have `doseSkips`, must restore with any rating
+  // that the store held.
+  const canBeAppExport = 'doseSkips' in header.data;
+  if (!canBeAppExport) checkRatings(snapshot);
   return snapshot;
 }
 
