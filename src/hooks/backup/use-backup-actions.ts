@@ -19,7 +19,7 @@ import { readClock } from '../clock';
 import { MUTATION_KEYS } from '../query-keys';
 import { useAccountTask } from './use-account-task';
 import { useConflictChoice } from './use-conflict-choice';
-import { useReplaceData } from '../data/use-replace-data';
+import { useReplaceData, type ReplacementRequest } from '../data/use-replace-data';
 import { useServices } from '../use-services';
 import { useToast } from '../use-toast';
 
@@ -30,10 +30,27 @@ type BackupActions = {
   errorMessage: string | null;
 };
 
+function createRestoreRequest(
+  { session }: AccountContext,
+  backup: BackupDownload,
+): ReplacementRequest {
+  return {
+    snapshot: parseSnapshot(backup.snapshot),
+    source: 'cloud',
+    extendTransaction: (transaction) =>
+      recordSyncedBackup(transaction, {
+        email: session.email,
+        savedAt: backup.savedAt,
+        revision: backup.revision,
+        dataRevision: transaction.revision,
+      }),
+  };
+}
+
 export function useBackupActions(): BackupActions {
   const { haptics } = useServices();
   const { showToast } = useToast();
-  const { replaceData, progress: restoreProgress } = useReplaceData();
+  const { replaceData, commitReplacement, progress: restoreProgress } = useReplaceData();
   const requestConflictChoice = useConflictChoice();
   const [transfer, setTransfer] = useState<Transfer | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -60,20 +77,6 @@ export function useBackupActions(): BackupActions {
     showToast({ message: 'Backup complete' });
   }
 
-  async function applyBackup({ session }: AccountContext, backup: BackupDownload): Promise<void> {
-    await replaceData({
-      snapshot: parseSnapshot(backup.snapshot),
-      source: 'cloud',
-      extendTransaction: (transaction) =>
-        recordSyncedBackup(transaction, {
-          email: session.email,
-          savedAt: backup.savedAt,
-          revision: backup.revision,
-          dataRevision: transaction.revision,
-        }),
-    });
-  }
-
   async function overwriteBackup(context: AccountContext, revision: number | null): Promise<void> {
     await context.database.write((transaction) =>
       updateBackupLink(transaction, { baseRevision: revision, hasConflict: false }),
@@ -85,7 +88,7 @@ export function useBackupActions(): BackupActions {
     const backup = await downloadBackup(context);
     if (!backup) return overwriteBackup(context, null);
     const choice = await requestConflictChoice(backup);
-    if (choice === 'restore') await applyBackup(context, backup);
+    if (choice === 'restore') await commitReplacement(createRestoreRequest(context, backup));
     if (choice === 'overwrite') await overwriteBackup(context, backup.revision);
   }
 
@@ -110,7 +113,7 @@ export function useBackupActions(): BackupActions {
   const restoreTask = useAccountTask(async (context) => {
     const backup = await downloadBackup(context);
     if (!backup) throw new UserFacingError('This account has no backup to restore yet.');
-    await applyBackup(context, backup);
+    await replaceData(createRestoreRequest(context, backup));
   });
 
   function runTask(task: typeof backupTask): Promise<void> {

@@ -49,7 +49,7 @@ export function useConflictChoice(): (backup: BackupDownload) => Promise<Conflic
     return requestChoice({
       title: 'Which data do you want to keep?',
       message:
-        'Your backup may hold entries that aren’t on this phone. Overwriting it can’t be undone.',
+        'Restoring replaces all data on this phone, and you can undo it until you next log or edit something. Overwriting the backup can’t be undone.',
       children: (
         <DataComparison
           local={await database.read(readDataSummary)}

@@ -21,6 +21,8 @@ export type ReplacementRequest = {
 type DataReplacement = {
   /** Resolves to false if the user cancels. Rejects, with the data unchanged, if the write fails. */
   replaceData: (request: ReplacementRequest) => Promise<boolean>;
+  /** Replaces the data without a question, for a caller that has already asked. */
+  commitReplacement: (request: ReplacementRequest) => Promise<void>;
   /** The written fraction while the commit runs, otherwise `null`. */
   progress: number | null;
 };
@@ -38,14 +40,18 @@ export function useReplaceData(): DataReplacement {
     { getSuccessMessage: () => 'Data restored', errorDisplay: 'caller', onProgress: setProgress },
   );
 
+  async function commitReplacement(request: ReplacementRequest): Promise<void> {
+    setProgress(0);
+    await restore.mutateAsync(request);
+  }
+
   async function replaceData(request: ReplacementRequest): Promise<boolean> {
     // Damaged local data must not block the restore that repairs it.
     const localSummary = await database.read(readDataSummary).catch(() => null);
     if (!(await confirmReplacement({ ...request, localSummary }))) return false;
-    setProgress(0);
-    await restore.mutateAsync(request);
+    await commitReplacement(request);
     return true;
   }
 
-  return { replaceData, progress: restore.isPending ? progress : null };
+  return { replaceData, commitReplacement, progress: restore.isPending ? progress : null };
 }

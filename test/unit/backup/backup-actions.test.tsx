@@ -82,6 +82,12 @@ describe('a conflict', () => {
     expect((await readAllData(app.database)).compounds).toEqual(otherSnapshot.compounds);
   });
 
+  test('asks no second question after the choice to restore', async () => {
+    app.dialog.requestChoice.mockResolvedValue('restore');
+    await app.backUpData();
+    expect(app.dialog.requestConfirmation).not.toHaveBeenCalled();
+  });
+
   test('offers no replacement of a backup in a newer format', async () => {
     app.setServerBackup({ ...otherSnapshot, version: 2 });
     await app.backUpData();
