@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
 import { DISCLAIMER } from '@/models/settings/disclaimer';
+import { readOperator } from '@/services/operator';
 import { AppText, Card, Screen } from '@/ui/components/base';
+import { OperatorSection } from '@/ui/components/settings/operator-section';
 import { TextSection, type TextSectionProps } from '@/ui/components/settings/text-section';
 
 const SECTIONS: readonly TextSectionProps[] = [
@@ -47,6 +49,7 @@ export default function AboutRoute(): ReactElement {
       {SECTIONS.map((section) => (
         <TextSection key={section.title} {...section} />
       ))}
+      <OperatorSection {...readOperator()} />
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
+import { readOperator } from '@/services/operator';
 import { AppText, Card, Screen } from '@/ui/components/base';
+import { OperatorSection } from '@/ui/components/settings/operator-section';
 import { TextSection, type TextSectionProps } from '@/ui/components/settings/text-section';
 import { Icon } from '@/ui/icons';
 import { iconSizes } from '@/ui/tokens';
@@ -67,6 +69,7 @@ export default function PrivacyRoute(): ReactElement {
       {SECTIONS.map((section) => (
         <TextSection key={section.title} {...section} />
       ))}
+      <OperatorSection {...readOperator()} />
     </Screen>
   );
 }
