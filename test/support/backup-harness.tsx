@@ -1,24 +1,17 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
-import type { PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { useAccount } from '@/hooks/backup/use-account';
 import { useAccountActions } from '@/hooks/backup/use-account-actions';
 import { useBackupActions } from '@/hooks/backup/use-backup-actions';
-import { DatabaseContext } from '@/hooks/store/use-database';
-import { DialogContext } from '@/hooks/use-dialog';
-import { ServicesContext } from '@/hooks/use-services';
-import { ToastContext } from '@/hooks/use-toast';
 import { getBackupStatus } from '@/models/backup/backup-link';
 import type { Session } from '@/models/backup/session';
 import { BackupSync } from '@/providers/backup/backup-sync';
-import { createQueryClient } from '@/providers/query-client';
-import type { Services } from '@/services/services';
 import { readBackupState } from '@/storage/backup/backup-link-repository';
 
 import { createTestId, makeHealthEntry } from './builders';
 import { FakeBackupServer } from './fake-backup-server';
+import { createHookWrapper } from './hook-wrapper';
 import { openPopulatedDatabase } from './populated-database';
 
 export const SESSION = { email: 'user@example.com', token: 'token' };
@@ -55,28 +48,10 @@ export async function launchSignedInApp() {
   });
 
   async function mountApp() {
-    const queryClient = createQueryClient();
-    function Providers({ children }: PropsWithChildren) {
-      return (
-        <QueryClientProvider client={queryClient}>
-          <ServicesContext value={services as unknown as Services}>
-            <DatabaseContext value={database}>
-              <DialogContext value={dialog}>
-                <ToastContext value={{ showToast }}>
-                  <BackupSync />
-                  {children}
-                </ToastContext>
-              </DialogContext>
-            </DatabaseContext>
-          </ServicesContext>
-        </QueryClientProvider>
-      );
-    }
+    const wrapper = createHookWrapper({ database, services, dialog, showToast }, <BackupSync />);
     const rendered = await renderHook(
       () => ({ ...useAccount(), ...useAccountActions(), ...useBackupActions() }),
-      {
-        wrapper: Providers,
-      },
+      { wrapper },
     );
     await advanceTime(0);
     await advanceTime(2000);

@@ -1,45 +1,24 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
-import type { PropsWithChildren } from 'react';
 
-import { DatabaseContext } from '@/hooks/store/use-database';
-import { DialogContext } from '@/hooks/use-dialog';
 import { useReplaceData } from '@/hooks/data/use-replace-data';
-import { ServicesContext } from '@/hooks/use-services';
 import { useExportSnapshot } from '@/hooks/data/use-snapshot-file';
-import { ToastContext } from '@/hooks/use-toast';
 import { createBackupLink } from '@/models/backup/backup-link';
 import { parseSnapshotText } from '@/models/snapshot/parse-snapshot';
-import { createQueryClient } from '@/providers/query-client';
-import type { Services } from '@/services/services';
 
 import { makeSnapshot } from '../../support/builders';
+import { createHookWrapper } from '../../support/hook-wrapper';
 import { makePopulatedSnapshot, openPopulatedDatabase } from '../../support/populated-database';
 import { readAllData } from '../../support/test-database';
 
 async function renderWithDatabase<Result>(useHook: () => Result, isConfirmed = true) {
   const { database } = await openPopulatedDatabase();
-  const queryClient = createQueryClient();
   const showToast = jest.fn();
   const shareTextFile = jest.fn();
   const dialog = { requestChoice: jest.fn(), requestConfirmation: async () => isConfirmed };
   const services = { files: { shareTextFile }, haptics: { playSuccess: jest.fn() } };
 
-  function Providers({ children }: PropsWithChildren) {
-    return (
-      <QueryClientProvider client={queryClient}>
-        <ServicesContext value={services as unknown as Services}>
-          <DatabaseContext value={database}>
-            <DialogContext value={dialog}>
-              <ToastContext value={{ showToast }}>{children}</ToastContext>
-            </DialogContext>
-          </DatabaseContext>
-        </ServicesContext>
-      </QueryClientProvider>
-    );
-  }
-
-  const { result } = await renderHook(useHook, { wrapper: Providers });
+  const wrapper = createHookWrapper({ database, services, dialog, showToast });
+  const { result } = await renderHook(useHook, { wrapper });
   return { hook: result.current, database, showToast, shareTextFile };
 }
 

@@ -12,7 +12,7 @@ import { saveRoutine } from '@/models/protocol/routine-changes';
 import { listCurrentSchedules } from '@/models/routines/current-schedules';
 import { createRoutineFormSchema, getRoutineFormValues } from '@/models/routines/routine-form';
 import { MissingRecordScreen } from '@/providers/compounds/compound-boundary';
-import { ListGroup, ListRow } from '@/ui/components/base';
+import { DeleteRow } from '@/ui/components/compounds/delete-row';
 import { FormScreen } from '@/ui/components/form';
 import { RoutineFields } from '@/ui/components/routines/routine-fields';
 
@@ -38,12 +38,6 @@ function RoutineEditor({ routine }: { routine: Routine | undefined }): ReactElem
     onSaved: closeForm,
   });
 
-  async function deleteAndClose(storedRoutine: Routine): Promise<void> {
-    if (!(await requestDeletion(storedRoutine))) return;
-    form.allowNavigation();
-    closeForm();
-  }
-
   return (
     <FormScreen title={routine ? 'Edit routine' : 'New routine'} form={form} onBack={closeForm}>
       <RoutineFields
@@ -53,15 +47,12 @@ function RoutineEditor({ routine }: { routine: Routine | undefined }): ReactElem
         today={today}
       />
       {routine && (
-        <ListGroup>
-          <ListRow
-            destructive
-            icon="delete"
-            title="Delete routine"
-            showChevron={false}
-            onPress={() => deleteAndClose(routine)}
-          />
-        </ListGroup>
+        <DeleteRow
+          title="Delete routine"
+          form={form}
+          onDelete={() => requestDeletion(routine)}
+          onDeleted={closeForm}
+        />
       )}
     </FormScreen>
   );

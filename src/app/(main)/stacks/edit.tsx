@@ -9,7 +9,7 @@ import { useStackActions } from '@/hooks/compounds/use-stack-actions';
 import type { Stack } from '@/models/protocol/stack';
 import { stackFormSchema } from '@/models/stacks/stack-form';
 import { MissingRecordScreen } from '@/providers/compounds/compound-boundary';
-import { ListGroup, ListRow } from '@/ui/components/base';
+import { DeleteRow } from '@/ui/components/compounds/delete-row';
 import { FormScreen } from '@/ui/components/form';
 import { StackFields } from '@/ui/components/stacks/stack-fields';
 
@@ -28,25 +28,16 @@ function StackEditor({ stack }: { stack: Stack | undefined }): ReactElement {
     onSaved: closeForm,
   });
 
-  async function deleteAndClose(storedStack: Stack): Promise<void> {
-    if (!(await requestDeletion(storedStack))) return;
-    form.allowNavigation();
-    closeForm();
-  }
-
   return (
     <FormScreen title={stack ? 'Edit stack' : 'New stack'} form={form} onBack={closeForm}>
       <StackFields fields={form} compounds={compounds} />
       {stack && (
-        <ListGroup>
-          <ListRow
-            destructive
-            icon="delete"
-            title="Delete stack"
-            showChevron={false}
-            onPress={() => deleteAndClose(stack)}
-          />
-        </ListGroup>
+        <DeleteRow
+          title="Delete stack"
+          form={form}
+          onDelete={() => requestDeletion(stack)}
+          onDeleted={closeForm}
+        />
       )}
     </FormScreen>
   );
