@@ -39,6 +39,6 @@ export class BackupConflictError extends UserFacingError {
 
 export class BackupTooLargeError extends UserFacingError {
   constructor() {
-    super('Your data is larger than a backup can hold. You can still export it from Settings.');
+    super('This backup wasn’t saved, because it’s too large.');
   }
 }

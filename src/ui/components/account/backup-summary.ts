@@ -40,7 +40,7 @@ export const STATUS_CONTENT: Record<BackupSummary['status'], StatusContent> = {
     tone: 'warning',
     title: 'Backup is paused',
     description:
-      'Your data is larger than the server accepts. Everything is still on this phone. Tap “Back up now” to try again.',
+      'Your data is larger than the server accepts. It’s all still on this phone, and you can export it to a file from Settings.',
   },
   changed: {
     icon: 'backup',
