@@ -14,7 +14,9 @@ import type { DoseRow, ImportAnswers, ImportQuestion } from './types';
 
 const SCALED_DIGIT_COUNT = 5;
 const SCALE_HINT =
-  'Type the amount with mg, mcg, IU or mL. Every row of these dates is scaled to match. If the strength changed in between, add a Concentration column to the file first.';
+  'Type the amount with mg, mcg, IU or mL. Other rows of these dates are scaled to match.';
+const STRENGTH_HINT =
+  'If the strength changed in between, add a Concentration column to the file first.';
 
 type Quantity = { amount: number; unit: DoseUnit };
 
@@ -124,7 +126,7 @@ export function createAmountResolver(
       questions.set(id, {
         id,
         label: `How much ${name} is ${formatRowAmount(markCount, row)}${formatPeriod(period)}?`,
-        hint: SCALE_HINT,
+        hint: period.concentration ? SCALE_HINT : `${SCALE_HINT} ${STRENGTH_HINT}`,
         options: null,
         error: text !== '' && !quantity ? formatQuantityError(text) : undefined,
         value: quantity ? text : null,

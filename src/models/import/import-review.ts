@@ -17,10 +17,12 @@ export type ImportRecords = {
 };
 
 export function getCompoundInput(
-  { nameKey, compound }: PlannedCompound,
+  { nameKey, compound, isRouteAssumed }: PlannedCompound,
   inputs: CompoundInputs,
 ): CompoundInput {
-  return inputs.get(nameKey) ?? { halfLife: '', halfLifeUnit: 'hours', route: compound.route };
+  const { route } = compound;
+  const input = inputs.get(nameKey) ?? { halfLife: '', halfLifeUnit: 'hours', route };
+  return isRouteAssumed ? input : { ...input, route };
 }
 
 export function completeCompound(
@@ -28,7 +30,7 @@ export function completeCompound(
   input: CompoundInput,
 ): { compound?: Compound; error?: string } {
   const { halfLifeHours } = draft;
-  if (halfLifeHours !== null) return { compound: { ...draft, halfLifeHours } };
+  if (halfLifeHours !== null) return { compound: { ...draft, halfLifeHours, route: input.route } };
   const result = createCompoundFormSchema().safeParse({ ...draft, ...input, note: '' });
   return result.success
     ? { compound: { ...draft, ...result.data } }

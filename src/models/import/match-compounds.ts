@@ -39,7 +39,8 @@ export function listMatchingCompounds(name: string, compounds: readonly Compound
   return sortBy(currentFirst, ({ deletedAt }) => deletedAt ?? '');
 }
 
-function inferRoute(rows: readonly DoseRow[], doseUnit: DoseUnit): Route | undefined {
+/** Returns the route that the rows state or imply. */
+export function inferRoute(rows: readonly DoseRow[], doseUnit: DoseUnit): Route | undefined {
   const statedRoute = findMostFrequent(rows.map(({ route }) => route));
   if (statedRoute) return statedRoute;
   if (rows.some(({ siteId }) => siteId !== null)) return 'injection';

@@ -7,6 +7,7 @@ import { detectColumns } from './columns';
 import { findDuplicateDoses } from './duplicates';
 import { hasOpenQuestions } from './import-review';
 import { checkTotalSize, countJsonBytes, MAX_COMPOUND_COUNT } from './limits';
+import { inferRoute } from './match-compounds';
 import { groupRowsByName, matchGroups, planDoses } from './plan-doses';
 import { readRows } from './read-rows';
 import { resolveDates } from './resolve-dates';
@@ -119,10 +120,11 @@ export function* planImport(
       ...dosePlan.questions,
       ...weightPlan.questions,
     ],
-    compounds: groups.map(({ nameKey, candidates, isNew }) => ({
+    compounds: groups.map(({ nameKey, rows, candidates, isNew }) => ({
       nameKey,
       compound: candidates[0],
       isNew,
+      isRouteAssumed: isNew && inferRoute(rows, candidates[0].doseUnit) === undefined,
       doseCount: dosesByNameKey.get(nameKey)?.length ?? 0,
     })),
     doses,

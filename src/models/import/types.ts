@@ -96,6 +96,8 @@ export type PlannedCompound = {
   nameKey: string;
   compound: CompoundDraft;
   isNew: boolean;
+  /** The compound is new and the file leaves its route open, so the user may change it. */
+  isRouteAssumed: boolean;
   doseCount: number;
 };
 

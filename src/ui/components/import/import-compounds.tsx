@@ -8,7 +8,7 @@ import {
   type CompoundInput,
   type CompoundInputs,
 } from '@/models/import/import-review';
-import type { CompoundDraft, PlannedCompound } from '@/models/import/types';
+import type { PlannedCompound } from '@/models/import/types';
 import { formatCount, joinDetails } from '@/models/text';
 import {
   Badge,
@@ -24,34 +24,38 @@ import { FieldRow, NumberField, SegmentedField } from '@/ui/components/form';
 import { spacing } from '@/ui/tokens';
 
 type CompoundInputFieldsProps = {
-  compound: CompoundDraft;
+  planned: PlannedCompound;
   input: CompoundInput;
   onChange: (input: CompoundInput) => void;
 };
 
 function CompoundInputFields({
-  compound,
+  planned: { compound, isRouteAssumed },
   input,
   onChange,
-}: CompoundInputFieldsProps): ReactElement {
+}: CompoundInputFieldsProps): ReactElement | null {
+  const needsHalfLife = compound.halfLifeHours === null;
+  if (!needsHalfLife && !isRouteAssumed) return null;
   return (
     <View role="group" aria-label={compound.name} style={styles.fields}>
-      <FieldRow>
-        <NumberField
-          label="Half-life"
-          unit={input.halfLifeUnit}
-          value={input.halfLife}
-          error={input.halfLife === '' ? null : completeCompound(compound, input).error}
-          onChange={(halfLife) => onChange({ ...input, halfLife })}
-        />
-        <SegmentedField
-          label="Half-life in"
-          options={HALF_LIFE_UNIT_OPTIONS}
-          value={input.halfLifeUnit}
-          onChange={(halfLifeUnit) => onChange({ ...input, halfLifeUnit })}
-        />
-      </FieldRow>
-      {compound.route === 'other' && (
+      {needsHalfLife && (
+        <FieldRow>
+          <NumberField
+            label="Half-life"
+            unit={input.halfLifeUnit}
+            value={input.halfLife}
+            error={input.halfLife === '' ? null : completeCompound(compound, input).error}
+            onChange={(halfLife) => onChange({ ...input, halfLife })}
+          />
+          <SegmentedField
+            label="Half-life in"
+            options={HALF_LIFE_UNIT_OPTIONS}
+            value={input.halfLifeUnit}
+            onChange={(halfLifeUnit) => onChange({ ...input, halfLifeUnit })}
+          />
+        </FieldRow>
+      )}
+      {isRouteAssumed && (
         <SegmentedField
           label="Route"
           options={ROUTE_OPTIONS}
@@ -63,7 +67,10 @@ function CompoundInputFields({
   );
 }
 
-function formatSubtitle({ compound, isNew, doseCount }: PlannedCompound): string {
+function formatSubtitle(
+  { compound, isNew, doseCount }: PlannedCompound,
+  { route }: CompoundInput,
+): string {
   const { halfLifeHours, deletedAt, archivedAt } = compound;
   const count = doseCount > 0 ? formatCount(doseCount, 'dose') : null;
   if (!isNew)
@@ -72,7 +79,7 @@ function formatSubtitle({ compound, isNew, doseCount }: PlannedCompound): string
       deletedAt ? 'Deleted, with its history kept' : archivedAt && 'Archived',
     );
   if (halfLifeHours === null) return joinDetails(count, 'Not in the library');
-  const facts = formatCompoundFacts({ ...compound, halfLifeHours });
+  const facts = formatCompoundFacts({ ...compound, halfLifeHours, route });
   return count ? `${count}\n${facts}` : facts;
 }
 
@@ -96,24 +103,23 @@ export function ImportCompounds({
       <ListGroup>
         {compounds.map((planned) => {
           const { nameKey, compound, isNew, doseCount } = planned;
+          const input = getCompoundInput(planned, inputs);
           return (
             <View key={nameKey}>
               <CheckboxRow
                 title={compound.name}
-                subtitle={formatSubtitle(planned)}
-                leading={
-                  <CompoundMark color={compound.color} route={compound.route} size="small" />
-                }
+                subtitle={formatSubtitle(planned, input)}
+                leading={<CompoundMark color={compound.color} route={input.route} size="small" />}
                 trailing={
                   <Badge label={isNew ? 'New' : 'Matched'} tone={isNew ? 'accent' : 'neutral'} />
                 }
                 value={!excludedNameKeys.includes(nameKey)}
                 onChange={() => onExcludedChange(toggleValue(excludedNameKeys, nameKey))}
               />
-              {compound.halfLifeHours === null && doseCount > 0 && (
+              {doseCount > 0 && (
                 <CompoundInputFields
-                  compound={compound}
-                  input={getCompoundInput(planned, inputs)}
+                  planned={planned}
+                  input={input}
                   onChange={(input) => onInputChange(nameKey, input)}
                 />
               )}
