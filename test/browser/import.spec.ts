@@ -59,7 +59,7 @@ test('a log in syringe units comes in once their amount is typed', async ({ page
   await chooseFile(page, 'Choose a CSV file', makeFile('log.csv', csv));
 
   await page
-    .getByRole('textbox', { name: 'How much Semaglutide is 10 units?' })
+    .getByRole('textbox', { name: /^How much Semaglutide is 10 units, from/ })
     .pressSequentially('0.25 mg');
   await pressButton(page, 'Import 2 doses');
 
