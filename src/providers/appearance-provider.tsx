@@ -8,6 +8,7 @@ import { useServices } from '@/hooks/use-services';
 import type { Settings } from '@/models/settings/settings';
 import { PlatformControlsProvider } from '@/ui/platform-controls';
 import { ThemeProvider, useTheme } from '@/ui/theme';
+import { WindowSizeProvider } from '@/ui/window-size';
 
 import { DialogProvider } from './dialog-provider';
 import { ToastProvider } from './toast-provider';
@@ -32,13 +33,15 @@ export function AppearanceProvider({
   const { controls } = useServices();
   return (
     <ThemeProvider preference={theme}>
-      <PlatformControlsProvider value={controls}>
-        <RootView>
-          <DialogProvider>
-            <ToastProvider>{children}</ToastProvider>
-          </DialogProvider>
-        </RootView>
-      </PlatformControlsProvider>
+      <WindowSizeProvider>
+        <PlatformControlsProvider value={controls}>
+          <RootView>
+            <DialogProvider>
+              <ToastProvider>{children}</ToastProvider>
+            </DialogProvider>
+          </RootView>
+        </PlatformControlsProvider>
+      </WindowSizeProvider>
     </ThemeProvider>
   );
 }

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from './theme';
@@ -152,20 +152,33 @@ export function Icon({
   const { colors } = useTheme();
   const resolvedColor = tint ?? colors[color];
   if (!isCustomIcon(name)) {
-    return <Ionicons aria-hidden name={glyphs[name]} size={size} color={resolvedColor} />;
+    // The Ionicons component would check for its font on every mount. `iconFonts` loads it once.
+    return (
+      <Text
+        aria-hidden
+        selectable={false}
+        allowFontScaling={false}
+        style={[styles.glyph, { fontSize: size, color: resolvedColor }]}
+      >
+        {String.fromCodePoint(Number(Ionicons.glyphMap[glyphs[name]]))}
+      </Text>
+    );
   }
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path
-          d={customPaths[name]}
-          fill="none"
-          stroke={resolvedColor}
-          strokeWidth={1.6}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
-    </View>
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.drawing}>
+      <Path
+        d={customPaths[name]}
+        fill="none"
+        stroke={resolvedColor}
+        strokeWidth={1.6}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily() },
+  drawing: { flexShrink: 0 },
+});

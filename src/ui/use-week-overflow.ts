@@ -1,6 +1,5 @@
-import { useWindowDimensions } from 'react-native';
-
 import { controlSizes, spacing } from './tokens';
+import { useWindowSize } from './window-size';
 
 const MIN_WEEK_WIDTH = 7 * controlSizes.small;
 
@@ -9,6 +8,6 @@ const MIN_WEEK_WIDTH = 7 * controlSizes.small;
  * `padding` inside the page margins. It is 0 if the row fits.
  */
 export function useWeekOverflow(padding = 0): number {
-  const containerWidth = useWindowDimensions().width - 2 * (spacing.page + padding);
+  const containerWidth = useWindowSize().width - 2 * (spacing.page + padding);
   return Math.max(0, (MIN_WEEK_WIDTH - containerWidth) / 2);
 }

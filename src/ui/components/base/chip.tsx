@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 
 import type { CompoundColor } from '@/models/protocol/compound';
 import { Icon, type IconName } from '@/ui/icons';
 import { createStyles, useTheme } from '@/ui/theme';
 import { controlSizes, iconSizes, cornerRadii, spacing } from '@/ui/tokens';
+import { useWindowSize } from '@/ui/window-size';
 
 import { AppText } from './app-text';
 import { interactionStyles } from './interaction-styles';
@@ -38,7 +39,7 @@ export function Chip({
   const tint = compoundColor && compoundColors[compoundColor];
   const foreground = selected ? (tint?.strong ?? colors.onAccent) : colors.text;
   // In a scrolling row, nothing else stops a long label from outgrowing the screen.
-  const maxLabelWidth = useWindowDimensions().width * MAX_LABEL_WIDTH_RATIO;
+  const maxLabelWidth = useWindowSize().width * MAX_LABEL_WIDTH_RATIO;
   const selectedStyle = {
     backgroundColor: tint?.soft ?? colors.accent,
     borderColor: tint?.strong ?? colors.accent,

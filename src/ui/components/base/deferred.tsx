@@ -1,7 +1,11 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
-/** Mounts `children` in an interruptible render after its parent, so they never delay its paint. */
+/** Mounts `children` in an interruptible render after the next frame, so they never delay it. */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
-  const isMounted = useDeferredValue(true, false);
+  const [isMounted, setIsMounted] = useState(false);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => startTransition(() => setIsMounted(true)));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
   return isMounted ? children : null;
 }

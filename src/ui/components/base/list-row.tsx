@@ -36,7 +36,7 @@ export function ListRow({
   ...contentProps
 }: ListRowProps): ReactElement {
   const rowStyles = useRowStyles();
-  const contentStyle = [styles.content, useIsLargeText() && styles.wideContent];
+  const isLargeText = useIsLargeText();
   const hasChevron = showChevron ?? (onPress !== undefined && !actions);
   const content = (
     <>
@@ -44,28 +44,29 @@ export function ListRow({
       {hasChevron && <Chevron isExpanded={isExpanded} />}
     </>
   );
+  const row = onPress ? (
+    <Pressable
+      role="button"
+      aria-label={accessibleName}
+      aria-expanded={isExpanded}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        rowStyles.row,
+        pressed && rowStyles.pressed,
+        disabled && interactionStyles.disabled,
+      ]}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View style={rowStyles.row}>{content}</View>
+  );
+  if (!actions) return row;
   return (
     <View style={styles.container}>
-      {onPress ? (
-        <Pressable
-          role="button"
-          aria-label={accessibleName}
-          aria-expanded={isExpanded}
-          disabled={disabled}
-          onPress={() => onPress()}
-          style={({ pressed }) => [
-            rowStyles.row,
-            contentStyle,
-            pressed && rowStyles.pressed,
-            disabled && interactionStyles.disabled,
-          ]}
-        >
-          {content}
-        </Pressable>
-      ) : (
-        <View style={[rowStyles.row, contentStyle]}>{content}</View>
-      )}
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
+      <View style={[styles.content, isLargeText && styles.wideContent]}>{row}</View>
+      <View style={styles.actions}>{actions}</View>
     </View>
   );
 }

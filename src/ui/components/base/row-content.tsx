@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { IconName } from '@/ui/icons';
 import { createStyles } from '@/ui/theme';
 import { controlSizes, spacing } from '@/ui/tokens';
 import { useIsLargeText } from '@/ui/use-is-large-text';
+import { useWindowSize } from '@/ui/window-size';
 
 import { AppText } from './app-text';
 import { IconMark } from './icon-mark';
@@ -37,30 +38,38 @@ export function RowContent({
   destructive = false,
 }: RowContentProps): ReactElement {
   const styles = useRowStyles();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowSize();
   const showMark = !useIsLargeText() || isLeadingEssential;
   const iconTone = destructive ? 'danger' : 'accent';
+  const hasDetails = Boolean(value || trailing);
+  const titles = (
+    <View style={[styles.titles, hasDetails && { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+      <AppText weight="medium" color={destructive ? 'danger' : 'text'}>
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText variant="caption" color="textMuted">
+          {subtitle}
+        </AppText>
+      ) : null}
+    </View>
+  );
   return (
     <>
       {showMark && (leading ?? (icon && <IconMark icon={icon} size="small" tone={iconTone} />))}
-      <View style={styles.texts}>
-        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <AppText weight="medium" color={destructive ? 'danger' : 'text'}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="textMuted">
-              {subtitle}
+      {hasDetails ? (
+        <View style={styles.texts}>
+          {titles}
+          {value ? (
+            <AppText color="textMuted" tabular style={styles.value}>
+              {value}
             </AppText>
           ) : null}
+          {trailing ? <View style={styles.value}>{trailing}</View> : null}
         </View>
-        {value ? (
-          <AppText color="textMuted" tabular style={styles.value}>
-            {value}
-          </AppText>
-        ) : null}
-        {trailing ? <View style={styles.value}>{trailing}</View> : null}
-      </View>
+      ) : (
+        titles
+      )}
     </>
   );
 }
@@ -83,6 +92,6 @@ export const useRowStyles = createStyles(({ colors }) => ({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  titles: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: spacing.xxs },
   value: { flexShrink: 1 },
 }));

@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Line, Text } from 'react-native-svg';
 
 import { useTheme } from '@/ui/theme';
 import { COMPACT_FONT_SCALE_LIMIT, fontFamilies, spacing } from '@/ui/tokens';
+import { useWindowSize } from '@/ui/window-size';
 
 /** The edges of the plot area, in the coordinates of the enclosing Svg. */
 export type PlotBounds = { left: number; right: number; top: number; bottom: number };
@@ -16,7 +16,7 @@ const GLYPH_WIDTH_RATIO = 0.64;
 
 /** Text in an Svg ignores the system's text size, so this applies it. */
 export function useAxisFontSize(): number {
-  return AXIS_FONT_SIZE * Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE_LIMIT);
+  return AXIS_FONT_SIZE * Math.min(useWindowSize().fontScale, COMPACT_FONT_SCALE_LIMIT);
 }
 
 function estimateLabelWidth(label: string, fontSize: number): number {

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card } from '@/ui/components/base';
 import { Icon, type IconName } from '@/ui/icons';
 import { iconSizes, spacing } from '@/ui/tokens';
+import { useWindowSize } from '@/ui/window-size';
 
 type Tile = { label: string; icon: IconName; onPress: () => void };
 
 const MIN_TILE_WIDTH = 80;
 
 export function EntryTiles({ tiles }: { tiles: readonly Tile[] }): ReactElement {
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_TILE_WIDTH * useWindowSize().fontScale;
   return (
     <View style={styles.row}>
       {tiles.map(({ label, icon, onPress }) => (

@@ -1,15 +1,10 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText, useAnnouncement } from '@/ui/components/base';
 import { Icon } from '@/ui/icons';
 import { spacing } from '@/ui/tokens';
+import { useWindowSize } from '@/ui/window-size';
 
 import { useInvalidFieldRef } from './invalid-fields';
 
@@ -56,7 +51,7 @@ export function Field({
 
 /** Lays fields side by side, and stacks them on a narrow screen or at a large text size. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowSize();
   return (
     <View style={styles.row}>
       {Children.toArray(children)

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { formatDayValue, HEALTH_KIND_LABELS } from '@/models/health/format-health';
 import { HEALTH_KINDS, type HealthEntry, type HealthKind } from '@/models/health/health-entry';
@@ -20,6 +20,7 @@ import {
 import { useRowStyles } from '@/ui/components/base/row-content';
 import { spacing } from '@/ui/tokens';
 import { useIsLargeText } from '@/ui/use-is-large-text';
+import { useWindowSize } from '@/ui/window-size';
 
 import { MeasureSummary, NO_VALUE_TEXT } from './measure-summary';
 import { Sparkline } from './sparkline';
@@ -47,7 +48,7 @@ function KindRow({
   onOpenTrend,
 }: HealthSectionProps & { kind: HealthKind }): ReactElement {
   const rowStyles = useRowStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowSize();
   const isLargeText = useIsLargeText();
   const label = HEALTH_KIND_LABELS[kind];
   const entries = recentEntries.filter((entry) => entry.kind === kind && entry.date === date);

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { formatUnit } from '@/models/amounts/dose-unit';
 import type { CompoundLevels } from '@/models/levels/compound-levels';
@@ -7,6 +7,7 @@ import type { LevelReading } from '@/models/levels/level-reading';
 import { formatDuration } from '@/models/time/format-duration';
 import { AppText, Card, Divider, interactionStyles } from '@/ui/components/base';
 import { controlSizes, spacing } from '@/ui/tokens';
+import { useWindowSize } from '@/ui/window-size';
 
 import { LevelChart } from './level-chart';
 import { LevelFigure } from './level-figure';
@@ -30,7 +31,7 @@ type LevelCardProps = { levels: CompoundLevels; onOpenCompound: () => void };
 
 export function LevelCard({ levels, onOpenCompound }: LevelCardProps): ReactElement {
   const [reading, setReading] = useState<LevelReading | null>(null);
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowSize();
   const { compound, latest, now } = levels;
   // The width is fixed, so that a changing figure never rewraps the name and moves the chart.
   const figureWidth =

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { DoseUnit } from '@/models/amounts/dose-unit';
@@ -8,6 +8,7 @@ import { formatExtremeTime, formatLevel } from '@/models/levels/format-level';
 import { capitalizeText } from '@/models/text';
 import { AppText } from '@/ui/components/base';
 import { spacing } from '@/ui/tokens';
+import { useWindowSize } from '@/ui/window-size';
 
 import { LevelText } from './level-figure';
 import { ExtremeMarker, TypicalLine } from './level-markers';
@@ -25,7 +26,7 @@ type StatisticProps = {
 };
 
 function Statistic({ label, level, unit, detail, legend }: StatisticProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowSize();
   return (
     <View
       accessible

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { BodySide, SiteId } from '@/models/sites/site';
@@ -7,6 +7,7 @@ import { findSuggestedSite, type SiteStatus } from '@/models/sites/site-status';
 import type { LocalDate } from '@/models/time/local-date';
 import { AppText, SegmentedControl } from '@/ui/components/base';
 import { COMPACT_FONT_SCALE_LIMIT, motion, spacing } from '@/ui/tokens';
+import { useWindowSize } from '@/ui/window-size';
 
 import { EdgeFade, FigureCanvas } from './figure-canvas';
 import { VIEW_BOXES } from './site-geometry';
@@ -67,7 +68,7 @@ export function SiteMap({
   onSitePress,
 }: SiteMapProps): ReactElement {
   const { viewBox, croppedEdges, maxScale, groupRole, siteRole } = VARIANTS[variant];
-  const availableWidth = useWindowDimensions().width - 2 * spacing.page;
+  const availableWidth = useWindowSize().width - 2 * spacing.page;
   const scale = Math.max(1, Math.min(availableWidth / viewBox.width, maxScale));
   const [pickedSide, setPickedSide] = useState<BodySide>();
   const side = pickedSide ?? (selectedSite ?? findSuggestedSite(sites))?.side ?? 'front';
