@@ -17,7 +17,7 @@ export function useGoals(): UseQueryResult<Goal[]> {
 }
 
 export function useGoalProgress(): UseQueryResult<GoalProgress[]> {
-  return useStoreQuery(QUERY_KEYS.goalProgress, readAllGoalProgress);
+  return useStoreQuery(QUERY_KEYS.goalProgress, readAllGoalProgress, { isLowPriority: true });
 }
 
 export function useCurrentWeekDueCount(): number {

@@ -1,7 +1,9 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useNavigationContainerRef } from 'expo-router';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 
 import { QUERY_KEYS } from '@/hooks/query-keys';
+import { refetchUrgentQueries, refreshStoreQueries } from '@/hooks/store/refresh-store-queries';
 import { DatabaseContext } from '@/hooks/store/use-database';
 import { ProtocolContext } from '@/hooks/use-protocol';
 import { useServices } from '@/hooks/use-services';
@@ -14,6 +16,7 @@ import { LaunchFailure } from './data/launch-failure';
 export function DatabaseProvider({ children }: PropsWithChildren): ReactElement | null {
   const { keyValueStore } = useServices();
   const queryClient = useQueryClient();
+  const navigation = useNavigationContainerRef();
   const { data: database, error: openError } = useQuery({
     queryKey: QUERY_KEYS.database,
     queryFn: () => Database.open(keyValueStore),
@@ -24,13 +27,14 @@ export function DatabaseProvider({ children }: PropsWithChildren): ReactElement 
   });
 
   useEffect(
-    () =>
-      database?.subscribe(() => {
-        // Invalidation does not restart a query's first fetch, which may predate the commit.
-        void queryClient.cancelQueries({ queryKey: QUERY_KEYS.store });
-        void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.store });
-      }),
+    () => database?.subscribe(() => refreshStoreQueries(queryClient)),
     [database, queryClient],
+  );
+
+  // A screen can gain focus before its reread at idle.
+  useEffect(
+    () => navigation.addListener('state', () => refetchUrgentQueries(queryClient)),
+    [navigation, queryClient],
   );
 
   function reopenDatabase(): void {

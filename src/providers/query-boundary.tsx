@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { getUserMessage } from '@/models/errors';
 import { StorageReadError } from '@/storage/engine/errors';
@@ -12,6 +12,11 @@ type QueryBoundaryProps<Data> = {
 
 /** Draws a query's loading and error states, and leads from a damaged store to recovery. */
 export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data>): ReactNode {
+  // A hidden screen renders new data interruptibly, so that it never delays a tap on the focused one.
+  const isFocused = useIsFocused();
+  const deferredData = useDeferredValue(query.data);
+  const data = isFocused ? query.data : deferredData;
+
   if (query.error) {
     const recoveryAction = { label: 'Recovery options', onPress: () => router.push('/recovery') };
     return (
@@ -22,5 +27,5 @@ export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data
       />
     );
   }
-  return query.data === undefined ? <LoadingState /> : children(query.data);
+  return data === undefined ? <LoadingState /> : children(data);
 }

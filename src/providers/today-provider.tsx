@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { getMsUntilNextMinute, readClock } from '@/hooks/clock';
-import { QUERY_KEYS } from '@/hooks/query-keys';
+import { refreshStoreQueries } from '@/hooks/store/refresh-store-queries';
 import { useAppStateChange } from '@/hooks/use-app-state-change';
 import { TodayContext } from '@/hooks/use-today';
 
@@ -13,7 +13,7 @@ export function TodayProvider({ children }: PropsWithChildren): ReactElement {
 
   useAppStateChange('active', () => {
     setToday(readClock().today);
-    void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.store });
+    refreshStoreQueries(queryClient);
   });
 
   // Polling each minute also catches a change of the system clock, which a midnight timer would not.
@@ -25,7 +25,7 @@ export function TodayProvider({ children }: PropsWithChildren): ReactElement {
         return;
       }
       setToday(currentDate);
-      void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.store });
+      refreshStoreQueries(queryClient);
     }
     let timer = setTimeout(checkDate, getMsUntilNextMinute());
     return () => clearTimeout(timer);

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
-import { QUERY_KEYS } from '@/hooks/query-keys';
+import { refreshStoreQueries } from '@/hooks/store/refresh-store-queries';
 import { useDatabase } from '@/hooks/store/use-database';
 import { RecoveryScreen } from '@/providers/data/recovery-screen';
 
@@ -11,7 +11,7 @@ export default function RecoveryRoute(): ReactElement {
   const queryClient = useQueryClient();
 
   function retryReads(): void {
-    void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.store });
+    refreshStoreQueries(queryClient);
     navigateBack();
   }
 

@@ -4,7 +4,7 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 
 import type { ClockReading } from '@/models/change-context';
 import type { StoreReader } from '@/storage/engine/store-reader';
@@ -18,12 +18,11 @@ type StoreQueryOptions = {
   refetchEveryMinute?: boolean;
   /** Keeps the last result on screen while a changed key loads, for example when paging. */
   keepPreviousResult?: boolean;
+  /** Rereads only when idle, so that a slow read never delays the result of a commit. */
+  isLowPriority?: boolean;
 };
 
-/**
- * Reads from the store, and again after each commit and change of date. A screen that is not
- * focused defers the reread until it is, so hidden tabs add no work to a commit.
- */
+/** Reads from the store, and again after each commit and change of date. */
 export function useStoreQuery<Result>(
   queryKey: QueryKey,
   readResult: (reader: StoreReader, clock: ClockReading) => Result | Promise<Result>,
@@ -31,16 +30,18 @@ export function useStoreQuery<Result>(
     enabled = true,
     refetchEveryMinute = false,
     keepPreviousResult = false,
+    isLowPriority = false,
   }: StoreQueryOptions = {},
 ): UseQueryResult<Result> {
   const database = useDatabase();
+  const navigation = useNavigation();
   return useQuery({
     queryKey,
     queryFn: () => database.read((reader) => readResult(reader, readClock())),
     enabled,
-    subscribed: useIsFocused(),
+    meta: { isUrgent: () => !isLowPriority && navigation.isFocused() },
     refetchInterval: refetchEveryMinute ? () => getMsUntilNextMinute() : false,
-    // A screen that regains focus in a later minute must not wait for the interval.
+    // A screen that mounts in a later minute must not wait for the interval.
     staleTime: refetchEveryMinute
       ? ({ state }) => getMsUntilNextMinute(state.dataUpdatedAt)
       : Infinity,
