@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { useAppFonts } from '@/hooks/use-app-fonts';
 import { useSettings } from '@/hooks/use-settings';
+import { SheetHost } from '@/ui/components/overlay';
 
 import { AppearanceProvider } from './appearance-provider';
 import { DailyNoteSync } from './health/daily-note-sync';
@@ -13,17 +13,17 @@ import { ReminderProvider } from './reminders/reminder-provider';
 import { TimeZoneSync } from './time-zone-sync';
 import { TodayProvider } from './today-provider';
 
-/** The providers that need the open database. A sheet's content sees those above its provider. */
+/** The providers that need the open database. A sheet's content sees those above SheetHost. */
 function SessionProviders({ children }: PropsWithChildren): ReactElement {
   const { theme } = useSettings();
   return (
     <AppearanceProvider theme={theme}>
       <TodayProvider>
-        <BottomSheetModalProvider>
+        <SheetHost>
           <DailyNoteSync />
           <TimeZoneSync />
           <ReminderProvider>{children}</ReminderProvider>
-        </BottomSheetModalProvider>
+        </SheetHost>
       </TodayProvider>
     </AppearanceProvider>
   );

@@ -14,7 +14,7 @@ import type { DoseSheetActions } from './use-dose-sheet-actions';
 import { useSchemaForm } from '../forms/use-schema-form';
 import { useStoreQuery } from '../store/use-store-query';
 
-type DoseFormApi = DoseFormState & { hasTypedText: boolean; submitForm: () => void };
+type DoseFormApi = { form: DoseFormState; hasTypedText: boolean; submitForm: () => void };
 
 export function useDoseForm(
   data: DoseSheetData,
@@ -42,12 +42,8 @@ export function useDoseForm(
   }
 
   return {
-    values,
-    setValues,
-    getError,
+    form: { values, setValues, getError, initialValues, offer },
     submitForm,
-    initialValues,
-    offer,
     hasTypedText: values.amount !== initialValues.amount || values.note !== initialValues.note,
   };
 }

@@ -12,12 +12,14 @@ import {
 
 import { useOverdrawConfirmation } from './use-overdraw-confirmation';
 import { useSingleCommit } from '../store/use-single-commit';
-import { useStoreMutation } from '../store/use-store-mutation';
+import { useStoreCommit, type StoreChange } from '../store/use-store-commit';
+
+type SecondaryAction = { label: string; onPress: () => void };
 
 export type DoseSheetActions = {
   saveDose: (details: DoseFormResult, dueDose: DueDose | null) => Promise<void>;
   /** Deletes the log, removes the skip or skips the due dose, whichever applies. */
-  secondaryAction: { label: string; onPress: () => void } | null;
+  secondaryAction: SecondaryAction | null;
   errorMessage: string | null;
 };
 
@@ -25,54 +27,43 @@ export function useDoseSheetActions(data: DoseSheetData, onDone: () => void): Do
   const { compound, dueDose, log, skip } = data;
   const saveWithConfirmation = useOverdrawConfirmation();
   const { runOnce, errorMessage } = useSingleCommit(onDone);
+  const commitChange = useStoreCommit();
 
-  const logMutation = useStoreMutation(logDose, {
-    errorDisplay: 'caller',
-    getSuccessMessage: ({ amount }) => `Logged ${formatQuantity(amount, compound.doseUnit)}`,
-  });
-  const editMutation = useStoreMutation(editDoseLog, {
-    errorDisplay: 'caller',
-    getSuccessMessage: () => 'Log updated',
-  });
-  const deleteMutation = useStoreMutation(deleteDoseLog, {
-    errorDisplay: 'caller',
-    getSuccessMessage: () => 'Log deleted',
-  });
-  const skipMutation = useStoreMutation(skipDose, {
-    errorDisplay: 'caller',
-    getSuccessMessage: () => 'Dose skipped',
-  });
-  const removeSkipMutation = useStoreMutation(removeSkip, {
-    errorDisplay: 'caller',
-    getSuccessMessage: () => 'Skip removed',
-  });
+  function commitWithMessage<Input>(
+    change: StoreChange<Input, unknown>,
+    input: Input,
+    message: string,
+  ): Promise<unknown> {
+    return commitChange(change, input, { getSuccessMessage: () => message });
+  }
 
   function saveDose(details: DoseFormResult, answeredDose: DueDose | null): Promise<void> {
     return runOnce(() =>
       saveWithConfirmation((allowOverdraw) =>
         log
-          ? editMutation.mutateAsync({ ...details, log, allowOverdraw })
-          : logMutation.mutateAsync({
-              ...details,
-              compoundId: compound.id,
-              dueDose: answeredDose,
-              allowOverdraw,
-            }),
+          ? commitWithMessage(editDoseLog, { ...details, log, allowOverdraw }, 'Log updated')
+          : commitWithMessage(
+              logDose,
+              { ...details, compoundId: compound.id, dueDose: answeredDose, allowOverdraw },
+              `Logged ${formatQuantity(details.amount, compound.doseUnit)}`,
+            ),
       ),
     );
   }
 
-  function getSecondaryChange(): { label: string; commitChange: () => Promise<void> } | null {
-    if (log) return { label: 'Delete', commitChange: () => deleteMutation.mutateAsync(log) };
-    if (skip) return { label: 'Unskip', commitChange: () => removeSkipMutation.mutateAsync(skip) };
-    if (dueDose) return { label: 'Skip', commitChange: () => skipMutation.mutateAsync(dueDose) };
-    return null;
+  function createAction(label: string, runCommit: () => Promise<unknown>): SecondaryAction {
+    return { label, onPress: () => runOnce(runCommit) };
   }
 
-  const change = getSecondaryChange();
-  const secondaryAction = change && {
-    label: change.label,
-    onPress: () => runOnce(change.commitChange),
-  };
-  return { saveDose, secondaryAction, errorMessage };
+  function getSecondaryAction(): SecondaryAction | null {
+    if (log)
+      return createAction('Delete', () => commitWithMessage(deleteDoseLog, log, 'Log deleted'));
+    if (skip)
+      return createAction('Unskip', () => commitWithMessage(removeSkip, skip, 'Skip removed'));
+    return (
+      dueDose && createAction('Skip', () => commitWithMessage(skipDose, dueDose, 'Dose skipped'))
+    );
+  }
+
+  return { saveDose, secondaryAction: getSecondaryAction(), errorMessage };
 }

@@ -64,7 +64,9 @@ export function useSchemaForm<Values extends object, Output>({
       validationError?.issues.find((issue) => issue.path.join('.') === path)?.message,
     setValues: (changes) => {
       for (const [name, value] of Object.entries(changes)) {
-        form.setFieldValue<DeepKeys<Values>>(name, value as DeepValue<Values, DeepKeys<Values>>);
+        form.setFieldValue<DeepKeys<Values>>(name, value as DeepValue<Values, DeepKeys<Values>>, {
+          dontValidate: form.state.submissionAttempts === 0,
+        });
       }
     },
     submitForm: () => {

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { getUserMessage } from '@/models/errors';
 
 /** Resolves to false when the user cancels the change. */
-type CommitChange = () => Promise<boolean | void>;
+type CommitChange = () => Promise<unknown>;
 
 type SingleCommit = {
   runOnce: (commitChange: CommitChange) => Promise<void>;

@@ -5,19 +5,30 @@ import { DISCARD_CONFIRMATION } from '@/hooks/forms/use-discard-guard';
 import { useDoseForm } from '@/hooks/doses/use-dose-form';
 import { DoseSheetContext, type DoseSheetApi } from '@/hooks/doses/use-dose-sheet';
 import { useDoseSheetActions } from '@/hooks/doses/use-dose-sheet-actions';
+import { usePreloadedDoseData } from '@/hooks/doses/use-preloaded-dose-data';
 import { useStoreSheet } from '@/hooks/store/use-store-sheet';
 import { useToday } from '@/hooks/use-today';
 import type { DoseSheetData } from '@/models/doses/dose-sheet';
 import { readDoseSheetData } from '@/storage/doses/dose-sheet-repository';
 import { DoseSheet } from '@/ui/components/doses/dose-sheet';
 
-type ConnectedDoseSheetProps = { data: DoseSheetData; isOpen: boolean; onClose: () => void };
+type ConnectedDoseSheetProps = {
+  data: DoseSheetData;
+  isOpen: boolean;
+  isPreloaded?: boolean;
+  onClose: () => void;
+};
 
-function ConnectedDoseSheet({ data, isOpen, onClose }: ConnectedDoseSheetProps): ReactElement {
+function ConnectedDoseSheet({
+  data,
+  isOpen,
+  isPreloaded,
+  onClose,
+}: ConnectedDoseSheetProps): ReactElement {
   const today = useToday();
   const { requestConfirmation } = useDialog();
   const { saveDose, secondaryAction, errorMessage } = useDoseSheetActions(data, onClose);
-  const { hasTypedText, submitForm, ...form } = useDoseForm(data, saveDose);
+  const { form, hasTypedText, submitForm } = useDoseForm(data, saveDose);
 
   async function requestClose(): Promise<void> {
     const canClose = !hasTypedText || (await requestConfirmation(DISCARD_CONFIRMATION));
@@ -27,6 +38,7 @@ function ConnectedDoseSheet({ data, isOpen, onClose }: ConnectedDoseSheetProps):
   return (
     <DoseSheet
       isOpen={isOpen}
+      isPreloaded={isPreloaded}
       data={data}
       form={form}
       today={today}
@@ -40,11 +52,20 @@ function ConnectedDoseSheet({ data, isOpen, onClose }: ConnectedDoseSheetProps):
 
 export function DoseSheetProvider({ children }: PropsWithChildren): ReactElement {
   const { sheet, openSheet, closeSheet } = useStoreSheet(readDoseSheetData);
+  const preloadedData = usePreloadedDoseData();
   const api = useMemo<DoseSheetApi>(() => ({ openDoseSheet: openSheet }), [openSheet]);
 
   return (
     <DoseSheetContext value={api}>
       {children}
+      {preloadedData && (
+        <ConnectedDoseSheet
+          data={preloadedData}
+          isOpen={false}
+          isPreloaded
+          onClose={() => undefined}
+        />
+      )}
       {sheet && (
         <ConnectedDoseSheet
           key={sheet.openCount}

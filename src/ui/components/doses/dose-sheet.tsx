@@ -12,6 +12,7 @@ import { DoseForm, type DoseFormProps } from './dose-form';
 
 type DoseSheetProps = DoseFormProps & {
   isOpen: boolean;
+  isPreloaded?: boolean;
   errorMessage: string | null;
   secondaryAction: ButtonAction | null;
   onSubmit: () => void;
@@ -26,14 +27,16 @@ function formatSubtitle({ log, skip, dueDose, lastLog }: DoseSheetData, today: L
 }
 
 export function DoseSheet({
+  data,
+  form,
+  today,
   isOpen,
+  isPreloaded,
   errorMessage,
   secondaryAction,
   onSubmit,
   onClose,
-  ...formProps
 }: DoseSheetProps): ReactElement {
-  const { data, today } = formProps;
   const { compound, log } = data;
   const footer = (
     <View style={styles.footer}>
@@ -54,13 +57,14 @@ export function DoseSheet({
   return (
     <Sheet
       isOpen={isOpen}
+      isPreloaded={isPreloaded}
       title={compound.name}
       subtitle={formatSubtitle(data, today)}
       leading={<CompoundMark color={compound.color} route={compound.route} />}
       footer={footer}
       onClose={onClose}
     >
-      <DoseForm {...formProps} />
+      <DoseForm data={data} form={form} today={today} />
     </Sheet>
   );
 }

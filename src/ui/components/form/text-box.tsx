@@ -24,7 +24,7 @@ export type TextBoxProps = Omit<
 };
 
 /**
- * A sheet's portal delivers `value` one render late, which would reset the text and move the
+ * SheetHost delivers `value` one render late, which would reset the text and move the
  * caret on every keystroke. Local state holds the text until the new `value` arrives.
  */
 function BufferedSheetInput({ value, onChangeText, ...inputProps }: TextInputProps): ReactElement {

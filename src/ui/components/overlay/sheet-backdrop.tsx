@@ -1,11 +1,14 @@
-import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { useTheme } from '@/ui/theme';
 
-type SheetBackdropProps = BottomSheetBackdropProps & { onPress: () => void };
+type SheetBackdropProps = {
+  /** From -1 when closed to 0 when open. */
+  animatedIndex: SharedValue<number>;
+  onPress: () => void;
+};
 
 /** Unlike the library's backdrop, it reports a press without closing the sheet itself. */
 export function SheetBackdrop({ animatedIndex, onPress }: SheetBackdropProps): ReactElement {

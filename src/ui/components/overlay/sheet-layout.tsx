@@ -1,28 +1,17 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, IconButton } from '@/ui/components/base';
 import { createStyles } from '@/ui/theme';
-import { COMPACT_FONT_SCALE_LIMIT, cornerRadii, spacing } from '@/ui/tokens';
+import { cornerRadii, spacing } from '@/ui/tokens';
 import { useIsLargeText } from '@/ui/use-is-large-text';
 
-import { SheetContext, SheetScrollContext } from './sheet-context';
+import { SheetContext, SheetScrollContext, type SheetContent } from './sheet-context';
+import { SheetHeader } from './sheet-header';
+import { Slot, SlotContext } from './slot';
 
-export type SheetContentProps = {
-  title: string;
-  subtitle?: string;
-  /** Drawn before the title, for example a CompoundMark. */
-  leading?: ReactNode;
-  /** Stays visible below the scrolling content. */
-  footer?: ReactNode;
-  /** A request to close. The owner may keep the sheet open, for example to protect a draft. */
-  onClose: () => void;
-  children: ReactNode;
-};
-
-type SheetLayoutProps = SheetContentProps & {
+type SheetLayoutProps = SheetContent & {
   /** Receives the height at which nothing needs to scroll. */
   onHeightChange: (height: number) => void;
 };
@@ -39,11 +28,10 @@ export function SheetLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const [footerHeight, setFooterHeight] = useState(0);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const headerRef = useRef<View>(null);
   const contentRef = useRef<View>(null);
+  const footerRef = useRef<View>(null);
 
   const scrollToView = useCallback((view: View) => {
     if (!contentRef.current) return;
@@ -52,36 +40,26 @@ export function SheetLayout({
     );
   }, []);
 
-  useEffect(() => {
-    if (headerHeight > 0 && contentHeight > 0 && footerHeight > 0) {
-      onHeightChange(Math.ceil(headerHeight + contentHeight + footerHeight));
-    }
-  }, [headerHeight, contentHeight, footerHeight, onHeightChange]);
+  const measureHeight = useCallback(() => {
+    const height = [headerRef, contentRef, footerRef].reduce(
+      (total, ref) => total + (ref.current?.getBoundingClientRect().height ?? 0),
+      0,
+    );
+    onHeightChange(Math.ceil(height));
+  }, [onHeightChange]);
+
+  useLayoutEffect(measureHeight, [measureHeight]);
 
   // At large text sizes the header scrolls, because it would leave no room for the content.
   const header = (
-    <View style={styles.header}>
-      {!isLargeText && leading}
-      <View style={styles.fill}>
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="heading"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        >
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText
-            variant="caption"
-            color="textMuted"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-          >
-            {subtitle}
-          </AppText>
-        ) : null}
+    <SheetHeader title={title} subtitle={subtitle} leading={leading} onClose={onClose} />
+  );
+  const scrollingContent = (
+    <View ref={contentRef} onLayout={measureHeight}>
+      {isLargeText && header}
+      <View style={styles.content}>
+        <SheetScrollContext value={scrollToView}>{children}</SheetScrollContext>
       </View>
-      <IconButton icon="close" label="Close" variant="surface" onPress={onClose} />
     </View>
   );
 
@@ -92,31 +70,26 @@ export function SheetLayout({
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={styles.fill}
+        style={styles.flexible}
       >
-        <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+        <View ref={headerRef} onLayout={measureHeight}>
           <View style={styles.handle} />
           {!isLargeText && header}
         </View>
-        <BottomSheetScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scrollView}
-        >
-          <View
-            ref={contentRef}
-            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+        <SlotContext value={scrollingContent}>
+          <BottomSheetScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
           >
-            {isLargeText && header}
-            <View style={styles.content}>
-              <SheetScrollContext value={scrollToView}>{children}</SheetScrollContext>
-            </View>
-          </View>
-        </BottomSheetScrollView>
+            <Slot />
+          </BottomSheetScrollView>
+        </SlotContext>
         <View
+          ref={footerRef}
           style={[Boolean(footer) && styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          onLayout={measureHeight}
         >
           {footer}
         </View>
@@ -126,7 +99,8 @@ export function SheetLayout({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  fill: { flex: 1 },
+  // Not `flex: 1`: before the first snap point, a basis of 0 would measure the header at 0.
+  flexible: { flexGrow: 1, flexShrink: 1 },
   handle: {
     alignSelf: 'center',
     width: 36,
@@ -134,13 +108,6 @@ const useStyles = createStyles(({ colors }) => ({
     marginTop: spacing.sm,
     borderRadius: cornerRadii.pill,
     backgroundColor: colors.border,
-  },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.page,
-    paddingVertical: spacing.md,
   },
   scrollView: { flex: 1, overflow: 'scroll' },
   content: {

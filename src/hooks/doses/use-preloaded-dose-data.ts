@@ -1,0 +1,32 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import type { DoseSheetData } from '@/models/doses/dose-sheet';
+import { readDoseSheetData } from '@/storage/doses/dose-sheet-repository';
+
+import { readClock } from '../clock';
+import { runWhenIdle } from '../run-when-idle';
+import { useDatabase } from '../store/use-database';
+import { useProtocol } from '../use-protocol';
+
+/** Reads sheet data when idle, only to mount the dose sheet's views. It is never displayed. */
+export function usePreloadedDoseData(): DoseSheetData | null {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  const [data, setData] = useState<DoseSheetData | null>(null);
+  const compounds = useProtocol().compounds.filter(({ deletedAt }) => deletedAt === null);
+  // The sheet of an injection has the most views.
+  const compoundId = (compounds.find(({ route }) => route === 'injection') ?? compounds[0])?.id;
+
+  useEffect(() => {
+    if (!compoundId) return;
+    return runWhenIdle(queryClient, () => {
+      // If the read fails, opening the sheet repeats it and reports the error.
+      database
+        .read((reader) => readDoseSheetData(reader, { kind: 'extra', compoundId }, readClock()))
+        .then(setData, () => setData(null));
+    });
+  }, [database, queryClient, compoundId]);
+
+  return data;
+}
