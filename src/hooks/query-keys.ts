@@ -16,6 +16,7 @@ export const QUERY_KEYS = {
   goals: [STORE, 'goals'],
   goalProgress: [STORE, 'goalProgress'],
   dayView: (date: string) => [STORE, 'dayView', date],
+  dailyNote: (date: string) => [STORE, 'dailyNote', date],
   healthEntries: (from: string, to: string) => [STORE, 'healthEntries', from, to],
   recentHealthTexts: (kind: string) => [STORE, 'recentHealthTexts', kind],
   calendarMonth: (month: string) => [STORE, 'calendarMonth', month],

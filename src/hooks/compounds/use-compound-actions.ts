@@ -1,37 +1,26 @@
 import type { Compound } from '@/models/protocol/compound';
-import {
-  archiveCompound,
-  pauseCompound,
-  resumeCompound,
-  unarchiveCompound,
-} from '@/models/protocol/compound-changes';
-import { findOpenPause } from '@/models/protocol/pause';
+import { archiveCompound, pauseCompound } from '@/models/protocol/compound-changes';
 import type { Protocol } from '@/models/protocol/protocol';
 import { formatCount } from '@/models/text';
 import type { LocalDate } from '@/models/time/local-date';
 import { deleteCompound } from '@/storage/protocol/compound-repository';
-import type { ButtonAction } from '@/ui/components/base';
 
 import { navigateBack } from '../navigation';
 import { useDialog } from '../use-dialog';
 import { useScheduleMutation } from './use-schedule-mutation';
-import { useStepResolution } from './use-step-resolution';
 import { useStoreMutation } from '../store/use-store-mutation';
 
 type StatusChange = (protocol: Protocol, compoundId: string, today: LocalDate) => Protocol;
 
 type CompoundActions = {
-  /** Brings back an archived compound or resumes a paused one; `null` for any other. */
-  restartAction: ButtonAction | null;
   applyPause: () => void;
   applyArchive: () => void;
   requestDeletion: (logCount: number) => Promise<void>;
 };
 
 export function useCompoundActions(compound: Compound): CompoundActions {
-  const { id: compoundId, name, archivedAt, pauses } = compound;
+  const { id: compoundId, name } = compound;
   const { requestChoice } = useDialog();
-  const requestStepResolution = useStepResolution();
   const statusMutation = useScheduleMutation();
   const deleteMutation = useStoreMutation(deleteCompound, {
     getSuccessMessage: () => `${name} deleted`,
@@ -42,30 +31,6 @@ export function useCompoundActions(compound: Compound): CompoundActions {
       changeProtocol: (protocol, context) => change(protocol, compoundId, context.today),
       successMessage,
     });
-  }
-
-  async function restartCompound(change: StatusChange, successMessage: string): Promise<void> {
-    const update = await requestStepResolution(
-      (protocol, today) => change(protocol, compoundId, today),
-      successMessage,
-    );
-    if (update) statusMutation.mutate(update);
-  }
-
-  function getRestartAction(): ButtonAction | null {
-    if (archivedAt !== null) {
-      return {
-        label: 'Bring back',
-        icon: 'undo',
-        onPress: () => restartCompound(unarchiveCompound, `${name} is back`),
-      };
-    }
-    if (!findOpenPause(pauses, 'manual')) return null;
-    return {
-      label: 'Resume',
-      icon: 'resume',
-      onPress: () => restartCompound(resumeCompound, `${name} resumed`),
-    };
   }
 
   async function requestDeletion(logCount: number): Promise<void> {
@@ -88,7 +53,6 @@ export function useCompoundActions(compound: Compound): CompoundActions {
   }
 
   return {
-    restartAction: getRestartAction(),
     applyPause: () => stopCompound(pauseCompound, `${name} paused`),
     applyArchive: () => stopCompound(archiveCompound, `${name} archived`),
     requestDeletion,

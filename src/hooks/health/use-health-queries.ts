@@ -1,8 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { isTextKind, type HealthEntry, type HealthKind } from '@/models/health/health-entry';
+import type { NoteContent } from '@/models/health/note-content';
 import type { DateRange, LocalDate } from '@/models/time/local-date';
 import { readDayView, type DayView } from '@/storage/views/day-repository';
+import { readNoteContent } from '@/storage/health/daily-note-repository';
 import { readRecentTexts } from '@/storage/health/health-repository';
 
 import { QUERY_KEYS } from '../query-keys';
@@ -14,6 +16,12 @@ export function useDayView(date: LocalDate): UseQueryResult<DayView> {
     (reader, { today }) => readDayView(reader, date, today),
     { keepPreviousResult: true },
   );
+}
+
+export function useDailyNote(date: LocalDate): UseQueryResult<NoteContent> {
+  return useStoreQuery(QUERY_KEYS.dailyNote(date), (reader) => readNoteContent(reader, date), {
+    keepPreviousResult: true,
+  });
 }
 
 export function useHealthEntries(

@@ -8,11 +8,11 @@ import type { HealthEntry, HealthKind } from '@/models/health/health-entry';
 import type { LocalDate } from '@/models/time/local-date';
 import type { DayView } from '@/storage/views/day-repository';
 import { Deferred, EmptyState } from '@/ui/components/base';
-import { DailyNoteSection } from '@/ui/components/day/daily-note-section';
 import { DayDosesSection } from '@/ui/components/day/day-doses-section';
 import { HealthSection } from '@/ui/components/health/health-section';
 import { HealthShortcuts } from '@/ui/components/health/health-shortcuts';
 
+import { DailyNote } from './daily-note';
 import { HealthEntryEditor } from './health-entry-editor';
 import { HealthTrendSheet } from './health-trend-sheet';
 
@@ -27,7 +27,7 @@ const MIN_DOSE_ROWS_FOR_SHORTCUTS = 5;
 
 /** The sections of the Day view, with the health entry and trend sheets. */
 export function DayContent({ view, onShowToday }: DayContentProps): ReactElement {
-  const { agenda, recentEntries, note } = view;
+  const { agenda, recentEntries } = view;
   const { date } = agenda;
   const today = useToday();
   const { units } = useSettings();
@@ -80,7 +80,7 @@ export function DayContent({ view, onShowToday }: DayContentProps): ReactElement
             action={{ label: 'Show today', onPress: onShowToday }}
           />
         )}
-        {note && <DailyNoteSection key={date} note={note} units={units} />}
+        {date <= today && <DailyNote date={date} />}
       </Deferred>
       {request?.type === 'editor' && (
         <HealthEntryEditor key={openCount} {...request} {...sheetProps} />

@@ -1,10 +1,8 @@
 import { buildAgendas, type DayAgenda } from '@/models/doses/agenda';
 import type { HealthEntry } from '@/models/health/health-entry';
-import type { NoteContent } from '@/models/health/note-content';
 import { getSparklineRange } from '@/models/health/trend';
 import type { LocalDate } from '@/models/time/local-date';
 
-import { readNoteContent } from '../health/daily-note-repository';
 import { readDoseHistory } from '../doses/dose-history-repository';
 import type { StoreReader } from '../engine/store-reader';
 import { readProtocol } from '../protocol/protocol-repository';
@@ -13,8 +11,6 @@ export type DayView = {
   agenda: DayAgenda;
   /** The entries of the sparkline range, which ends on the viewed date. */
   recentEntries: HealthEntry[];
-  /** `null` for a future date. */
-  note: NoteContent | null;
 };
 
 export async function readDayView(
@@ -23,11 +19,10 @@ export async function readDayView(
   today: LocalDate,
 ): Promise<DayView> {
   const range = { from: date, to: date };
-  const [protocol, history, recentEntries, note] = await Promise.all([
+  const [protocol, history, recentEntries] = await Promise.all([
     readProtocol(reader),
     readDoseHistory(reader, range),
     reader.readRange('healthEntries', getSparklineRange(date)),
-    date <= today ? readNoteContent(reader, date) : null,
   ]);
-  return { agenda: buildAgendas(protocol, history, range, today)[0]!, recentEntries, note };
+  return { agenda: buildAgendas(protocol, history, range, today)[0]!, recentEntries };
 }

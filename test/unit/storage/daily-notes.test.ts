@@ -1,7 +1,6 @@
 import { INSUFFICIENT_DATA_TEXT, NO_PATTERNS_TEXT } from '@/models/health/note-content';
 import type { Snapshot } from '@/models/snapshot/snapshot';
 import { readNoteContent } from '@/storage/health/daily-note-repository';
-import { readDayView } from '@/storage/views/day-repository';
 import { Database } from '@/storage/engine/database';
 import {
   addHealthEntry,
@@ -120,7 +119,7 @@ describe('stored notes', () => {
   test('viewing a day writes nothing', async () => {
     const { database, store } = await openWithStoredNote();
 
-    await database.read((reader) => readDayView(reader, '2027-01-06', LAST_DATE));
+    await database.read((reader) => readNoteContent(reader, '2027-01-06'));
     await refreshStoredNotes(database);
 
     expect(store.writeCount).toBe(0);

@@ -1,12 +1,4 @@
-import {
-  memo,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { openLibraryEntry, openNewCompound } from '@/hooks/compounds/library-routes';
@@ -18,7 +10,7 @@ import {
   type LibraryCategory,
   type LibraryEntry,
 } from '@/models/library/library-entry';
-import { searchLibrary } from '@/models/library/library-search';
+import { searchLibrary, type LibraryHit } from '@/models/library/library-search';
 import { formatCount } from '@/models/text';
 import {
   AppText,
@@ -34,6 +26,8 @@ import { SearchField } from '@/ui/components/form';
 import { LibraryRow } from '@/ui/components/library/library-row';
 import { spacing } from '@/ui/tokens';
 
+const FIRST_SCREEN_ROW_COUNT = 10;
+
 const CATEGORY_OPTIONS = [
   { value: null, label: 'All' },
   ...LIBRARY_CATEGORIES.map((category) => ({ value: category, label: category })),
@@ -48,11 +42,7 @@ type CategoryProps = {
   onCategoryChange: (category: LibraryCategory | null) => void;
 };
 
-// The filter and the list are memoized, so that a keystroke first renders only the search field.
-const CategoryFilter = memo(function CategoryFilter({
-  category,
-  onCategoryChange,
-}: CategoryProps): ReactElement {
+function CategoryFilter({ category, onCategoryChange }: CategoryProps): ReactElement {
   return (
     <ChipGroup
       scroll
@@ -62,9 +52,22 @@ const CategoryFilter = memo(function CategoryFilter({
       onChange={onCategoryChange}
     />
   );
-});
+}
 
-const ResultList = memo(function ResultList({
+type ResultRowProps = { hit: LibraryHit; index: number; count: number };
+
+/** A row below the first screen updates after a keystroke has been drawn. */
+function ResultRow({ hit, index, count }: ResultRowProps): ReactElement {
+  const deferredHit = useDeferredValue(hit);
+  const { entry, alias } = index < FIRST_SCREEN_ROW_COUNT ? hit : deferredHit;
+  return (
+    <ListGroupItem index={index} count={count}>
+      <LibraryRow entry={entry} alias={alias} onPress={handleEntryPress} />
+    </ListGroupItem>
+  );
+}
+
+function ResultList({
   query,
   category,
   onCategoryChange,
@@ -86,11 +89,7 @@ const ResultList = memo(function ResultList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={listContentStyle}
-      renderItem={({ item, index }) => (
-        <ListGroupItem index={index} count={hits.length}>
-          <LibraryRow {...item} onPress={handleEntryPress} />
-        </ListGroupItem>
-      )}
+      renderItem={({ item, index }) => <ResultRow hit={item} index={index} count={hits.length} />}
       ListHeaderComponent={
         hasHits ? (
           <AppText aria-live="polite" variant="caption" color="textMuted" style={styles.summary}>
@@ -133,12 +132,11 @@ const ResultList = memo(function ResultList({
       }
     />
   );
-});
+}
 
 export default function LibraryRoute(): ReactElement {
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<LibraryCategory | null>(null);
-  const deferredQuery = useDeferredValue(query.trim());
   return (
     <Screen title="Library" scroll={false} onBack={() => navigateBack('/compounds')}>
       <View style={styles.filters}>
@@ -150,7 +148,7 @@ export default function LibraryRoute(): ReactElement {
         />
         <CategoryFilter category={category} onCategoryChange={setCategory} />
       </View>
-      <ResultList query={deferredQuery} category={category} onCategoryChange={setCategory} />
+      <ResultList query={query.trim()} category={category} onCategoryChange={setCategory} />
     </Screen>
   );
 }
