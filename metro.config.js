@@ -6,12 +6,15 @@ const { getDefaultConfig } = require('expo/metro-config');
 /** Today and its dose sheet need these. Loading them in parts would delay the first tap. */
 const EAGER_PACKAGES = [
   '@gorhom/bottom-sheet',
+  '@tanstack/form-core',
   '@tanstack/query-core',
+  '@tanstack/react-form',
   'react-native-gesture-handler',
   'react-native-reanimated',
   'react-native-screens',
   'react-native-svg',
   'react-native-worklets',
+  'zod',
 ];
 
 function listPackageFiles(packageName) {

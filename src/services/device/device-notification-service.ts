@@ -1,6 +1,26 @@
 import { applicationId } from 'expo-application';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  dismissNotificationAsync,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  getPresentedNotificationsAsync,
+  type NotificationRequest,
+  type NotificationResponse as ExpoNotificationResponse,
+  requestPermissionsAsync,
+  type SchedulableNotificationTriggerInput,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationCategoryAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import {
@@ -25,13 +45,13 @@ const EXACT_ALARM_MIN_API_LEVEL = 31;
 
 async function registerChannelAndCategory(): Promise<void> {
   if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    await setNotificationChannelAsync(CHANNEL_ID, {
       name: 'Dose reminders',
-      importance: Notifications.AndroidImportance.HIGH,
+      importance: AndroidImportance.HIGH,
     });
   }
   // When the app is not running, only an action that opens it reaches JavaScript.
-  await Notifications.setNotificationCategoryAsync(DOSE_CATEGORY_ID, [
+  await setNotificationCategoryAsync(DOSE_CATEGORY_ID, [
     {
       identifier: SNOOZE_ACTION_ID,
       buttonTitle: SNOOZE_LABEL,
@@ -42,22 +62,22 @@ async function registerChannelAndCategory(): Promise<void> {
 
 async function isChannelBlocked(): Promise<boolean> {
   if (Platform.OS !== 'android') return false;
-  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
-  return channel?.importance === Notifications.AndroidImportance.NONE;
+  const channel = await getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === AndroidImportance.NONE;
 }
 
 function createTrigger({
   kind,
   fireAt,
-}: ReminderNotification): Notifications.SchedulableNotificationTriggerInput {
+}: ReminderNotification): SchedulableNotificationTriggerInput {
   const date = new Date(fireAt);
   // Android rejects CALENDAR triggers, and a snooze is a duration rather than a wall-clock time.
   if (Platform.OS === 'android' || kind === 'snooze') {
-    return { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID };
+    return { type: SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID };
   }
   // Without `timezone`, the date components are not bound to the current time zone.
   return {
-    type: Notifications.SchedulableTriggerInputTypes.CALENDAR,
+    type: SchedulableTriggerInputTypes.CALENDAR,
     year: date.getFullYear(),
     month: date.getMonth() + 1,
     day: date.getDate(),
@@ -67,20 +87,20 @@ function createTrigger({
 }
 
 /** Returns `undefined` for a notification that is not a reminder. */
-function parsePayload(request: Notifications.NotificationRequest): NotificationPayload | undefined {
+function parsePayload(request: NotificationRequest): NotificationPayload | undefined {
   return notificationPayloadSchema.safeParse(request.content.data).data;
 }
 
 function subscribeToResponses(listener: (response: NotificationResponse) => void): () => void {
-  function handleResponse(response: Notifications.NotificationResponse): void {
-    Notifications.clearLastNotificationResponse();
+  function handleResponse(response: ExpoNotificationResponse): void {
+    clearLastNotificationResponse();
     const payload = parsePayload(response.notification.request);
     const action = response.actionIdentifier === SNOOZE_ACTION_ID ? 'snooze' : 'open';
     if (payload) listener({ action, payload });
   }
 
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-  const launchResponse = Notifications.getLastNotificationResponse();
+  const subscription = addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = getLastNotificationResponse();
   if (launchResponse) handleResponse(launchResponse);
   return () => subscription.remove();
 }
@@ -90,7 +110,7 @@ export function createDeviceNotificationService(): NotificationService {
   let hasRequestedPermission = false;
 
   // Without a handler, a notification that fires in the foreground is discarded.
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -106,7 +126,7 @@ export function createDeviceNotificationService(): NotificationService {
   }
 
   async function getPermissionState(): Promise<PermissionState> {
-    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    const { status, granted, canAskAgain } = await getPermissionsAsync();
     if (status === 'granted') return (await isChannelBlocked()) ? 'denied' : 'granted';
     // Android 13 reports the status `denied` before the first prompt, and also, with `granted`
     // true, when the app's notifications are disabled.
@@ -122,36 +142,39 @@ export function createDeviceNotificationService(): NotificationService {
     async requestPermission() {
       // Android shows the prompt only once a channel exists.
       await ensureRegistered();
-      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+      await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
       hasRequestedPermission = true;
       return getPermissionState();
     },
     openSystemSettings: () => Linking.openSettings(),
     async openExactAlarmSettings() {
-      await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
-        data: `package:${applicationId}`,
-      });
+      // Tree shaking removes this branch, and expo-intent-launcher, from the iOS bundle.
+      if (Platform.OS === 'android') {
+        await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+          data: `package:${applicationId}`,
+        });
+      }
     },
     async listPending() {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      const requests = await getAllScheduledNotificationsAsync();
       return requests.flatMap((request) => parsePayload(request) ?? []);
     },
     async scheduleNotification(notification) {
       await ensureRegistered();
       const { title, body, ...payload } = notification;
       const category = payload.kind === 'notice' ? {} : { categoryIdentifier: DOSE_CATEGORY_ID };
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: payload.id,
         content: { title, body, data: payload, sound: true, ...category },
         trigger: createTrigger(notification),
       });
     },
-    cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    cancelNotification: (id) => cancelScheduledNotificationAsync(id),
     async listDelivered() {
-      const notifications = await Notifications.getPresentedNotificationsAsync();
+      const notifications = await getPresentedNotificationsAsync();
       return notifications.flatMap(({ request }) => parsePayload(request) ?? []);
     },
-    dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
+    dismissNotification: (id) => dismissNotificationAsync(id),
     subscribeToResponses,
   };
 }
