@@ -1,0 +1,56 @@
+import type { Locator } from '@playwright/test';
+
+import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
+import { expect, openApp, test } from './support';
+import { openDoseSheet, pressButton } from './support/dose-sheet';
+
+async function swipeDown(sheet: Locator) {
+  const { mouse } = sheet.page();
+  await sheet.getByRole('heading').hover();
+  await mouse.down();
+  await mouse.move(195, 830, { steps: 10 });
+  await mouse.up();
+}
+
+test.beforeEach(({ page }) => openApp(page, { snapshot: makeDailyDoseSnapshot() }));
+
+test('a swipe down closes a sheet', async ({ page }) => {
+  const sheet = await openDoseSheet(page);
+
+  await swipeDown(sheet);
+
+  await expect(sheet).toBeHidden();
+});
+
+test('a tap on the backdrop closes a sheet', async ({ page }) => {
+  const sheet = await openDoseSheet(page);
+
+  await page.touchscreen.tap(195, 30);
+
+  await expect(sheet).toBeHidden();
+});
+
+test('a swiped sheet returns with its typed text when the discard is declined', async ({
+  page,
+}) => {
+  const sheet = await openDoseSheet(page);
+  const noteField = sheet.getByRole('textbox', { name: 'Note' });
+  await noteField.fill('Stung a little');
+
+  await swipeDown(sheet);
+  await pressButton(page, 'Keep editing');
+
+  await expect(noteField).toHaveValue('Stung a little');
+  await expect(noteField).toBeInViewport();
+});
+
+test('a sheet opens fully with reduced motion', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.reload();
+
+  const sheet = await openDoseSheet(page);
+
+  await expect(sheet.getByRole('button', { name: 'Log', exact: true })).toBeInViewport({
+    ratio: 1,
+  });
+});
