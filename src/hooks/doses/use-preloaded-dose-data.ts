@@ -9,7 +9,10 @@ import { runWhenIdle } from '../run-when-idle';
 import { useDatabase } from '../store/use-database';
 import { useProtocol } from '../use-protocol';
 
-/** Reads sheet data when idle, only to mount the dose sheet's views. It is never displayed. */
+/**
+ * Reads sheet data when idle, only to mount the dose sheet's views. It has no amount, so a reused
+ * native input never holds another dose's number.
+ */
 export function usePreloadedDoseData(): DoseSheetData | null {
   const database = useDatabase();
   const queryClient = useQueryClient();
@@ -24,7 +27,10 @@ export function usePreloadedDoseData(): DoseSheetData | null {
       // If the read fails, opening the sheet repeats it and reports the error.
       database
         .read((reader) => readDoseSheetData(reader, { kind: 'extra', compoundId }, readClock()))
-        .then(setData, () => setData(null));
+        .then(
+          (sheetData) => setData({ ...sheetData, initialAmount: null }),
+          () => setData(null),
+        );
     });
   }, [database, queryClient, compoundId]);
 

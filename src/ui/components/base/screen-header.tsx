@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE_LIMIT, controlSizes, spacing } from '@/ui/tokens';
@@ -19,7 +19,7 @@ export type ScreenHeaderProps = {
   actions?: ReactNode;
 };
 
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeader({
   title,
   subtitle,
   onBack,
@@ -61,7 +61,7 @@ export function ScreenHeader({
       {isLargeText && subtitleText}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {
