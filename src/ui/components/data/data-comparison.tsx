@@ -1,3 +1,5 @@
+'use no memo'; // This is cheap to render, so memoizing it only adds bytecode.
+
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
