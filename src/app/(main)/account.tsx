@@ -1,5 +1,3 @@
-'use no memo'; // This is cheap to render, so memoizing it only adds bytecode.
-
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 

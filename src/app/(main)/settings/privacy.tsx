@@ -1,5 +1,3 @@
-'use no memo'; // This is cheap to render, so memoizing it only adds bytecode.
-
 import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';

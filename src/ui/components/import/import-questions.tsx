@@ -1,5 +1,3 @@
-'use no memo'; // This is cheap to render, so memoizing it only adds bytecode.
-
 import { useState, type ReactElement } from 'react';
 
 import { MAX_NAME_LENGTH } from '@/models/field-schemas';
