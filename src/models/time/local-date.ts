@@ -118,7 +118,13 @@ export function toTimeOfDay(instant: Date): TimeOfDay {
  * forward by the gap; a repeated time resolves to its first occurrence.
  */
 export function toInstant(date: LocalDate, time: TimeOfDay): Date {
-  return parseISO(`${date}T${time}`);
+  const day = new Date(toEpochDay(date) * MS_PER_DAY);
+  const [hours = 0, minutes = 0, seconds = 0] = time.split(':').map(Number);
+  // `new Date(year, ...)` would map a year below 100 to the 1900s. Noon avoids daylight saving gaps.
+  const instant = new Date(2000, 0, 1, 12);
+  instant.setFullYear(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate());
+  instant.setHours(hours, minutes, seconds);
+  return instant;
 }
 
 /** Returns the range of `from` and every later date. */

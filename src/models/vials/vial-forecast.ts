@@ -1,4 +1,4 @@
-import { subtractAmounts } from '../amounts/amount';
+import { divideAmounts, multiplyAmounts, subtractAmounts } from '../amounts/amount';
 import { isAnswered, type DoseAnswers } from '../doses/dose-answers';
 import { iterateUpcomingDoses } from '../protocol/due-doses';
 import { filterByCompound, type Protocol } from '../protocol/protocol';
@@ -14,6 +14,18 @@ export type VialForecast = {
   coversAllDoses: boolean;
 };
 
+/** Consecutive doses of one amount. Decimal arithmetic is slow, so it runs once for all of them. */
+type DoseRun = { startAmount: number; doseAmount: number; maxCount: number; count: number };
+
+function startRun(startAmount: number, doseAmount: number): DoseRun {
+  const maxCount = Math.floor(divideAmounts(startAmount, doseAmount));
+  return { startAmount, doseAmount, maxCount, count: 0 };
+}
+
+function getAmountAfterRun({ startAmount, doseAmount, count }: DoseRun): number {
+  return subtractAmounts(startAmount, multiplyAmounts(doseAmount, count));
+}
+
 /**
  * Iterates the compound's unanswered doses from `today` until the vial cannot cover one. `answers`
  * must cover `today` and later. Returns `null` when no dose is scheduled.
@@ -24,15 +36,16 @@ export function forecastVial(
   answers: DoseAnswers,
   today: LocalDate,
 ): VialForecast | null {
-  let remainingAmount = vial.remainingAmount;
+  let run: DoseRun | undefined;
   let doseCount = 0;
   let lastDoseDate: LocalDate | null = null;
   for (const dose of iterateUpcomingDoses(filterByCompound(protocol, vial.compoundId), today)) {
     if (isAnswered(answers, dose)) continue;
-    if (dose.schedule.doseAmount > remainingAmount) {
-      return { doseCount, lastDoseDate, coversAllDoses: false };
-    }
-    remainingAmount = subtractAmounts(remainingAmount, dose.schedule.doseAmount);
+    const { doseAmount } = dose.schedule;
+    run ??= startRun(vial.remainingAmount, doseAmount);
+    if (run.doseAmount !== doseAmount) run = startRun(getAmountAfterRun(run), doseAmount);
+    if (run.count === run.maxCount) return { doseCount, lastDoseDate, coversAllDoses: false };
+    run.count += 1;
     doseCount += 1;
     lastDoseDate = dose.dueDate;
   }

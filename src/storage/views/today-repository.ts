@@ -10,14 +10,14 @@ import { readCurrentVials } from '../protocol/vial-repository';
 
 export async function readTodayView(reader: StoreReader, clock: ClockReading): Promise<TodayView> {
   const weekStart = getWeekRange(clock.today).from;
-  const [protocol, currentVials] = await Promise.all([
+  const [protocol, currentVials, weekHistory] = await Promise.all([
     readProtocol(reader),
     readCurrentVials(reader),
-    // Fills the cache for the read below, which would otherwise add two round trips to a launch.
     readDoseHistory(reader, getRangeFrom(weekStart)),
   ]);
   const earlierDoses = listEarlierDoses(protocol, clock);
   const firstDate = earlierDoses.map((dose) => dose.dueDate).reduce(getEarlierDate, weekStart);
-  const history = await readDoseHistory(reader, getRangeFrom(firstDate));
+  const history =
+    firstDate === weekStart ? weekHistory : await readDoseHistory(reader, getRangeFrom(firstDate));
   return buildTodayView({ protocol, history, currentVials, earlierDoses }, clock);
 }

@@ -46,6 +46,36 @@ describe('forecastVial', () => {
 
     expect(getForecast(2, { doseAmount: 1 }, [log])?.lastDoseDate).toBe('2027-01-03');
   });
+
+  test('alternating decimal amounts give the count that integer arithmetic gives', () => {
+    const tenthsArbitrary = fc.integer({ min: 1, max: 9 });
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 1, max: 100 }),
+        tenthsArbitrary,
+        tenthsArbitrary,
+        (totalTenths, morningTenths, eveningTenths) => {
+          const schedules = [
+            makeSchedule({ id: 'morning', timeOfDay: '08:00', doseAmount: morningTenths / 10 }),
+            makeSchedule({ id: 'evening', timeOfDay: '20:00', doseAmount: eveningTenths / 10 }),
+          ];
+          const dailyTenths = morningTenths + eveningTenths;
+          const lastDayCount = totalTenths % dailyTenths >= morningTenths ? 1 : 0;
+
+          const forecast = forecastVial(
+            makeVial({ totalAmount: totalTenths / 10 }),
+            makeProtocol({ schedules }),
+            indexAnswers({ logs: [], skips: [] }),
+            '2027-01-01',
+          );
+
+          expect(forecast?.doseCount).toBe(
+            2 * Math.floor(totalTenths / dailyTenths) + lastDayCount,
+          );
+        },
+      ),
+    );
+  });
 });
 
 describe('formatDoseVolume', () => {
