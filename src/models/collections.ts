@@ -9,6 +9,11 @@ export function sortBy<Item>(items: readonly Item[], getKey: (item: Item) => str
   return [...items].sort((first, second) => compareStrings(getKey(first), getKey(second)));
 }
 
+/** Equals `lists.flat()`, which copies item by item and is much slower. */
+export function concatLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
+  return ([] as Item[]).concat(...lists);
+}
+
 /** Groups in insertion order. Hermes lacks `Map.groupBy`. */
 export function groupBy<Item, Key>(
   items: readonly Item[],

@@ -13,7 +13,8 @@ import { drawFromVial, refundDraw } from '@/models/vials/vial-draw';
 
 import { readAnswersOn } from './dose-history-repository';
 import type { StoreReader } from '../engine/store-reader';
-import type { RecordChanges, Transaction } from '../engine/transaction';
+import type { RecordChanges } from '../engine/record-changes';
+import type { Transaction } from '../engine/transaction';
 import { updateLogSummaries } from './log-summary-repository';
 import { readCompound } from '../protocol/protocol-repository';
 import { readVial, updateVial } from '../protocol/vial-repository';

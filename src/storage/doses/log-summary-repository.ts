@@ -7,7 +7,8 @@ import { addDays, shiftMonth, toLocalMonth } from '@/models/time/local-date';
 import { readLogPage } from './dose-history-repository';
 import type { StoreReader } from '../engine/store-reader';
 import type { LogSummary } from '../engine/tables';
-import type { RecordChanges, Transaction } from '../engine/transaction';
+import type { RecordChanges } from '../engine/record-changes';
+import type { Transaction } from '../engine/transaction';
 
 function getCompoundSummaryId(compoundId: string): string {
   return `compound:${compoundId}`;
@@ -95,32 +96,44 @@ export function rebuildLogSummaries(
   return transaction.replaceTable('logSummaries', [...summaries.values()]);
 }
 
-/** Updates the summaries for changes that are already staged in `doseLogs`. */
-export async function updateLogSummaries(
-  transaction: Transaction,
-  { remove = [], put = [] }: RecordChanges<DoseLog>,
+/** `storedSummaries` holds the summaries from before the commit's new logs were added. */
+async function removeFromSummaries(
+  reader: StoreReader,
+  summaries: Map<string, LogSummary>,
+  storedSummaries: Map<string, LogSummary>,
+  removedLogs: readonly DoseLog[],
 ): Promise<void> {
-  const summaries = indexById(await transaction.readRecords('logSummaries'));
-  const storedSummaries = new Map(summaries);
-  addToSummaries(summaries, put);
-  for (const id of remove.flatMap(listSummaryIds)) {
+  for (const id of removedLogs.flatMap(listSummaryIds)) {
     const summary = summaries.get(id);
     if (summary && summary.logCount > 1)
       summaries.set(id, { ...summary, logCount: summary.logCount - 1 });
     else summaries.delete(id);
   }
 
-  const removedIds = new Set(remove.map((log) => log.id));
+  const removedIds = new Set(removedLogs.map((log) => log.id));
   for (const [id, summary] of summaries) {
     const isLastLogStale =
       removedIds.has(summary.lastLog.id) && summary.lastLog === storedSummaries.get(id)?.lastLog;
     if (!isLastLogStale) continue;
-    const { logs } = await readLogPage(transaction, {
+    const { logs } = await readLogPage(reader, {
       isMatch: (log) => listSummaryIds(log).includes(id),
       minimumCount: 1,
     });
     if (logs[0]) summaries.set(id, { ...summary, lastLog: logs[0] });
     else summaries.delete(id);
+  }
+}
+
+/** Updates the summaries for changes that are already staged in `doseLogs`. */
+export async function updateLogSummaries(
+  transaction: Transaction,
+  { remove = [], put = [] }: RecordChanges<DoseLog>,
+): Promise<void> {
+  const storedSummaries = await transaction.readRecords('logSummaries');
+  const summaries = indexById(storedSummaries);
+  addToSummaries(summaries, put);
+  if (remove.length > 0) {
+    await removeFromSummaries(transaction, summaries, indexById(storedSummaries), remove);
   }
   await transaction.replaceTable('logSummaries', [...summaries.values()]);
 }

@@ -10,6 +10,12 @@ import { StoreReader } from './store-reader';
 import { Transaction } from './transaction';
 import { writeEntries, type ProgressListener } from './write-entries';
 
+/** Long enough for the screen to render a commit and finish its animations. */
+export const GARBAGE_COLLECTION_DELAY_MS = 1000;
+
+/** Only the last instance opened on a store knows which of its parts are referenced. */
+const latestDatabases = new WeakMap<KeyValueStore, Database>();
+
 /**
  * Atomic commits on a key-value store without transactions. Parts are copy-on-write, and the root
  * is written last, so an interrupted commit has no visible effect.
@@ -24,6 +30,7 @@ export class Database {
   private retainedRoots: Root[];
   private parts: PartLoader;
   private queue: Promise<unknown> = Promise.resolve();
+  private collectionTimer: ReturnType<typeof setTimeout> | undefined;
   private readonly rootsBeingRead = new Map<StoreReader, Root>();
   private readonly listeners = new Set<() => void>();
 
@@ -39,6 +46,7 @@ export class Database {
     this.unreadableRootKeys = unreadable.map(({ key }) => key);
     this.retainedRoots = valid.map(({ root }) => root);
     this.parts = new PartLoader(store);
+    latestDatabases.set(store, this);
   }
 
   /**
@@ -123,8 +131,10 @@ export class Database {
     return () => this.listeners.delete(listener);
   }
 
-  /** Resolves when the writes queued so far, and their garbage collection, have settled. */
+  /** Waits for the writes queued so far, then runs their garbage collection without its delay. */
   async waitUntilIdle(): Promise<void> {
+    await this.queue;
+    if (this.collectionTimer !== undefined) this.enqueueCollection();
     await this.queue;
   }
 
@@ -135,17 +145,34 @@ export class Database {
   }
 
   private enqueueWrite<Result>(runWrite: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(runWrite);
-    const collectGarbage = (): Promise<void> => this.collectGarbage();
-    // A failed collection only leaves unreferenced keys, which the next one removes.
-    this.queue = result.then(collectGarbage, collectGarbage).catch(() => undefined);
+    const result = this.queue.then(() => {
+      // A collection that fell due during this write would run directly after its commit.
+      clearTimeout(this.collectionTimer);
+      return runWrite();
+    });
+    this.queue = result.then(
+      () => this.scheduleCollection(),
+      // The store may be full, so the parts of a failed commit are removed before the next write.
+      () => this.collectGarbage(),
+    );
     return result;
   }
 
+  private scheduleCollection(): void {
+    this.collectionTimer = setTimeout(() => this.enqueueCollection(), GARBAGE_COLLECTION_DELAY_MS);
+  }
+
+  private enqueueCollection(): void {
+    clearTimeout(this.collectionTimer);
+    this.collectionTimer = undefined;
+    this.queue = this.queue.then(() => this.collectGarbage());
+  }
+
   private async collectGarbage(): Promise<void> {
-    if (this.isAwaitingReplacement) return;
+    if (this.isAwaitingReplacement || latestDatabases.get(this.store) !== this) return;
     const roots = [...this.retainedRoots, ...this.rootsBeingRead.values()];
-    await removeUnreferencedParts(this.store, this.parts, roots);
+    // A failed collection only leaves unreferenced keys, which the next one removes.
+    await removeUnreferencedParts(this.store, this.parts, roots).catch(() => undefined);
   }
 
   /** Makes `nextRoot` current and returns its key. */

@@ -1,10 +1,12 @@
+import { concatLists } from '@/models/collections';
 import type { KeyValueStore } from '@/services/key-value-store';
 
 import { StorageReadError } from './errors';
 import { createManifestKey } from './keys';
-import { listChunkKeys, manifestSchema, type Partition, type PartitionLocation } from './partition';
+import { parseManifest } from './manifest';
+import { listChunkKeys, type Partition, type PartitionLocation } from './partition';
 import type { ManifestRevisions } from './root';
-import { TABLES, type TableName, type TableRecords } from './tables';
+import { PARSE_OPTIONS, TABLES, type TableName, type TableRecords } from './tables';
 
 const MAX_CACHED_MANIFESTS = 32;
 const MAX_CACHED_PARTITIONS = 40;
@@ -44,9 +46,7 @@ export class PartLoader {
     const revision = manifests[tableName];
     if (revision === undefined) return [];
     const key = createManifestKey(revision, tableName);
-    return this.manifests.getOrLoad(key, async () =>
-      manifestSchema.parse(await this.readArrays([key])),
-    );
+    return this.manifests.getOrLoad(key, async () => parseManifest(await this.readArrays([key])));
   }
 
   loadRecords<Name extends TableName>(
@@ -70,6 +70,7 @@ export class PartLoader {
   ): Promise<TableRecords[Name][]> {
     return TABLES[tableName].schema.parse(
       await this.readArrays(listChunkKeys(tableName, location)),
+      PARSE_OPTIONS,
     );
   }
 
@@ -86,9 +87,10 @@ export class PartLoader {
   /** Reads the JSON array under each key and concatenates them. */
   private async readArrays(keys: readonly string[]): Promise<unknown[]> {
     const entries = await this.store.multiGet(keys);
-    return entries.flatMap(([key, text]) => {
+    const arrays = entries.map(([key, text]) => {
       if (text === null) throw new Error(`Key "${key}" has no value.`);
-      return JSON.parse(text) as unknown;
+      return JSON.parse(text) as unknown[];
     });
+    return concatLists(arrays);
   }
 }

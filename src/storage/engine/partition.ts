@@ -1,5 +1,4 @@
-import { z } from 'zod';
-
+import { concatLists } from '@/models/collections';
 import { countByDate } from '@/models/time/daily-counts';
 import {
   countDaysBetween,
@@ -19,21 +18,17 @@ const MAX_CHUNK_LENGTH = 300_000;
 const MAX_DAILY_COUNTS_LENGTH = 366;
 
 /** A manifest entry. It describes the records of one partition without holding them. */
-const partitionSchema = z.object({
-  name: z.string(),
+export type Partition = {
+  name: string;
   /** The revision that wrote the chunks. */
-  revision: z.number().int(),
-  chunkCount: z.number().int().positive(),
-  recordCount: z.number().int().positive(),
-  dateRange: z.object({ from: z.string(), to: z.string() }).nullable(),
-  /** The number of records on each date of `dateRange`, or `null` if they are not counted. */
-  dailyCounts: z.array(z.number()).nullable().default(null),
-});
-export type Partition = z.infer<typeof partitionSchema>;
+  revision: number;
+  chunkCount: number;
+  recordCount: number;
+  dateRange: DateRange | null;
+  /** The number of records on each date of `dateRange`. Absent or `null` if they are not counted. */
+  dailyCounts?: number[] | null;
+};
 export type PartitionLocation = Pick<Partition, 'name' | 'revision' | 'chunkCount'>;
-
-/** A table's partitions, sorted by name. */
-export const manifestSchema = z.array(partitionSchema);
 
 export type EncodedPartition = { partition: Partition; entries: [string, string][] };
 
@@ -53,7 +48,7 @@ function getDateRange<Name extends TableName>(
 ): DateRange | null {
   const { getDates } = TABLES[tableName];
   if (!getDates) return null;
-  const dates = records.flatMap(getDates);
+  const dates = concatLists(records.map(getDates));
   return { from: dates.reduce(getEarlierDate), to: dates.reduce(getLaterDate) };
 }
 

@@ -6,7 +6,7 @@ import type { KeyValueStore } from '@/services/key-value-store';
 
 import { NewerStoreError, StorageReadError } from './errors';
 import { ROOT_KEYS } from './keys';
-import { TABLE_NAMES } from './tables';
+import { PARSE_OPTIONS, TABLE_NAMES } from './tables';
 
 export const STORE_VERSION = 1;
 
@@ -63,7 +63,7 @@ async function readRoot(store: KeyValueStore, key: string): Promise<Root | null>
   if (text === null) return null;
   const value: unknown = JSON.parse(text);
   if (versionSchema.parse(value).version > STORE_VERSION) throw new NewerStoreError();
-  return rootSchema.parse(value);
+  return rootSchema.parse(value, PARSE_OPTIONS);
 }
 
 /** @throws NewerStoreError if either root has a version above `STORE_VERSION`. */

@@ -1,7 +1,13 @@
+import { concatLists } from '@/models/collections';
 import type { DeviceState } from '@/models/settings/device-state';
 import type { Settings } from '@/models/settings/settings';
 import { addCounts, createZeroCounts, type DailyCounts } from '@/models/time/daily-counts';
-import { countDaysBetween, isInRange, type DateRange } from '@/models/time/local-date';
+import {
+  countDaysBetween,
+  isInRange,
+  type DateRange,
+  type LocalDate,
+} from '@/models/time/local-date';
 
 import type { PartLoader } from './part-loader';
 import { countRecordsByDate, type Partition } from './partition';
@@ -52,7 +58,7 @@ export class StoreReader {
     const recordLists = await Promise.all(
       partitions.map((partition) => this.readPartition(tableName, partition)),
     );
-    return recordLists.flatMap((records) => records);
+    return concatLists(recordLists);
   }
 
   /** Reads the records dated in `range`. A log is dated by `localDate` and by `dueDate`. */
@@ -66,7 +72,8 @@ export class StoreReader {
         dateRange !== null && dateRange.from <= range.to && dateRange.to >= range.from,
     );
     const { getDates } = TABLES[tableName];
-    return records.filter((record) => getDates?.(record).some((date) => isInRange(date, range)));
+    const isDateInRange = (date: LocalDate): boolean => isInRange(date, range);
+    return records.filter((record) => getDates?.(record).some(isDateInRange));
   }
 
   /** Counts the records on each date of `range`. It reads only partitions without `dailyCounts`. */

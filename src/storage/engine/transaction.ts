@@ -1,22 +1,17 @@
-import { groupBy, sortBy } from '@/models/collections';
+import { groupBy } from '@/models/collections';
 import { UserFacingError } from '@/models/errors';
 import { deviceStateSchema, type DeviceState } from '@/models/settings/device-state';
 import { settingsSchema, type Settings } from '@/models/settings/settings';
 import { getEarlierDate, getLaterDate, type LocalDate } from '@/models/time/local-date';
 
 import { createManifestKey } from './keys';
+import { findPartition, putPartition, removePartition } from './manifest';
 import type { PartLoader } from './part-loader';
 import { encodePartition, type Partition } from './partition';
+import { applyChanges, type RecordChanges } from './record-changes';
 import type { Root, UndoPoint } from './root';
 import { StoreReader } from './store-reader';
-import { TABLES, type TableName, type TableRecords } from './tables';
-
-export type RecordChanges<StoredRecord> = {
-  /** Records as currently stored. To edit a record that may change partition, list it here too. */
-  remove?: readonly StoredRecord[];
-  /** Each replaces the record with the same id in its own partition, or is appended. */
-  put?: readonly StoredRecord[];
-};
+import { PARSE_OPTIONS, TABLES, type TableName, type TableRecords } from './tables';
 
 type StagedPartition = { records: readonly unknown[]; entries: [string, string][] };
 
@@ -65,20 +60,13 @@ export class Transaction extends StoreReader {
   ): Promise<void> {
     const { schema, getId, getPartitionName, getNoteDate } = TABLES[tableName];
     const removals = groupBy(remove, getPartitionName);
-    const puts = groupBy(schema.parse(put), getPartitionName);
+    const puts = groupBy(schema.parse(put, PARSE_OPTIONS), getPartitionName);
     for (const name of new Set([...removals.keys(), ...puts.keys()])) {
-      const storedRecords = await this.readRecords(
-        tableName,
-        (partition) => partition.name === name,
-      );
-      const recordsById = new Map(storedRecords.map((record) => [getId(record), record]));
-      const removedIds = new Set(removals.get(name)?.map(getId));
-      for (const record of puts.get(name) ?? []) {
-        recordsById.set(getId(record), record);
-        removedIds.delete(getId(record));
-      }
-      for (const id of removedIds) recordsById.delete(id);
-      await this.stagePartition(tableName, name, [...recordsById.values()]);
+      const manifest = await this.listPartitions(tableName);
+      const partition = findPartition(manifest, name);
+      const storedRecords = partition ? await this.readPartition(tableName, partition) : [];
+      const changes = { remove: removals.get(name), put: puts.get(name) };
+      this.stagePartition(tableName, manifest, name, applyChanges(storedRecords, changes, getId));
     }
     if (getNoteDate) this.queueNoteRefresh([...remove, ...put].map(getNoteDate));
   }
@@ -90,7 +78,7 @@ export class Transaction extends StoreReader {
   ): Promise<void> {
     this.stagedManifests.set(tableName, []);
     for (const [name, group] of groupBy(records, TABLES[tableName].getPartitionName)) {
-      await this.stagePartition(tableName, name, group);
+      this.stagePartition(tableName, await this.listPartitions(tableName), name, group);
     }
   }
 
@@ -99,7 +87,7 @@ export class Transaction extends StoreReader {
   }
 
   updateDeviceState(changes: Partial<DeviceState>): void {
-    const deviceState = deviceStateSchema.parse({ ...this.deviceState, ...changes });
+    const deviceState = deviceStateSchema.parse({ ...this.deviceState, ...changes }, PARSE_OPTIONS);
     this.root = { ...this.root, deviceState };
   }
 
@@ -180,20 +168,19 @@ export class Transaction extends StoreReader {
     };
   }
 
-  private async stagePartition<Name extends TableName>(
+  /** Stages `manifest` with `records` as its partition `name`, which is removed if they are empty. */
+  private stagePartition<Name extends TableName>(
     tableName: Name,
+    manifest: readonly Partition[],
     name: string,
     records: readonly TableRecords[Name][],
-  ): Promise<void> {
-    const manifest = (await this.listPartitions(tableName)).filter((other) => other.name !== name);
-    if (records.length > 0) {
-      const { partition, entries } = encodePartition(tableName, name, records, this.revision);
-      this.stagedPartitions.set(partition, { records, entries });
-      manifest.push(partition);
+  ): void {
+    if (records.length === 0) {
+      this.stagedManifests.set(tableName, removePartition(manifest, name));
+      return;
     }
-    this.stagedManifests.set(
-      tableName,
-      sortBy(manifest, (partition) => partition.name),
-    );
+    const { partition, entries } = encodePartition(tableName, name, records, this.revision);
+    this.stagedPartitions.set(partition, { records, entries });
+    this.stagedManifests.set(tableName, putPartition(manifest, partition));
   }
 }
