@@ -1,4 +1,4 @@
-import { divideAmounts, multiplyAmounts, subtractAmounts } from '../amounts/amount';
+import { multiplyAmounts, subtractAmounts } from '../amounts/amount';
 import { isAnswered, type DoseAnswers } from '../doses/dose-answers';
 import { iterateUpcomingDoses } from '../protocol/due-doses';
 import { filterByCompound, type Protocol } from '../protocol/protocol';
@@ -14,16 +14,16 @@ export type VialForecast = {
   coversAllDoses: boolean;
 };
 
-/** Consecutive doses of one amount. Decimal arithmetic is slow, so it runs once for all of them. */
-type DoseRun = { startAmount: number; doseAmount: number; maxCount: number; count: number };
+/** Far above the relative rounding error of a floating-point sum of ten years of doses. */
+const SUM_TOLERANCE = 1e-6;
 
-function startRun(startAmount: number, doseAmount: number): DoseRun {
-  const maxCount = Math.floor(divideAmounts(startAmount, doseAmount));
-  return { startAmount, doseAmount, maxCount, count: 0 };
-}
-
-function getAmountAfterRun({ startAmount, doseAmount, count }: DoseRun): number {
-  return subtractAmounts(startAmount, multiplyAmounts(doseAmount, count));
+/** Returns the exact amount left after the doses. It is negative if `vial` cannot cover them. */
+function computeRemainder(vial: Vial, doseCountsByAmount: Map<number, number>): number {
+  let remainder = vial.remainingAmount;
+  for (const [doseAmount, doseCount] of doseCountsByAmount) {
+    remainder = subtractAmounts(remainder, multiplyAmounts(doseAmount, doseCount));
+  }
+  return remainder;
 }
 
 /**
@@ -36,16 +36,20 @@ export function forecastVial(
   answers: DoseAnswers,
   today: LocalDate,
 ): VialForecast | null {
-  let run: DoseRun | undefined;
+  const doseCountsByAmount = new Map<number, number>();
+  let approximateTotal = 0;
   let doseCount = 0;
   let lastDoseDate: LocalDate | null = null;
   for (const dose of iterateUpcomingDoses(filterByCompound(protocol, vial.compoundId), today)) {
     if (isAnswered(answers, dose)) continue;
     const { doseAmount } = dose.schedule;
-    run ??= startRun(vial.remainingAmount, doseAmount);
-    if (run.doseAmount !== doseAmount) run = startRun(getAmountAfterRun(run), doseAmount);
-    if (run.count === run.maxCount) return { doseCount, lastDoseDate, coversAllDoses: false };
-    run.count += 1;
+    doseCountsByAmount.set(doseAmount, (doseCountsByAmount.get(doseAmount) ?? 0) + 1);
+    approximateTotal += doseAmount;
+    // Decimal arithmetic is slow, so it decides only the doses that may empty the vial.
+    const mayBeEmpty = approximateTotal > vial.remainingAmount * (1 - SUM_TOLERANCE);
+    if (mayBeEmpty && computeRemainder(vial, doseCountsByAmount) < 0) {
+      return { doseCount, lastDoseDate, coversAllDoses: false };
+    }
     doseCount += 1;
     lastDoseDate = dose.dueDate;
   }
