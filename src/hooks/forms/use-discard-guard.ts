@@ -2,15 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
-import { useDialog, type ConfirmationRequest } from '../use-dialog';
-
-export const DISCARD_CONFIRMATION: ConfirmationRequest = {
-  title: 'Discard your changes?',
-  message: 'What you entered here isn’t saved yet.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
+import { useGuardedClose } from './use-guarded-close';
 
 /**
  * Asks before the screen is left while `hasDraft` is true, by button, gesture or link. Call
@@ -18,13 +10,12 @@ export const DISCARD_CONFIRMATION: ConfirmationRequest = {
  */
 export function useDiscardGuard(hasDraft: boolean): { allowNavigation: () => void } {
   const navigation = useNavigation();
-  const { requestConfirmation } = useDialog();
+  const requestClose = useGuardedClose();
   const isAllowedRef = useRef(false);
 
-  usePreventRemove(hasDraft, async ({ data }) => {
-    const canLeave = isAllowedRef.current || (await requestConfirmation(DISCARD_CONFIRMATION));
-    if (canLeave) navigation.dispatch(data.action);
-  });
+  usePreventRemove(hasDraft, ({ data }) =>
+    requestClose(!isAllowedRef.current, () => navigation.dispatch(data.action)),
+  );
 
   return {
     allowNavigation: () => {

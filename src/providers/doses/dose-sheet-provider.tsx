@@ -1,7 +1,6 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 
-import { useDialog } from '@/hooks/use-dialog';
-import { DISCARD_CONFIRMATION } from '@/hooks/forms/use-discard-guard';
+import { useGuardedClose } from '@/hooks/forms/use-guarded-close';
 import { useDoseForm } from '@/hooks/doses/use-dose-form';
 import { DoseSheetContext, type DoseSheetApi } from '@/hooks/doses/use-dose-sheet';
 import { useDoseSheetActions } from '@/hooks/doses/use-dose-sheet-actions';
@@ -26,14 +25,9 @@ function ConnectedDoseSheet({
   onClose,
 }: ConnectedDoseSheetProps): ReactElement {
   const today = useToday();
-  const { requestConfirmation } = useDialog();
+  const requestClose = useGuardedClose();
   const { saveDose, secondaryAction, errorMessage } = useDoseSheetActions(data, onClose);
   const { form, hasTypedText, submitForm } = useDoseForm(data, saveDose);
-
-  async function requestClose(): Promise<void> {
-    const canClose = !hasTypedText || (await requestConfirmation(DISCARD_CONFIRMATION));
-    if (canClose) onClose();
-  }
 
   return (
     <DoseSheet
@@ -45,7 +39,7 @@ function ConnectedDoseSheet({
       errorMessage={errorMessage}
       secondaryAction={secondaryAction}
       onSubmit={submitForm}
-      onClose={requestClose}
+      onClose={() => requestClose(hasTypedText, onClose)}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 
-import { useDialog } from '@/hooks/use-dialog';
-import { DISCARD_CONFIRMATION } from '@/hooks/forms/use-discard-guard';
+import { useGuardedClose } from '@/hooks/forms/use-guarded-close';
 import {
   useAddHealthEntry,
   useDeleteHealthEntry,
@@ -40,7 +39,7 @@ export function HealthEntryEditor({
 }: HealthEntryEditorProps): ReactElement {
   const today = useToday();
   const { units } = useSettings();
-  const { requestConfirmation } = useDialog();
+  const requestClose = useGuardedClose();
   const recentTexts = useRecentHealthTexts(kind);
   const addMutation = useAddHealthEntry('caller');
   const editMutation = useEditHealthEntry();
@@ -71,10 +70,6 @@ export function HealthEntryEditor({
     deleteMutation.mutate(entry, { onSuccess: finishEditing });
   }
 
-  async function requestClose(): Promise<void> {
-    if (!form.hasChanges || (await requestConfirmation(DISCARD_CONFIRMATION))) finishEditing();
-  }
-
   return (
     <HealthEntrySheet
       isOpen={isOpen}
@@ -84,7 +79,7 @@ export function HealthEntryEditor({
       form={form}
       recentTexts={recentTexts}
       onDelete={entry ? deleteEntry : undefined}
-      onClose={requestClose}
+      onClose={() => requestClose(form.hasChanges, finishEditing)}
     />
   );
 }
