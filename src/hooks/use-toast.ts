@@ -3,7 +3,7 @@ import { createContext } from 'react';
 import { useRequiredContext } from './use-required-context';
 
 export type ToastRequest = { message: string; action?: { label: string; onPress: () => void } };
-export type ToastApi = { showToast: (request: ToastRequest) => void };
+export type ToastApi = { showToast: (request: ToastRequest) => void; hideToast: () => void };
 
 export const ToastContext = createContext<ToastApi | null>(null);
 

@@ -17,9 +17,9 @@ const SCREEN_READER_TIMEOUT_MS = 15_000;
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [request, setRequest] = useState<ToastRequest | null>(null);
-  const api = useMemo(() => ({ showToast: setRequest }), []);
   // A toast renders above sheets, where a tap meant for a new sheet could press its Undo.
   const hideToast = useCallback(() => setRequest(null), []);
+  const api = useMemo(() => ({ showToast: setRequest, hideToast }), [hideToast]);
 
   useEffect(() => {
     if (!request) return;

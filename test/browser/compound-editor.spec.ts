@@ -19,6 +19,15 @@ test('a new compound is due today and counts its vial down', async ({ page }) =>
   await expect(getButton(page, /^Compound A.*9.75 mg left/)).toBeVisible();
 });
 
+test('opening a form hides the toast', async ({ page }) => {
+  await openApp(page, { route: '/compounds', snapshot: makeSnapshot() });
+  await addCompound(page, { name: 'Compound A' });
+  await expect(page.getByText('Compound A added')).toBeVisible();
+  await getButton(page, 'Add compound').click();
+  // The timeout is shorter than the toast's own.
+  await expect(page.getByText('Compound A added')).toBeHidden({ timeout: 3000 });
+});
+
 test('the name parameter prefills the name', async ({ page }) => {
   await openApp(page, { route: '/compound/new?name=Zinc', snapshot: makeSnapshot() });
   await expect(getTextbox(page, 'Name')).toHaveValue('Zinc');

@@ -29,7 +29,7 @@ export function createHookWrapper(
         <ServicesContext value={services as Services}>
           <DatabaseContext value={database}>
             <DialogContext value={dialog}>
-              <ToastContext value={{ showToast }}>
+              <ToastContext value={{ showToast, hideToast: jest.fn() }}>
                 {sibling}
                 {children}
               </ToastContext>

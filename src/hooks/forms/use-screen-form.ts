@@ -1,5 +1,6 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
+import { useToast } from '../use-toast';
 import { useDiscardGuard } from './use-discard-guard';
 import { useSchemaForm, type SchemaForm, type SchemaFormOptions } from './use-schema-form';
 
@@ -28,6 +29,10 @@ export function useScreenForm<Values extends object, Output, Result>({
   const isSavedRef = useRef(false);
   const form = useSchemaForm({ ...options, onSubmit: saveOutput });
   const { allowNavigation } = useDiscardGuard(form.hasChanges);
+  const { hideToast } = useToast();
+
+  // A toast from the previous screen would cover a field.
+  useEffect(() => hideToast(), [hideToast]);
 
   async function saveOutput(output: Output): Promise<void> {
     if (isSavedRef.current) return;
