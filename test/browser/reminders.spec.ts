@@ -2,6 +2,7 @@ import { NOTIFICATION_STORAGE_KEYS as KEYS } from '../../dev/browser/notificatio
 import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
 import { makeMultiReminderSnapshot, makeReminderSnapshot } from '../support/reminder-snapshots';
 import { expect, expectAccessible, openApp, readStoredSnapshot, test } from './support';
+import { saveForm } from './support/compound-editor';
 import { getDoseRow, openDoseSheet, pressButton } from './support/dose-sheet';
 import {
   advanceClockTo,
@@ -22,13 +23,21 @@ test('the first reminder requests permission and offers exact alarms', async ({ 
   await expectAccessible(page);
 });
 
+test('the editor requests permission when its reminder is switched on', async ({ page }) => {
+  const route = '/compound/compound-a/schedule?notifications=android';
+  await openApp(page, { route, snapshot: makeDailyDoseSnapshot() });
+
+  await page.getByRole('switch', { name: 'Reminder' }).click();
+
+  await expect(page.getByText('Get reminders on time')).toBeVisible();
+});
+
 test('a reminder switched on in the editor is scheduled', async ({ page }) => {
   const route = '/compound/compound-a/schedule?scheduleId=schedule-a';
   await openApp(page, { route, snapshot: makeDailyDoseSnapshot() });
 
   await page.getByRole('switch', { name: 'Reminder' }).click();
-  await pressButton(page, 'Save');
-  await page.waitForFunction((key) => sessionStorage.getItem(key) === 'granted', KEYS.permission);
+  await saveForm(page);
   await page.goto('/settings');
 
   await expect(page.getByText('Set through Mar 8')).toBeVisible();

@@ -5,6 +5,7 @@ import { navigateBack } from '@/hooks/navigation';
 import { useDialog } from '@/hooks/use-dialog';
 import { useProtocol } from '@/hooks/use-protocol';
 import { useScreenForm } from '@/hooks/forms/use-screen-form';
+import { usePermissionPrompt } from '@/hooks/reminders/use-permission-prompt';
 import { useStoreMutation } from '@/hooks/store/use-store-mutation';
 import { useToday } from '@/hooks/use-today';
 import { formatUnit, type DoseUnit } from '@/models/amounts/dose-unit';
@@ -18,6 +19,7 @@ import {
 import { findLibraryEntry } from '@/models/library/library';
 import { prefillFromLibrary } from '@/models/library/library-prefill';
 import { createCompound } from '@/storage/protocol/compound-repository';
+import { Deferred } from '@/ui/components/base';
 import { CompoundColorCard, CompoundUnitFields } from '@/ui/components/compounds/compound-fields';
 import { CompoundNameFields } from '@/ui/components/compounds/compound-name-fields';
 import { FormCard, FormScreen } from '@/ui/components/form';
@@ -48,6 +50,7 @@ export default function NewCompoundRoute(): ReactElement {
     onSave: (compound) => mutation.mutateAsync(compound),
     onSaved: closeForm,
   });
+  usePermissionPrompt(form.values.schedules.some(({ reminderOn }) => reminderOn));
 
   async function changeUnit(doseUnit: DoseUnit): Promise<void> {
     const { values } = form;
@@ -74,7 +77,9 @@ export default function NewCompoundRoute(): ReactElement {
       </FormCard>
       <ScheduleListSection fields={form} routines={protocol.routines} today={today} />
       <FirstVialSection fields={form} today={today} />
-      <CompoundColorCard fields={form} />
+      <Deferred>
+        <CompoundColorCard fields={form} />
+      </Deferred>
     </FormScreen>
   );
 }

@@ -10,6 +10,7 @@ import {
   NumberField,
   SegmentedField,
   TextField,
+  useLatestHandler,
   type FormFields,
 } from '@/ui/components/form';
 import { LibrarySourceNote } from '@/ui/components/library/library-source-note';
@@ -39,17 +40,18 @@ export function CompoundNameFields({
     setIsSearching(true);
   }
 
-  function selectEntry(entry: LibraryEntry): void {
+  // Stable handlers keep a change to another field from repeating the search.
+  const selectEntry = useLatestHandler((entry: LibraryEntry) => {
     onSelectEntry(entry);
     setIsSearching(false);
     // The keyboard would cover the entry's cautions.
     Keyboard.dismiss();
-  }
+  });
 
-  function selectCustom(): void {
+  const selectCustom = useLatestHandler(() => {
     fields.setValues({ libraryRef: null });
     setIsSearching(false);
-  }
+  });
 
   return (
     <>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ChipGroup, SegmentedControl, type ChipOption } from '@/ui/components/base';
 
 import { Field, type FieldProps } from './field';
+import { memoizeField } from './memoize-field';
 
 type ChoiceFieldProps<Value> = FieldProps & {
   options: readonly ChipOption<NoInfer<Value>>[];
@@ -10,7 +11,7 @@ type ChoiceFieldProps<Value> = FieldProps & {
   onChange: (value: Value) => void;
 };
 
-export function ChipField<Value extends string | number | null>({
+export const ChipField = memoizeField(function ChipField<Value extends string | number | null>({
   options,
   value,
   onChange,
@@ -21,9 +22,9 @@ export function ChipField<Value extends string | number | null>({
       <ChipGroup label={fieldProps.label} options={options} value={value} onChange={onChange} />
     </Field>
   );
-}
+});
 
-export function SegmentedField<Value extends string | number>({
+export const SegmentedField = memoizeField(function SegmentedField<Value extends string | number>({
   options,
   value,
   onChange,
@@ -39,4 +40,4 @@ export function SegmentedField<Value extends string | number>({
       />
     </Field>
   );
-}
+});

@@ -8,6 +8,7 @@ import { useTheme } from '@/ui/theme';
 import { controlSizes, cornerRadii, spacing } from '@/ui/tokens';
 
 import { Field, type FieldProps } from './field';
+import { memoizeField } from './memoize-field';
 
 const COLOR_LABELS: Record<CompoundColor, string> = {
   teal: 'Teal',
@@ -27,7 +28,11 @@ type ColorPickerProps = FieldProps & {
   onChange: (color: CompoundColor) => void;
 };
 
-export function ColorPicker({ value, onChange, ...fieldProps }: ColorPickerProps): ReactElement {
+export const ColorPicker = memoizeField(function ColorPicker({
+  value,
+  onChange,
+  ...fieldProps
+}: ColorPickerProps): ReactElement {
   const { compoundColors } = useTheme();
   return (
     <Field {...fieldProps}>
@@ -55,7 +60,7 @@ export function ColorPicker({ value, onChange, ...fieldProps }: ColorPickerProps
       </View>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },

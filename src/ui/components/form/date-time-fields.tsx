@@ -11,6 +11,7 @@ import { typography } from '@/ui/tokens';
 
 import { Field, type FieldProps } from './field';
 import { ClearButton, InputBox } from './input-box';
+import { memoizeField } from './memoize-field';
 
 function useInputAppearance(): InputAppearance {
   const { colors, colorScheme } = useTheme();
@@ -40,7 +41,7 @@ type DateFieldProps = FieldProps &
   };
 
 /** Dates are `YYYY-MM-DD`. With `onClear` the value may be null. */
-export function DateField(props: DateFieldProps): ReactElement {
+export const DateField = memoizeField(function DateField(props: DateFieldProps): ReactElement {
   const { label, hint, error, style, value, onChange, onClear, minimumDate, maximumDate } = props;
   const { DateInput } = usePlatformControls();
   const appearance = useInputAppearance();
@@ -77,12 +78,16 @@ export function DateField(props: DateFieldProps): ReactElement {
       </InputBox>
     </Field>
   );
-}
+});
 
 type TimeFieldProps = FieldProps & { value: string; onChange: (timeOfDay: string) => void };
 
 /** Times are `HH:mm`. */
-export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): ReactElement {
+export const TimeField = memoizeField(function TimeField({
+  value,
+  onChange,
+  ...fieldProps
+}: TimeFieldProps): ReactElement {
   const { TimeInput } = usePlatformControls();
   const appearance = useInputAppearance();
   return (
@@ -98,7 +103,7 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): R
       </InputBox>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   emptyInput: { flex: 1, flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch' },

@@ -5,6 +5,7 @@ import { parseNumber } from '@/models/amounts/parse-number';
 import { AppText, Chip, ChipRow } from '@/ui/components/base';
 import { spacing } from '@/ui/tokens';
 
+import { memoizeField } from './memoize-field';
 import { TextField, type TextFieldProps } from './text-field';
 
 type NumberFieldProps = Omit<TextFieldProps, 'trailing' | 'multiline'> & {
@@ -16,7 +17,7 @@ type NumberFieldProps = Omit<TextFieldProps, 'trailing' | 'multiline'> & {
 };
 
 /** Holds text, not a number. Ambiguous text such as "1,000" offers both readings as chips. */
-export function NumberField({
+export const NumberField = memoizeField(function NumberField({
   unit,
   integer = false,
   prefilledText,
@@ -60,6 +61,6 @@ export function NumberField({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ container: { gap: spacing.sm } });

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Field, type FieldProps } from './field';
+import { memoizeField } from './memoize-field';
 import { TextBox, type TextBoxProps } from './text-box';
 
 export type TextFieldProps = FieldProps & TextBoxProps;
 
-export function TextField({
+export const TextField = memoizeField(function TextField({
   label,
   hint,
   error,
@@ -22,4 +23,4 @@ export function TextField({
       />
     </Field>
   );
-}
+});

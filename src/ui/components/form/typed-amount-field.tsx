@@ -5,6 +5,7 @@ import { setTypedUnit, type TypedAmount } from '@/models/amounts/typed-amount';
 
 import { SegmentedField } from './choice-field';
 import { FieldRow, type FieldProps } from './field';
+import { memoizeField } from './memoize-field';
 import { NumberField } from './number-field';
 
 type TypedAmountFieldProps = FieldProps & {
@@ -15,7 +16,7 @@ type TypedAmountFieldProps = FieldProps & {
 };
 
 /** An amount field with a choice of unit, where the unit converts to others. */
-export function TypedAmountField({
+export const TypedAmountField = memoizeField(function TypedAmountField({
   value,
   onChange,
   unitSuffix = '',
@@ -43,4 +44,4 @@ export function TypedAmountField({
       )}
     </Container>
   );
-}
+});

@@ -8,6 +8,7 @@ import { COMPACT_FONT_SCALE_LIMIT, controlSizes, cornerRadii, spacing } from '@/
 import { useWeekOverflow } from '@/ui/use-week-overflow';
 
 import { Field, type FieldProps } from './field';
+import { memoizeField } from './memoize-field';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -24,7 +25,47 @@ type WeekdayPickerProps = FieldProps & {
   onChange: (weekdays: number[]) => void;
 };
 
-export function WeekdayPicker({
+function WeekdayMark({
+  weekday,
+  isSelected,
+}: {
+  weekday: number;
+  isSelected: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.day, isSelected && styles.selectedDay]}>
+      <AppText
+        variant="label"
+        weight="semibold"
+        color={isSelected ? 'onAccent' : 'text'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      >
+        {formatWeekday(weekday, 'narrow')}
+      </AppText>
+    </View>
+  );
+}
+
+function WeekdayPresets({ onChange }: Pick<WeekdayPickerProps, 'onChange'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.presets}>
+      {PRESETS.map(({ label, weekdays }) => (
+        <Button
+          key={label}
+          label={label}
+          variant="quiet"
+          size="small"
+          style={styles.preset}
+          onPress={() => onChange([...weekdays])}
+        />
+      ))}
+    </View>
+  );
+}
+
+export const WeekdayPicker = memoizeField(function WeekdayPicker({
   value,
   onChange,
   ...fieldProps
@@ -55,35 +96,15 @@ export function WeekdayPicker({
                 pressed && interactionStyles.pressed,
               ]}
             >
-              <View style={[styles.day, isSelected && styles.selectedDay]}>
-                <AppText
-                  variant="label"
-                  weight="semibold"
-                  color={isSelected ? 'onAccent' : 'text'}
-                  maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-                >
-                  {formatWeekday(weekday, 'narrow')}
-                </AppText>
-              </View>
+              <WeekdayMark weekday={weekday} isSelected={isSelected} />
             </Pressable>
           );
         })}
       </View>
-      <View style={styles.presets}>
-        {PRESETS.map(({ label, weekdays }) => (
-          <Button
-            key={label}
-            label={label}
-            variant="quiet"
-            size="small"
-            style={styles.preset}
-            onPress={() => onChange([...weekdays])}
-          />
-        ))}
-      </View>
+      <WeekdayPresets onChange={onChange} />
     </Field>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   days: { flexDirection: 'row' },

@@ -34,8 +34,9 @@ export function LibrarySuggestions({
           <AppText variant="caption" weight="medium" color="textMuted" style={styles.title}>
             {isApproximate ? 'Similar names in the library' : 'In the library'}
           </AppText>
-          {hits.slice(0, MAX_SUGGESTION_COUNT).map((hit) => (
-            <LibraryRow key={hit.entry.id} {...hit} showChevron={false} onPress={onSelectEntry} />
+          {/* Index keys let a keystroke update the rows instead of mounting new ones. */}
+          {hits.slice(0, MAX_SUGGESTION_COUNT).map((hit, index) => (
+            <LibraryRow key={index} {...hit} showChevron={false} onPress={onSelectEntry} />
           ))}
           <Divider />
         </>

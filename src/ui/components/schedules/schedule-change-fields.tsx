@@ -24,7 +24,7 @@ import {
   type FormFields,
 } from '@/ui/components/form';
 
-import { ScheduleFields } from './schedule-fields';
+import { ScheduleDoseFields, SchedulePeriodFields } from './schedule-fields';
 
 const STEP_ACTION_OPTIONS = [
   { value: 'keep', label: 'Keep' },
@@ -134,13 +134,15 @@ export function ScheduleChangeFields(props: ScheduleChangeFieldsProps): ReactEle
             {...bindField(fields, 'doseAmount')}
           />
         ) : (
-          <ScheduleFields
-            fields={fields}
-            doseUnit={doseUnit}
-            routines={routines}
-            prefilledDose={getPrefilledDose(source)}
-            showStartDate={false}
-          />
+          <>
+            <ScheduleDoseFields
+              fields={fields}
+              doseUnit={doseUnit}
+              routines={routines}
+              prefilledDose={getPrefilledDose(source)}
+            />
+            <SchedulePeriodFields fields={fields} showStartDate={false} />
+          </>
         )}
       </FormCard>
       {!isNewStep && <RestartFields {...props} />}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { formatUnit, type DoseUnit } from '@/models/amounts/dose-unit';
 import type { ScheduleFormValues } from '@/models/compounds/schedule-form';
@@ -14,6 +14,7 @@ import {
   SegmentedField,
   SwitchField,
   TimeField,
+  useLatestHandler,
   type FormFields,
 } from '@/ui/components/form';
 
@@ -27,12 +28,13 @@ const CYCLE_OPTIONS = [
 
 type FieldsProps = { fields: FormFields<ScheduleFormValues> };
 
-type ScheduleFieldsProps = FieldsProps & {
+type ScheduleDoseFieldsProps = FieldsProps & {
   doseUnit: DoseUnit;
   routines: readonly Routine[];
   prefilledDose?: string;
-  showStartDate?: boolean;
 };
+
+type SchedulePeriodFieldsProps = FieldsProps & { showStartDate?: boolean };
 
 function CycleFields({ fields }: FieldsProps): ReactElement {
   const { cycleUnit } = fields.values;
@@ -64,12 +66,18 @@ function RoutineFields({
 }: FieldsProps & { routines: readonly Routine[] }): ReactElement {
   const { values, setValues } = fields;
   const routine = routines.find(({ id }) => id === values.routineId);
-  const options = sortRoutines(routines).map(({ id, name }) => ({ value: id, label: name }));
+  const options = useMemo(
+    () => [
+      { value: null, label: 'None' },
+      ...sortRoutines(routines).map(({ id, name }) => ({ value: id, label: name })),
+    ],
+    [routines],
+  );
   return (
     <>
       <ChipField
         label="Routine"
-        options={[{ value: null, label: 'None' }, ...options]}
+        options={options}
         value={values.routineId}
         onChange={(routineId) => setValues({ routineId, followsRoutine: false })}
       />
@@ -87,14 +95,13 @@ function RoutineFields({
   );
 }
 
-export function ScheduleFields({
+/** The dose, its time, its routine and its frequency. */
+export function ScheduleDoseFields({
   fields,
   doseUnit,
   routines,
   prefilledDose,
-  showStartDate = true,
-}: ScheduleFieldsProps): ReactElement {
-  const { values, setValues } = fields;
+}: ScheduleDoseFieldsProps): ReactElement {
   return (
     <>
       <FieldRow>
@@ -107,7 +114,20 @@ export function ScheduleFields({
         <TimeField label="Time" {...bindField(fields, 'timeOfDay')} />
       </FieldRow>
       {routines.length > 0 && <RoutineFields fields={fields} routines={routines} />}
-      {!values.followsRoutine && <FrequencyFields fields={fields} />}
+      {!fields.values.followsRoutine && <FrequencyFields fields={fields} />}
+    </>
+  );
+}
+
+/** The cycle, the dates and the reminder. */
+export function SchedulePeriodFields({
+  fields,
+  showStartDate = true,
+}: SchedulePeriodFieldsProps): ReactElement {
+  const { values, setValues } = fields;
+  const clearEndDate = useLatestHandler(() => setValues({ endDate: null }));
+  return (
+    <>
       <CycleFields fields={fields} />
       <FieldRow>
         {showStartDate && <DateField label="Start date" {...bindField(fields, 'startDate')} />}
@@ -115,7 +135,7 @@ export function ScheduleFields({
           label="End date"
           minimumDate={values.startDate}
           defaultDate={values.startDate}
-          onClear={() => setValues({ endDate: null })}
+          onClear={clearEndDate}
           {...bindField(fields, 'endDate')}
         />
       </FieldRow>

@@ -4,10 +4,10 @@ import type { NewCompoundValues } from '@/models/compounds/new-compound-form';
 import { getScheduleValues, type ScheduleFormValues } from '@/models/compounds/schedule-form';
 import type { Routine } from '@/models/protocol/routine';
 import type { LocalDate } from '@/models/time/local-date';
-import { ListGroup, ListRow, Section } from '@/ui/components/base';
+import { Deferred, ListGroup, ListRow, Section } from '@/ui/components/base';
 import { FormCard, selectFields, type FormFields } from '@/ui/components/form';
 
-import { ScheduleFields } from './schedule-fields';
+import { ScheduleDoseFields, SchedulePeriodFields } from './schedule-fields';
 
 type ScheduleListSectionProps = {
   fields: FormFields<NewCompoundValues>;
@@ -33,6 +33,9 @@ export function ScheduleListSection({
     <>
       {schedules.map((schedule, index) => {
         const name = `Schedule ${index + 1}`;
+        const scheduleFields = selectFields(fields, `schedules.${index}`, schedule, (values) =>
+          spliceSchedule(index, values),
+        );
         return (
           <Section
             key={index}
@@ -44,13 +47,10 @@ export function ScheduleListSection({
             }}
           >
             <FormCard label={name}>
-              <ScheduleFields
-                fields={selectFields(fields, `schedules.${index}`, schedule, (values) =>
-                  spliceSchedule(index, values),
-                )}
-                doseUnit={doseUnit}
-                routines={routines}
-              />
+              <ScheduleDoseFields fields={scheduleFields} doseUnit={doseUnit} routines={routines} />
+              <Deferred>
+                <SchedulePeriodFields fields={scheduleFields} />
+              </Deferred>
             </FormCard>
           </Section>
         );

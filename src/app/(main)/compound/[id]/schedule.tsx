@@ -5,6 +5,7 @@ import { returnToCompound } from '@/hooks/compounds/compound-routes';
 import { useProtocol } from '@/hooks/use-protocol';
 import { useScheduleMutation } from '@/hooks/compounds/use-schedule-mutation';
 import { useScreenForm } from '@/hooks/forms/use-screen-form';
+import { usePermissionPrompt } from '@/hooks/reminders/use-permission-prompt';
 import { useToday } from '@/hooks/use-today';
 import {
   applyScheduleEdit,
@@ -22,7 +23,10 @@ import { findRowFrom, getSeries } from '@/models/protocol/series';
 import { CompoundBoundary, MissingRecordScreen } from '@/providers/compounds/compound-boundary';
 import { FormCard, FormScreen } from '@/ui/components/form';
 import { ScheduleChangeFields } from '@/ui/components/schedules/schedule-change-fields';
-import { ScheduleFields } from '@/ui/components/schedules/schedule-fields';
+import {
+  ScheduleDoseFields,
+  SchedulePeriodFields,
+} from '@/ui/components/schedules/schedule-fields';
 
 const MODE_TEXTS: Record<ScheduleChangeMode, { title: string; successMessage: string }> = {
   change: { title: 'Change schedule', successMessage: 'Schedule saved' },
@@ -45,10 +49,12 @@ function NewScheduleForm({ compound }: { compound: Compound }): ReactElement {
       }),
     onSaved: closeForm,
   });
+  usePermissionPrompt(form.values.reminderOn);
   return (
     <FormScreen title="New schedule" subtitle={compound.name} form={form} onBack={closeForm}>
       <FormCard>
-        <ScheduleFields fields={form} doseUnit={compound.doseUnit} routines={routines} />
+        <ScheduleDoseFields fields={form} doseUnit={compound.doseUnit} routines={routines} />
+        <SchedulePeriodFields fields={form} />
       </FormCard>
     </FormScreen>
   );
@@ -75,6 +81,7 @@ function ScheduleChangeForm({
       }),
     onSaved: closeForm,
   });
+  usePermissionPrompt(form.values.reminderOn);
   return (
     <FormScreen title={title} subtitle={compound.name} form={form} onBack={closeForm}>
       <ScheduleChangeFields
@@ -93,7 +100,7 @@ export default function ScheduleRoute(): ReactElement {
   const protocol = useProtocol();
   const today = useToday();
 
-  // The keys reset a draft whose unit changes under it, as after an Undo from the toast.
+  // The keys reset a draft if the stored `doseUnit` changes while the form is open.
   function renderForm(compound: Compound): ReactElement {
     if (scheduleId === undefined)
       return <NewScheduleForm key={compound.doseUnit} compound={compound} />;
