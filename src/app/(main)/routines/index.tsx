@@ -25,21 +25,26 @@ export default function RoutinesRoute(): ReactElement {
   return (
     <Screen
       title="Routines"
+      scroll={routines.length === 0}
       onBack={() => navigateBack('/compounds')}
       actions={routines.length > 0 && <IconButton variant="primary" {...ADD_ACTION} />}
     >
       {routines.length > 0 ? (
-        <>
-          <Section title="Order on Today" description="Tap a routine to edit it.">
-            <RoutineList
-              routines={routines}
-              schedules={schedules}
-              onEdit={({ id }) => router.push({ pathname: '/routines/edit', params: { id } })}
-              onReorder={reorderRoutine}
-            />
-          </Section>
-          <RoutineSchedules routines={routines} schedules={schedules} onMove={moveSchedule} />
-        </>
+        <RoutineSchedules
+          routines={routines}
+          schedules={schedules}
+          onMove={moveSchedule}
+          header={
+            <Section title="Order on Today" description="Tap a routine to edit it.">
+              <RoutineList
+                routines={routines}
+                schedules={schedules}
+                onEdit={({ id }) => router.push({ pathname: '/routines/edit', params: { id } })}
+                onReorder={reorderRoutine}
+              />
+            </Section>
+          }
+        />
       ) : (
         <EmptyState
           illustration="routines"

@@ -21,7 +21,7 @@ export default function EditTodayRoute(): ReactElement {
   }
 
   return (
-    <Screen title="Edit Today" onBack={() => navigateBack()}>
+    <Screen title="Edit Today" scroll={false} onBack={() => navigateBack()}>
       <TodayOptions
         settings={settings}
         routines={sortRoutines(routines)}

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { navigateBack } from '@/hooks/navigation';
 import { useProtocol } from '@/hooks/use-protocol';
 import { useStackActions } from '@/hooks/compounds/use-stack-actions';
 import { sortBy } from '@/models/collections';
-import { AppText, EmptyState, IconButton, Screen } from '@/ui/components/base';
+import { AppText, EmptyState, IconButton, listContentStyle, Screen } from '@/ui/components/base';
 import { StackCard } from '@/ui/components/stacks/stack-card';
+import { spacing } from '@/ui/tokens';
 
 const ADD_STACK_ACTION = {
   label: 'Add stack',
@@ -28,22 +30,30 @@ export default function StacksRoute(): ReactElement {
   return (
     <Screen
       title="Stacks"
+      scroll={stacks.length === 0}
       onBack={() => navigateBack('/compounds')}
       actions={stacks.length > 0 && <IconButton variant="primary" {...ADD_STACK_ACTION} />}
     >
-      {stacks.map((stack) => (
-        <StackCard
-          key={stack.id}
-          stack={stack}
-          protocol={protocol}
-          onActiveChange={(active) => setStackActive(stack, active)}
-          onEdit={() => router.push({ pathname: '/stacks/edit', params: { id: stack.id } })}
-        />
-      ))}
       {stacks.length > 0 ? (
-        <AppText variant="caption" color="textMuted">
-          A compound pauses while all of its stacks are off. Paused days never count as missed.
-        </AppText>
+        <FlatList
+          data={stacks}
+          initialNumToRender={5}
+          windowSize={5}
+          contentContainerStyle={[listContentStyle, styles.list]}
+          renderItem={({ item: stack }) => (
+            <StackCard
+              stack={stack}
+              protocol={protocol}
+              onActiveChange={(active) => setStackActive(stack, active)}
+              onEdit={() => router.push({ pathname: '/stacks/edit', params: { id: stack.id } })}
+            />
+          )}
+          ListFooterComponent={
+            <AppText variant="caption" color="textMuted">
+              A compound pauses while all of its stacks are off. Paused days never count as missed.
+            </AppText>
+          }
+        />
       ) : (
         <EmptyState
           illustration="stacks"
@@ -55,3 +65,5 @@ export default function StacksRoute(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: spacing.xl } });

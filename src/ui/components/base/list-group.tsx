@@ -5,21 +5,28 @@ import { createStyles } from '@/ui/theme';
 import { cornerRadii } from '@/ui/tokens';
 
 import { Card } from './card';
+import { Deferred } from './deferred';
 import { Divider } from './divider';
 
-/** A card of rows with a divider between its direct children. */
+/** More rows than fit on one screen. */
+const INITIAL_ROW_COUNT = 16;
+
+/** A card of rows with a divider between its direct children. Later rows of a long one are deferred. */
 export function ListGroup({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const rows = Children.toArray(children).filter(isValidElement);
+  const rows = Children.toArray(children)
+    .filter(isValidElement)
+    .map((row, index) => (
+      <Fragment key={row.key}>
+        {index > 0 && <Divider inset />}
+        {row}
+      </Fragment>
+    ));
   return (
     <Card padded={false}>
       <View style={[styles.item, styles.first, styles.last]}>
-        {rows.map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider inset />}
-            {row}
-          </Fragment>
-        ))}
+        {rows.slice(0, INITIAL_ROW_COUNT)}
+        {rows.length > INITIAL_ROW_COUNT && <Deferred>{rows.slice(INITIAL_ROW_COUNT)}</Deferred>}
       </View>
     </Card>
   );

@@ -12,7 +12,14 @@ import {
   SwitchRow,
   toggleValue,
 } from '@/ui/components/base';
-import { bindField, DateField, FormCard, TextField, type FormFields } from '@/ui/components/form';
+import {
+  bindField,
+  DateField,
+  FormCard,
+  memoizeField,
+  TextField,
+  type FormFields,
+} from '@/ui/components/form';
 import { FrequencyFields } from '@/ui/components/schedules/frequency-fields';
 
 import { getScheduleRowProps } from './schedule-row-props';
@@ -23,6 +30,34 @@ type RoutineFieldsProps = {
   otherRoutines: readonly Routine[];
   today: LocalDate;
 };
+
+type ScheduleToggleProps = CurrentSchedule & { value: boolean; onChange: () => void };
+
+const MemberRow = memoizeField(function MemberRow({
+  compound,
+  row,
+  otherRoutine,
+  ...toggleProps
+}: ScheduleToggleProps & { otherRoutine: Routine | undefined }): ReactElement {
+  const { subtitle, ...rowProps } = getScheduleRowProps({ compound, row });
+  const note =
+    otherRoutine && `${toggleProps.value ? 'Moves here from' : 'In'} ${otherRoutine.name}`;
+  return (
+    <CheckboxRow
+      {...rowProps}
+      {...toggleProps}
+      subtitle={note ? `${subtitle}\n${note}` : subtitle}
+    />
+  );
+});
+
+const FollowerRow = memoizeField(function FollowerRow({
+  compound,
+  row,
+  ...toggleProps
+}: ScheduleToggleProps): ReactElement {
+  return <SwitchRow {...getScheduleRowProps({ compound, row })} {...toggleProps} />;
+});
 
 export function RoutineFields({
   fields,
@@ -35,16 +70,12 @@ export function RoutineFields({
 
   function renderMemberCheckbox(schedule: CurrentSchedule): ReactElement {
     const { seriesId, routineId } = schedule.row;
-    const { subtitle, ...rowProps } = getScheduleRowProps(schedule);
-    const isMember = members.includes(schedule);
-    const otherRoutine = otherRoutines.find(({ id }) => id === routineId);
-    const note = otherRoutine && `${isMember ? 'Moves here from' : 'In'} ${otherRoutine.name}`;
     return (
-      <CheckboxRow
+      <MemberRow
         key={seriesId}
-        {...rowProps}
-        subtitle={note ? `${subtitle}\n${note}` : subtitle}
-        value={isMember}
+        {...schedule}
+        otherRoutine={otherRoutines.find(({ id }) => id === routineId)}
+        value={members.includes(schedule)}
         onChange={() =>
           fields.setValues({ memberSeriesIds: toggleValue(memberSeriesIds, seriesId) })
         }
@@ -55,9 +86,9 @@ export function RoutineFields({
   function renderFollowerSwitch(schedule: CurrentSchedule): ReactElement {
     const { seriesId } = schedule.row;
     return (
-      <SwitchRow
+      <FollowerRow
         key={seriesId}
-        {...getScheduleRowProps(schedule)}
+        {...schedule}
         value={followerSeriesIds.includes(seriesId)}
         onChange={() =>
           fields.setValues({ followerSeriesIds: toggleValue(followerSeriesIds, seriesId) })

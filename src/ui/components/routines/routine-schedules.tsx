@@ -1,9 +1,19 @@
 import { useState, type ReactElement } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { NO_ROUTINE_NAME, type Routine } from '@/models/protocol/routine';
 import type { CurrentSchedule } from '@/models/routines/current-schedules';
-import { AppText, ListGroup, ListRow, RadioRow, Section } from '@/ui/components/base';
+import {
+  AppText,
+  listContentStyle,
+  ListGroup,
+  ListGroupItem,
+  ListRow,
+  RadioRow,
+  SectionHeader,
+} from '@/ui/components/base';
 import { Sheet } from '@/ui/components/overlay';
+import { spacing } from '@/ui/tokens';
 
 import { getScheduleRowProps } from './schedule-row-props';
 
@@ -11,57 +21,77 @@ type RoutineSchedulesProps = {
   /** In display order. */
   routines: readonly Routine[];
   schedules: readonly CurrentSchedule[];
+  /** Scrolls with the list. */
+  header: ReactElement;
   onMove: (schedule: CurrentSchedule, routine: Routine | null) => void;
 };
+
+type ScheduleRowProps = { schedule: CurrentSchedule; onPress: (schedule: CurrentSchedule) => void };
 
 function isInRoutine({ row }: CurrentSchedule, routine: Routine | null): boolean {
   return row.routineId === (routine?.id ?? null);
 }
 
-/** The schedules by routine. Pressing one opens a sheet that moves it. */
+function ScheduleRow({ schedule, onPress }: ScheduleRowProps): ReactElement {
+  const rowProps = getScheduleRowProps(schedule);
+  return (
+    <ListRow
+      {...rowProps}
+      aria-label={`Move ${rowProps['aria-label']}`}
+      showChevron={false}
+      trailing={
+        <AppText variant="label" weight="semibold" color="accent">
+          Move
+        </AppText>
+      }
+      onPress={() => onPress(schedule)}
+    />
+  );
+}
+
+/** A virtualised list of the schedules by routine. Pressing one opens a sheet that moves it. */
 export function RoutineSchedules({
   routines,
   schedules,
+  header,
   onMove,
 }: RoutineSchedulesProps): ReactElement {
   const [selectedSchedule, setSelectedSchedule] = useState<CurrentSchedule | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const destinations = [...routines, null];
+  const sections = destinations
+    .map((routine) => ({
+      key: routine?.id ?? NO_ROUTINE_NAME,
+      title: routine?.name ?? NO_ROUTINE_NAME,
+      data: schedules.filter((schedule) => isInRoutine(schedule, routine)),
+    }))
+    .filter(({ data }) => data.length > 0);
 
-  function renderSection(routine: Routine | null): ReactElement | null {
-    const members = schedules.filter((schedule) => isInRoutine(schedule, routine));
-    if (members.length === 0) return null;
-    return (
-      <Section key={routine?.id ?? NO_ROUTINE_NAME} title={routine?.name ?? NO_ROUTINE_NAME}>
-        <ListGroup>{members.map(renderSchedule)}</ListGroup>
-      </Section>
-    );
-  }
-
-  function renderSchedule(schedule: CurrentSchedule): ReactElement {
-    const rowProps = getScheduleRowProps(schedule);
-    return (
-      <ListRow
-        key={schedule.row.seriesId}
-        {...rowProps}
-        aria-label={`Move ${rowProps['aria-label']}`}
-        showChevron={false}
-        trailing={
-          <AppText variant="label" weight="semibold" color="accent">
-            Move
-          </AppText>
-        }
-        onPress={() => {
-          setSelectedSchedule(schedule);
-          setIsSheetOpen(true);
-        }}
-      />
-    );
+  function openSheet(schedule: CurrentSchedule): void {
+    setSelectedSchedule(schedule);
+    setIsSheetOpen(true);
   }
 
   return (
     <>
-      {destinations.map(renderSection)}
+      <SectionList
+        sections={sections}
+        keyExtractor={({ row }) => row.seriesId}
+        windowSize={5}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={listContentStyle}
+        ListHeaderComponent={header}
+        renderSectionHeader={({ section }) => (
+          <View style={styles.sectionHeader}>
+            <SectionHeader title={section.title} />
+          </View>
+        )}
+        renderItem={({ item, index, section }) => (
+          <ListGroupItem index={index} count={section.data.length}>
+            <ScheduleRow schedule={item} onPress={openSheet} />
+          </ListGroupItem>
+        )}
+      />
       {selectedSchedule && (
         <Sheet
           isOpen={isSheetOpen}
@@ -87,3 +117,7 @@ export function RoutineSchedules({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  sectionHeader: { paddingTop: spacing.xl, paddingBottom: spacing.md },
+});

@@ -11,9 +11,31 @@ import {
   Section,
   toggleValue,
 } from '@/ui/components/base';
-import { bindField, FormCard, TextField, type FormFields } from '@/ui/components/form';
+import {
+  bindField,
+  FormCard,
+  memoizeField,
+  TextField,
+  type FormFields,
+} from '@/ui/components/form';
 
 type StackFieldsProps = { fields: FormFields<StackFormValues>; compounds: readonly Compound[] };
+
+type MemberRowProps = { compound: Compound; value: boolean; onChange: () => void };
+
+const MemberRow = memoizeField(function MemberRow({
+  compound,
+  ...toggleProps
+}: MemberRowProps): ReactElement {
+  return (
+    <CheckboxRow
+      leading={<CompoundMark color={compound.color} route={compound.route} size="small" />}
+      title={compound.name}
+      subtitle={compound.archivedAt === null ? undefined : 'Archived'}
+      {...toggleProps}
+    />
+  );
+});
 
 export function StackFields({ fields, compounds }: StackFieldsProps): ReactElement {
   const { compoundIds } = fields.values;
@@ -27,14 +49,14 @@ export function StackFields({ fields, compounds }: StackFieldsProps): ReactEleme
       <Section title="Compounds" detail={`${compoundIds.length} chosen`}>
         {membersError && <Banner tone="danger" message={membersError} />}
         <ListGroup>
-          {options.map(({ id, name, color, route, archivedAt }) => (
-            <CheckboxRow
-              key={id}
-              leading={<CompoundMark color={color} route={route} size="small" />}
-              title={name}
-              subtitle={archivedAt === null ? undefined : 'Archived'}
-              value={compoundIds.includes(id)}
-              onChange={() => fields.setValues({ compoundIds: toggleValue(compoundIds, id) })}
+          {options.map((compound) => (
+            <MemberRow
+              key={compound.id}
+              compound={compound}
+              value={compoundIds.includes(compound.id)}
+              onChange={() =>
+                fields.setValues({ compoundIds: toggleValue(compoundIds, compound.id) })
+              }
             />
           ))}
         </ListGroup>

@@ -1,10 +1,21 @@
 import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Compound } from '@/models/protocol/compound';
 import type { Routine } from '@/models/protocol/routine';
 import { TODAY_WIDGETS, type Settings, type TodayWidget } from '@/models/settings/settings';
-import { CompoundMark, ListGroup, Section, SwitchRow } from '@/ui/components/base';
+import {
+  CompoundMark,
+  listContentStyle,
+  ListGroup,
+  ListGroupItem,
+  Section,
+  SectionHeader,
+  SwitchRow,
+} from '@/ui/components/base';
+import { memoizeField } from '@/ui/components/form';
 import type { IconName } from '@/ui/icons';
+import { spacing } from '@/ui/tokens';
 
 export type TodayListSetting = 'todayWidgets' | 'todayHiddenRoutineIds' | 'todayHiddenCompoundIds';
 
@@ -26,15 +37,30 @@ const WIDGET_ROWS: Record<TodayWidget, { icon: IconName; title: string; subtitle
   nextSite: { icon: 'site', title: 'Next site', subtitle: 'The site that has rested longest' },
 };
 
-/** The switches of Today's edit mode. A switch is on while its item is shown. */
+type CompoundSwitchProps = { compound: Compound; value: boolean; onChange: () => void };
+
+const CompoundSwitch = memoizeField(function CompoundSwitch({
+  compound: { name, color, route },
+  ...toggleProps
+}: CompoundSwitchProps): ReactElement {
+  return (
+    <SwitchRow
+      leading={<CompoundMark color={color} route={route} size="small" />}
+      title={name}
+      {...toggleProps}
+    />
+  );
+});
+
+/** The virtualised list of Today's edit mode. A switch is on while its item is shown. */
 export function TodayOptions({
   settings,
   routines,
   compounds,
   onToggle,
 }: TodayOptionsProps): ReactElement {
-  return (
-    <>
+  const header = (
+    <View style={styles.header}>
       <Section title="Widgets" description="Quick-add sits above your doses, the rest below.">
         <ListGroup>
           {TODAY_WIDGETS.map((name) => (
@@ -63,23 +89,30 @@ export function TodayOptions({
         </Section>
       )}
       {compounds.length > 0 && (
-        <Section
+        <SectionHeader
           title="Compounds"
           description="A hidden compound stays due and keeps its reminders."
-        >
-          <ListGroup>
-            {compounds.map(({ id, name, color, route }) => (
-              <SwitchRow
-                key={id}
-                leading={<CompoundMark color={color} route={route} size="small" />}
-                title={name}
-                value={!settings.todayHiddenCompoundIds.includes(id)}
-                onChange={() => onToggle('todayHiddenCompoundIds', id)}
-              />
-            ))}
-          </ListGroup>
-        </Section>
+        />
       )}
-    </>
+    </View>
+  );
+  return (
+    <FlatList
+      data={compounds}
+      windowSize={5}
+      contentContainerStyle={listContentStyle}
+      ListHeaderComponent={header}
+      renderItem={({ item: compound, index }) => (
+        <ListGroupItem index={index} count={compounds.length}>
+          <CompoundSwitch
+            compound={compound}
+            value={!settings.todayHiddenCompoundIds.includes(compound.id)}
+            onChange={() => onToggle('todayHiddenCompoundIds', compound.id)}
+          />
+        </ListGroupItem>
+      )}
+    />
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: spacing.xl, paddingBottom: spacing.md } });
