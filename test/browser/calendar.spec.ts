@@ -1,3 +1,4 @@
+import { makeSnapshot } from '../support/builders';
 import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
 import { expect, expectAccessible, openApp, test } from './support';
 import { getButton } from './support/compound-editor';
@@ -16,6 +17,13 @@ test('the calendar filters compounds, turns months and opens a day', async ({ pa
   await getButton(page, 'This month').click();
   await todayCell.click();
   await expect(page).toHaveURL(/\/day\/2027-01-07$/);
+});
+
+test('the empty calendar leads to today’s health entries', async ({ page }) => {
+  await openApp(page, { route: '/calendar', snapshot: makeSnapshot() });
+  await getButton(page, 'Log weight, sleep or mood').click();
+  await expect(page).toHaveURL(/\/day\/2027-01-07$/);
+  await expect(getButton(page, 'Add weight')).toBeVisible();
 });
 
 test('a swipe turns the month without opening a day', async ({ page }) => {

@@ -73,6 +73,7 @@ function CalendarPage(): ReactElement {
 
 export default function CalendarRoute(): ReactElement {
   const { compounds } = useProtocol();
+  const today = useToday();
   if (compounds.length > 0) return <CalendarPage />;
   return (
     <Screen title="Calendar">
@@ -81,6 +82,7 @@ export default function CalendarRoute(): ReactElement {
         title="Nothing planned yet"
         message="Add a compound to see its doses and phases across the month."
         action={{ label: 'Add compound', icon: 'add', onPress: () => router.push('/compound/new') }}
+        secondaryAction={{ label: 'Log weight, sleep or mood', onPress: () => openDay(today) }}
       />
     </Screen>
   );
