@@ -7,8 +7,10 @@ import { useTheme } from '@/ui/theme';
 import { getSiteGeometry } from './site-geometry';
 import { getMarkerVariant } from './site-marker';
 
+type SiteRegionProps = { site: SiteStatus; strokeScale?: number };
+
 /** The shaded area of a site; render inside a FigureCanvas. */
-export function SiteRegion({ site }: { site: SiteStatus }): ReactElement {
+export function SiteRegion({ site, strokeScale = 1 }: SiteRegionProps): ReactElement {
   const { markers, suggestion, body } = useTheme().siteColors;
   const { path, scaleX } = getSiteGeometry(site);
   const { fill, stroke } = markers[getMarkerVariant(site)];
@@ -16,14 +18,15 @@ export function SiteRegion({ site }: { site: SiteStatus }): ReactElement {
     <G transform={`scale(${scaleX} 1)`} fill="none" strokeLinejoin="round">
       {site.isSuggested && (
         <>
-          <Path d={path} stroke={suggestion} strokeWidth={9} />
-          <Path d={path} stroke={body} strokeWidth={4} />
+          <Path d={path} stroke={suggestion} strokeWidth={9 * strokeScale} />
+          <Path d={path} stroke={body} strokeWidth={4 * strokeScale} />
         </>
       )}
       <Path
         d={path}
         fill={fill}
         stroke={stroke}
+        strokeWidth={strokeScale}
         strokeDasharray={site.isDisabled ? '3 3' : undefined}
       />
     </G>
