@@ -1,7 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
 
 import type { CompoundLevels, LevelsOverview } from '@/models/levels/compound-levels';
-import { getPreviewWindow } from '@/models/levels/level-window';
+import { getPreviewWindow, type WindowSize } from '@/models/levels/level-window';
 import type { Compound } from '@/models/protocol/compound';
 import {
   readCompoundLevels,
@@ -10,10 +11,29 @@ import {
 } from '@/storage/views/levels-repository';
 
 import { QUERY_KEYS } from './query-keys';
+import { runWhenIdle } from './run-when-idle';
 import { useStoreQuery } from './store/use-store-query';
+import { useSettings, useUpdateSettings } from './use-settings';
 
 export function useLevelsOverview(): UseQueryResult<LevelsOverview> {
   return useStoreQuery(QUERY_KEYS.levelsOverview, readLevelsOverview, { refetchEveryMinute: true });
+}
+
+/** A new size applies at once and is stored when idle, so that the commit never delays the charts. */
+export function useLevelWindowSize(): [WindowSize, (size: WindowSize) => void] {
+  const queryClient = useQueryClient();
+  const { levelsWindow } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const [selectedSize, setSelectedSize] = useState<WindowSize>();
+  const cancelWriteRef = useRef<() => void>(undefined);
+
+  function selectSize(size: WindowSize): void {
+    setSelectedSize(size);
+    cancelWriteRef.current?.();
+    cancelWriteRef.current = runWhenIdle(queryClient, () => updateSettings({ levelsWindow: size }));
+  }
+
+  return [selectedSize ?? levelsWindow, selectSize];
 }
 
 /** One query per compound, so that a long half-life's lookback delays no other chart. */

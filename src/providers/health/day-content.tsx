@@ -44,7 +44,7 @@ export function DayContent({ view, onShowToday }: DayContentProps): ReactElement
 
   function openSheet(nextRequest: SheetRequest): void {
     setRequest(nextRequest);
-    setOpenCount(openCount + 1);
+    setOpenCount((count) => count + 1);
     setIsOpen(true);
   }
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { getCompoundRoute } from '@/hooks/compounds/compound-routes';
-import { useCompoundLevels, useLevelsOverview } from '@/hooks/use-levels';
+import { useCompoundLevels, useLevelsOverview, useLevelWindowSize } from '@/hooks/use-levels';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { hasLogsBefore } from '@/models/levels/compound-levels';
 import { formatTimeSpan } from '@/models/levels/format-level';
@@ -119,15 +119,15 @@ function LevelList({ compounds, levelWindow, onOpenMethod }: LevelListProps): Re
 
 export default function LevelsRoute(): ReactElement {
   const query = useLevelsOverview();
-  const updateSettings = useUpdateSettings();
+  const [windowSize, setWindowSize] = useLevelWindowSize();
   const [pageIndex, setPageIndex] = useState(0);
   const [isMethodOpen, setIsMethodOpen] = useState(false);
-  const levelWindow = { size: useSettings().levelsWindow, pageIndex };
+  const levelWindow = useMemo(() => ({ size: windowSize, pageIndex }), [windowSize, pageIndex]);
   const now = query.data?.compounds.length ? query.data.now : null;
   const openMethod = (): void => setIsMethodOpen(true);
 
   function changeWindowSize(size: WindowSize): void {
-    updateSettings({ levelsWindow: size });
+    setWindowSize(size);
     setPageIndex(0);
   }
 

@@ -9,7 +9,7 @@ import { ReminderBanner } from '@/providers/reminders/reminder-banner';
 import { ReminderSettingsRow } from '@/providers/reminders/reminder-settings-row';
 import { UndoReplacementBanner } from '@/providers/data/undo-replacement-banner';
 import { AccountRow } from '@/ui/components/account/account-row';
-import { ListGroup, ListRow, Screen, Section } from '@/ui/components/base';
+import { Deferred, ListGroup, ListRow, Screen, Section } from '@/ui/components/base';
 import {
   DisclaimerCard,
   ThemeSection,
@@ -47,23 +47,25 @@ export default function SettingsRoute(): ReactElement {
           <DataSettingsRow />
         </ListGroup>
       </Section>
-      <Section title="About">
-        <ListGroup>
-          <ListRow
-            icon="privacy"
-            title="Privacy"
-            subtitle="Where your data is kept"
-            onPress={() => router.push('/settings/privacy')}
-          />
-          <ListRow
-            icon="info"
-            title="About Ebbline"
-            subtitle="Version, sources and credits"
-            onPress={() => router.push('/settings/about')}
-          />
-        </ListGroup>
-        <DisclaimerCard />
-      </Section>
+      <Deferred>
+        <Section title="About">
+          <ListGroup>
+            <ListRow
+              icon="privacy"
+              title="Privacy"
+              subtitle="Where your data is kept"
+              onPress={() => router.push('/settings/privacy')}
+            />
+            <ListRow
+              icon="info"
+              title="About Ebbline"
+              subtitle="Version, sources and credits"
+              onPress={() => router.push('/settings/about')}
+            />
+          </ListGroup>
+          <DisclaimerCard />
+        </Section>
+      </Deferred>
     </Screen>
   );
 }

@@ -58,7 +58,7 @@ export function DayDosesSection({
         <ListGroup>
           {doses.map((dose) => (
             <DoseRow
-              key={dose.key}
+              key={dose.schedule.id}
               dose={dose}
               today={today}
               onPress={() => onOpenDose({ kind: 'due', dose, backDate: date })}

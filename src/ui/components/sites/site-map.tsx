@@ -107,9 +107,10 @@ export function SiteMap({
           ))}
         </View>
         <View role={groupRole} aria-label={`Sites on the ${side}`} style={StyleSheet.absoluteFill}>
-          {visibleSites.map((site) => (
+          {/* Index keys let both sides share the mounted targets. */}
+          {visibleSites.map((site, index) => (
             <SiteTarget
-              key={site.id}
+              key={index}
               site={site}
               today={today}
               viewBox={viewBox}
