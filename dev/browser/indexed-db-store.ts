@@ -1,4 +1,4 @@
-import { createStore, delMany, getMany, keys as listKeys, promisifyRequest } from 'idb-keyval';
+import { createStore, delMany, getMany, keys as listKeys, setMany } from 'idb-keyval';
 
 import type { KeyValueStore } from '@/services/key-value-store';
 
@@ -28,13 +28,7 @@ export const indexedDbStore: KeyValueStore = {
     const values = await batch.values;
     return keys.map((key, index) => [key, values[startIndex + index] ?? null]);
   },
-  multiSet: (entries) =>
-    store('readwrite', (objectStore) => {
-      for (const [key, value] of entries) objectStore.put(value, key);
-      // An automatic commit would first wait for the result of each `put`.
-      objectStore.transaction.commit();
-      return promisifyRequest(objectStore.transaction);
-    }),
+  multiSet: (entries) => setMany(entries, store),
   multiRemove: (keys) => delMany([...keys], store),
   getAllKeys: () => listKeys<string>(store),
 };
