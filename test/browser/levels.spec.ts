@@ -78,6 +78,7 @@ test('the range, hidden compounds and scheduled doses are remembered', async ({ 
   await page.getByRole('switch', { name: 'Show scheduled doses' }).click();
   await page.getByRole('checkbox', { name: 'Compound B' }).click();
   await expect(getCard(page, 'Compound B')).toBeHidden();
+  await expect.poll(async () => (await readStoredSnapshot(page)).settings.levelsWindow).toBe('1m');
   await page.goto('/levels');
 
   await expect(page.getByRole('group', { name: 'Peak estimate: 8 mg, Dec 28' })).toBeVisible();
