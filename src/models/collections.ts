@@ -9,7 +9,7 @@ export function sortBy<Item>(items: readonly Item[], getKey: (item: Item) => str
   return [...items].sort((first, second) => compareStrings(getKey(first), getKey(second)));
 }
 
-/** Equals `lists.flat()`, which copies item by item and is much slower. */
+/** A faster `lists.flat()` for a few long lists. Each list is an argument on the call stack. */
 export function concatLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
   return ([] as Item[]).concat(...lists);
 }

@@ -1,4 +1,3 @@
-import { concatLists } from '@/models/collections';
 import { countByDate } from '@/models/time/daily-counts';
 import {
   countDaysBetween,
@@ -6,6 +5,7 @@ import {
   getLaterDate,
   isInRange,
   type DateRange,
+  type LocalDate,
 } from '@/models/time/local-date';
 
 import { createChunkKey } from './keys';
@@ -48,7 +48,8 @@ function getDateRange<Name extends TableName>(
 ): DateRange | null {
   const { getDates } = TABLES[tableName];
   if (!getDates) return null;
-  const dates = concatLists(records.map(getDates));
+  const dates: LocalDate[] = [];
+  for (const record of records) dates.push(...getDates(record));
   return { from: dates.reduce(getEarlierDate), to: dates.reduce(getLaterDate) };
 }
 
