@@ -80,8 +80,10 @@ export function removeCompound(
   today: LocalDate,
 ): Protocol {
   const { compoundId, keepRecord } = removal;
-  const { compounds } = updateCompound(protocol, compoundId, () => ({
+  const { compounds } = updateCompound(protocol, compoundId, ({ pauses }) => ({
     deletedAt: today,
+    // Without its stack, `syncStackPause` would cut an open pause short on the next restore.
+    pauses: pauses.map((pause) => ({ ...pause, to: pause.to ?? today })),
     pastSchedules: listPastRows(protocol, removal, today),
   }));
   return {

@@ -14,6 +14,7 @@ import {
   makeGoal,
   makeSchedule,
   makeSnapshot,
+  makeStack,
 } from '../../support/builders';
 import { openTestDatabase, readAllData } from '../../support/test-database';
 
@@ -106,6 +107,23 @@ describe('deleting a compound and keeping its logs', () => {
     const { database } = await openTestDatabase(parseSnapshotText(exportedText));
 
     expect(await database.read(readProgress)).toEqual(await readBeforeDeletion(readProgress));
+  });
+
+  test('keeps the days paused by a stack through an export and a restore', async () => {
+    const pausedDatabase = await openAfterDeletion({
+      ...snapshot,
+      compounds: [makeCompound({ pauses: [{ reason: 'stack', from: '2026-12-26', to: null }] })],
+      stacks: [makeStack({ active: false })],
+      doseLogs: snapshot.doseLogs.slice(0, 1),
+    });
+    const exportedText = JSON.stringify(await readAllData(pausedDatabase));
+
+    const { database } = await openTestDatabase(parseSnapshotText(exportedText));
+
+    const { agenda } = await database.read((reader) =>
+      readDayView(reader, '2026-12-31', context.today),
+    );
+    expect(agenda.doses).toEqual([]);
   });
 
   test('removes the compound from Today', async () => {
