@@ -14,9 +14,7 @@ import type { DoseRow, ImportAnswers, ImportQuestion } from './types';
 
 const SCALED_DIGIT_COUNT = 5;
 const SCALE_HINT =
-  'Type the amount with mg, mcg, IU or mL. Other rows of these dates are scaled to match.';
-const STRENGTH_HINT =
-  'If the strength changed in between, add a Concentration column to the file first.';
+  'Type the amount with mg, mcg, IU or mL. Other rows of these dates are scaled to match. If the strength changed in between, first note that in a Concentration column of the file.';
 
 type Quantity = { amount: number; unit: DoseUnit };
 
@@ -104,20 +102,25 @@ export function createAmountResolver(
     return answer === 'decimal' ? decimal.value : grouped.value;
   }
 
-  function resolveTotal(row: DoseRow): number | null {
-    const amount = resolveNumber(row);
-    if (amount === null || row.count === 1) return amount;
+  function resolveTotal(amount: number, row: DoseRow): number | null {
+    if (row.count === 1) return amount;
     const product = multiplyAmounts(amount, row.count);
-    const label = `How much ${name} is ${formatRowAmount(amount, row)} with a count of ${formatAmount(row.count)}?`;
-    const answer = askChoice('count', label, [
-      { value: 'total', label: formatRowAmount(amount, row) },
+    const amountText = formatRowAmount(amount, row);
+    const countText = formatAmount(row.count);
+    const [topic, rowText] = row.isCountInAmount
+      ? ['countInAmount', `${countText} x ${amountText}`]
+      : ['count', `${amountText} with a count of ${countText}`];
+    const answer = askChoice(topic, `How much ${name} is ${rowText}?`, [
+      { value: 'total', label: amountText },
       { value: 'each', label: formatRowAmount(product, row) },
     ]);
     if (answer === null) return null;
     return answer === 'each' ? product : amount;
   }
 
+  /** Quotes `markCount` without the row's count, so that no later answer changes the question. */
   function resolveMarks(markCount: number, row: DoseRow, period: StrengthPeriod): Quantity | null {
+    const totalMarkCount = resolveTotal(markCount, row);
     const id = period.questionId;
     const text = answers[id] ?? '';
     const quantity = parseTypedQuantity(text);
@@ -126,15 +129,15 @@ export function createAmountResolver(
       questions.set(id, {
         id,
         label: `How much ${name} is ${formatRowAmount(markCount, row)}${formatPeriod(period)}?`,
-        hint: period.concentration ? SCALE_HINT : `${SCALE_HINT} ${STRENGTH_HINT}`,
+        hint: SCALE_HINT,
         options: null,
         error: text !== '' && !quantity ? formatQuantityError(text) : undefined,
         value: quantity ? text : null,
       });
     }
-    if (!quantity) return null;
+    if (!quantity || totalMarkCount === null) return null;
     const amount = divideAmounts(
-      multiplyAmounts(quantity.amount, markCount),
+      multiplyAmounts(quantity.amount, totalMarkCount),
       quotedMarkCounts.get(id)!,
     );
     return { ...quantity, amount: roundToSignificantDigits(amount, SCALED_DIGIT_COUNT) };
@@ -145,12 +148,13 @@ export function createAmountResolver(
       const options = DOSE_UNITS.map((unit) => ({ value: unit, label: unit }));
       askChoice('unit', `Which unit is ${quoteCell(row.numberText)} of ${name} in?`, options);
     }
-    const amount = resolveTotal(row);
+    const amount = resolveNumber(row);
     if (amount === null) return null;
     const period = periodsByRow.get(row);
     if (period) return resolveMarks(amount, row, period);
+    const total = resolveTotal(amount, row);
     const unit = resolveUnit(scope, row, answers);
-    return unit && { amount, unit };
+    return total === null || unit === null ? null : { amount: total, unit };
   }
 
   return { resolveQuantity, questions };

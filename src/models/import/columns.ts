@@ -13,7 +13,8 @@ import type { ColumnMapping, ImportTable } from './types';
 
 const SAMPLE_ROW_COUNT = 200;
 const QUALIFIER_WORD_PATTERN = /^(kg|lbs?|utc|units)$/;
-const APPROXIMATION_PATTERN = /,?\s?(\b(approx(imate(ly)?)?|estimated)\b\.?|\best\.|~),?/gi;
+/** A leading "Estimated" stays, because it may name a computed value, such as a level. */
+const APPROXIMATION_PATTERN = /,?\s?(\bapprox(imate(ly)?)?\b\.?|(?!^)\best(imated\b|\.)|~),?/gi;
 const EMPTY_BRACKETS_PATTERN = /[([]\s*[)\]]/g;
 const NUMERAL_PATTERN = /[\d½¼¾]/;
 const COUNTER_NAMES = ['shot', 'injection', 'item'];
@@ -34,7 +35,7 @@ function normalizeName(text: string): string {
 }
 
 export function parseHeader(header: string): Header {
-  const text = header.replace(APPROXIMATION_PATTERN, '').replace(EMPTY_BRACKETS_PATTERN, '');
+  const text = header.trim().replace(APPROXIMATION_PATTERN, '').replace(EMPTY_BRACKETS_PATTERN, '');
   const fullName = normalizeName(text);
   const [, prefix, bracketedText] = /^([^([]*)[([]([^)\]]*)/.exec(text) ?? [];
   if (prefix && bracketedText) {
@@ -104,6 +105,8 @@ export function detectColumns(table: ImportTable): ColumnMapping {
   const { columnIndexes, columnNames } = table.source;
   const headers = table.headers.map(parseHeader);
   const samples = headers.map((_, index) => listSampleValues(table, index));
+  const isApproximate = (index: number): boolean =>
+    table.headers[index]!.search(APPROXIMATION_PATTERN) >= 0;
   let columns: ColumnMapping = {};
 
   function findNamedColumn(field: ImportField, knownNames: string[]): number | undefined {
@@ -116,6 +119,9 @@ export function detectColumns(table: ImportTable): ColumnMapping {
       (index) =>
         findColumnField(columns, index) === null &&
         canHoldField(headers[index]!, samples[index]!, field),
+    );
+    candidates.sort(
+      (first, second) => Number(isApproximate(first)) - Number(isApproximate(second)),
     );
     if (field !== 'amount') return candidates[0];
     // "Qty" is the amount only if no other column is.

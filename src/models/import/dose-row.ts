@@ -132,6 +132,7 @@ export function readDoseRow(line: number, values: RowValues, context: RowContext
     parsedAmount,
     unit: readUnit(unitText, values.unit, context.qualifiers.amount),
     count: readRowCount(countText, values.count),
+    isCountInAmount: countText !== '',
     concentration: values.concentration,
     siteText: values.site,
     siteId: findSiteId(values.site),

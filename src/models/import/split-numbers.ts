@@ -54,7 +54,7 @@ export function listSplitNumberQuestions(
     return [
       {
         id: QUESTION_ID,
-        label: 'Are any numbers in this file written with a comma?',
+        label: 'Are any numbers in this file written with a comma, but without quotation marks?',
         hint: `Commas also separate its columns, so line ${line} could say ${quoteCell(parts.join())}, or ${parts.map(quoteCell).join(' and then ')}.`,
         options: OPTIONS,
         value: answers[QUESTION_ID] ?? null,

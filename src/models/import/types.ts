@@ -66,8 +66,9 @@ export type DoseRow = RowTime & {
   numberText: string;
   parsedAmount: Extract<ParsedNumber, { status: 'valid' | 'ambiguous' }>;
   unit: DoseUnit | ScaleUnit | null;
-  /** The value of a column such as "Qty", or 1. */
+  /** The 2 of "2 x 500 mg", the value of a column such as "Qty", or 1. */
   count: number;
+  isCountInAmount: boolean;
   /** The text of the concentration column. It only tells strengths apart, and is never parsed. */
   concentration: string;
   siteText: string;

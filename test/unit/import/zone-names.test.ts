@@ -24,3 +24,9 @@ test('skips a row in another zone, and asks for its UTC offset', async () => {
     skippedRows: [{ reason: expect.stringContaining('“EST” with a UTC offset') }],
   });
 });
+
+test('does not read the Z of MEZ as UTC', async () => {
+  const { questions } = await planCsv('Date,Time,Compound,Dose\n2026-11-25,08:00 MEZ,A,1 mg');
+
+  expect(questions).toMatchObject([{ id: 'zone:MEZ' }]);
+});

@@ -74,12 +74,16 @@ export function splitQuantity(text: string): { numberText: string; unitText: str
   return { numberText: numberText.trim(), unitText: unitText.trim() };
 }
 
-/** Splits "2 x 500 mg" or "500 mg x 2". Without a count, `countText` is empty. */
+/**
+ * Splits "2 x 500 mg" or "500 mg x 2". `countText` is empty without a count, and for "50 x 2", in
+ * which either number may be the count.
+ */
 export function splitCount(text: string): { amountText: string; countText: string } {
   const leading = LEADING_COUNT_PATTERN.exec(text);
-  if (leading) return { amountText: leading[2]!, countText: leading[1]! };
-  const [, amountText = text, countText = ''] = TRAILING_COUNT_PATTERN.exec(text) ?? [];
-  return { amountText, countText };
+  const trailing = TRAILING_COUNT_PATTERN.exec(text);
+  if (leading && !trailing) return { amountText: leading[2]!, countText: leading[1]! };
+  if (trailing && !leading) return { amountText: trailing[1]!, countText: trailing[2]! };
+  return { amountText: text, countText: '' };
 }
 
 function isVolume(text: string): boolean {

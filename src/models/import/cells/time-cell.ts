@@ -40,7 +40,7 @@ export function isZoneName(text: string): boolean {
 
 /** Splits "08:00+01:00" or "08:00 EST" into its clock time and its zone, which may be empty. */
 export function splitTimeZone(text: string): { clockText: string; zoneSuffix: string } {
-  const match = ZONE_START_PATTERN.exec(text) ?? ZONE_NAME_PATTERN.exec(text);
+  const match = ZONE_NAME_PATTERN.exec(text) ?? ZONE_START_PATTERN.exec(text);
   if (!match) return { clockText: text, zoneSuffix: '' };
   return { clockText: text.slice(0, match.index).trim(), zoneSuffix: text.slice(match.index) };
 }
