@@ -50,9 +50,8 @@ export function getInitialDoseValues(data: DoseSheetData): DoseFormValues {
 /** Lists the vials that a dose on `date` can draw from. A log that keeps its date keeps its vial. */
 export function listEligibleVials({ vials, log }: DoseSheetData, date: LocalDate): Vial[] {
   const isDateUnchanged = log !== null && date === getLocalDate(new Date(log.takenAt));
-  return vials.filter(
-    (vial) => isOpenedBy(vial, date) || (isDateUnchanged && vial.id === log.vialId),
-  );
+  if (!isDateUnchanged) return vials.filter((vial) => isOpenedBy(vial, date));
+  return vials.filter((vial) => isOpenedBy(vial, log.localDate) || vial.id === log.vialId);
 }
 
 export function findSelectedVial(

@@ -2,6 +2,7 @@
 import {
   createDoseFormSchema,
   getInitialDoseValues,
+  listEligibleVials,
   type DoseFormValues,
 } from '@/models/doses/dose-form';
 import { formatLogTime } from '@/models/doses/format-dose';
@@ -54,6 +55,13 @@ test('the form shows a date and a time that together give the instant', async ()
   const { data } = await openSheet();
 
   expect(getInitialDoseValues(data)).toMatchObject({ date: '2027-01-06', time: '17:00' });
+});
+
+test('the form offers another vial that was opened on the log’s own date', async () => {
+  const { data } = await openSheet();
+  const vials = [makeVial({ id: 'vial-b', openedAt: '2027-01-07' })];
+
+  expect(listEligibleVials({ ...data, vials }, getInitialDoseValues(data).date)).toEqual(vials);
 });
 
 test('the label shows both the log’s date and the device’s', () => {
