@@ -37,8 +37,7 @@ const MAX_RATINGS: Record<RatedKind, number> = { mood: 5, sideEffect: 3 };
 
 /** The schema accepts such an entry, because a store or an export may already hold one. */
 export function isOutsideScale({ kind, value }: HealthEntry): boolean {
-  if (!isRatedKind(kind)) return false;
-  return !Number.isInteger(value) || value < 1 || value > MAX_RATINGS[kind];
+  return isRatedKind(kind) && (value < 1 || value > MAX_RATINGS[kind]);
 }
 
 /** The kinds that have a `text`. */

@@ -115,12 +115,12 @@ function checkSeries(lists: SnapshotLists): void {
   );
 }
 
-/** @throws InvalidSnapshotError for the first mood or severity that is not a step of its scale. */
+/** @throws InvalidSnapshotError for the first mood or severity that is outside its scale. */
 export function checkRatings(lists: SnapshotLists): void {
   checkRecords(
     lists,
     'healthEntries',
-    'isn’t a whole mood from 1 to 5 or severity from 1 to 3',
+    'isn’t a mood from 1 to 5 or a severity from 1 to 3',
     (entry) => !isOutsideScale(entry),
   );
 }

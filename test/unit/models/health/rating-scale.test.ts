@@ -14,7 +14,6 @@ describe('a snapshot with only the required lists', () => {
 
   test.each([
     ['mood', 0],
-    ['mood', 2.5],
     ['mood', 6],
     ['sideEffect', 4],
   ] as const)('is refused for a %s of %d', (kind, value) => {
@@ -23,6 +22,7 @@ describe('a snapshot with only the required lists', () => {
 
   test.each([
     ['mood', 1],
+    ['mood', 2.5],
     ['mood', 5],
     ['sideEffect', 3],
   ] as const)('accepts a %s of %d', (kind, value) => {
