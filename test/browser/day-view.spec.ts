@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { makeHealthEntry, makeSchedule, makeSettings, makeSnapshot } from '../support/builders';
+import {
+  makeDoseLog,
+  makeHealthEntry,
+  makeSchedule,
+  makeSettings,
+  makeSnapshot,
+} from '../support/builders';
 import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
 import { makeEntrySeries, makeLogSeries, repeatValues } from '../support/health-series';
 import { expect, expectAccessible, openApp, readStoredSnapshot, test } from './support';
@@ -147,4 +153,21 @@ test('quick-add needs no scrolling on a day with twelve doses', async ({ page })
   await openApp(page, { snapshot: makeDailyDoseSnapshot({ schedules }) });
 
   await expect(page.getByRole('button', { name: 'Add 250 mL of water' })).toBeInViewport();
+});
+
+test('a day reopens after the compound of one of its logs is deleted', async ({ page }) => {
+  const doseLogs = [makeDoseLog({ takenAt: '2027-01-07T06:00Z' })];
+  await openApp(page, { route: '/calendar', snapshot: makeDailyDoseSnapshot({ doseLogs }) });
+  await page.getByRole('button', { name: /today\./ }).click();
+  await expect(getDoseRow(page)).toHaveCount(2);
+  await pressButton(page, 'Back');
+
+  await page.getByRole('tab', { name: 'Compounds' }).click();
+  await page.getByRole('button', { name: /^Compound A/ }).click();
+  await pressButton(page, 'Delete compound');
+  await pressButton(page, 'Delete with logs');
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await pressButton(page, 'Log weight, sleep or mood');
+
+  await expect(page.getByText('No doses on this day.')).toBeVisible();
 });

@@ -29,6 +29,11 @@ export function refreshStoreQueries(queryClient: QueryClient): void {
   // A fetch in progress may have read the store before the change.
   void queryClient.cancelQueries({ queryKey: QUERY_KEYS.store });
   void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.store, refetchType: 'none' });
+  // A screen that mounts later would render a stale result against the current protocol.
+  queryClient.removeQueries({
+    queryKey: QUERY_KEYS.store,
+    predicate: (query) => query.getObserversCount() === 0,
+  });
   refetchUrgentQueries(queryClient);
   runWhenIdle(queryClient, () => refetchStaleQueries(queryClient));
 }

@@ -75,3 +75,12 @@ test.each([true, false])(
     expect(getData()).toBe('new');
   },
 );
+
+test('a commit evicts a result that no screen observes', () => {
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(QUERY_KEYS.today, 'old');
+
+  refreshStoreQueries(queryClient);
+
+  expect(queryClient.getQueryData(QUERY_KEYS.today)).toBeUndefined();
+});

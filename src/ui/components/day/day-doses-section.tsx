@@ -33,12 +33,15 @@ export function DayDosesSection({
   const loggableCompounds = compounds.filter(({ deletedAt }) => deletedAt === null);
   const summary = isFuture ? `${doses.length} planned` : formatDayProgress(getDayProgress(agenda));
 
-  function renderLog(log: DoseLog): ReactElement {
+  function renderLog(log: DoseLog): ReactElement | null {
+    const compound = compoundsById.get(log.compoundId);
+    // `compounds` and `agenda` come from separate queries, which can settle in either order.
+    if (!compound) return null;
     return (
       <LogRow
         key={log.id}
         log={log}
-        compound={compoundsById.get(log.compoundId)!}
+        compound={compound}
         today={today}
         showCompound
         onPress={() => onOpenDose({ kind: 'edit', log })}
