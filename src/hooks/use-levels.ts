@@ -24,16 +24,18 @@ export function useLevelWindowSize(): [WindowSize, (size: WindowSize) => void] {
   const queryClient = useQueryClient();
   const { levelsWindow } = useSettings();
   const updateSettings = useUpdateSettings();
-  const [selectedSize, setSelectedSize] = useState<WindowSize>();
+  const [pendingSize, setPendingSize] = useState<WindowSize>();
   const cancelWriteRef = useRef<() => void>(undefined);
+  // Once stored, the setting applies again, because a restore can change it.
+  if (pendingSize === levelsWindow) setPendingSize(undefined);
 
   function selectSize(size: WindowSize): void {
-    setSelectedSize(size);
+    setPendingSize(size);
     cancelWriteRef.current?.();
     cancelWriteRef.current = runWhenIdle(queryClient, () => updateSettings({ levelsWindow: size }));
   }
 
-  return [selectedSize ?? levelsWindow, selectSize];
+  return [pendingSize ?? levelsWindow, selectSize];
 }
 
 /** One query per compound, so that a long half-life's lookback delays no other chart. */

@@ -4,6 +4,7 @@ import { makeCompound, makeDoseLog } from '../support/builders';
 import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
 import { expect, expectAccessible, openApp, readStoredSnapshot, test } from './support';
 import { pressButton } from './support/dose-sheet';
+import { chooseFile, makeFile } from './support/files';
 
 const SNAPSHOT = makeDailyDoseSnapshot({
   compounds: [
@@ -84,6 +85,21 @@ test('the range, hidden compounds and scheduled doses are remembered', async ({ 
   await expect(page.getByRole('group', { name: 'Peak estimate: 8 mg, Dec 28' })).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Show scheduled doses' })).toBeChecked();
   await expect(getCard(page, 'Compound B')).toBeHidden();
+});
+
+test('a restored range replaces the selected one', async ({ page }) => {
+  const backup = { ...SNAPSHOT, settings: { ...SNAPSHOT.settings, levelsWindow: '1d' } };
+  await openApp(page, { route: '/levels', snapshot: SNAPSHOT });
+  await page.getByRole('radio', { name: /^1m/ }).click();
+
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await pressButton(page, 'Settings');
+  await page.getByRole('button', { name: 'Export, import and delete' }).click();
+  await chooseFile(page, 'Restore from a file', makeFile('backup.json', JSON.stringify(backup)));
+  await pressButton(page, 'Replace data');
+  await expect(page.getByText('Data restored')).toBeVisible();
+
+  await expect(page.getByRole('radio', { name: /^1d/, includeHidden: true })).toBeChecked();
 });
 
 test('Earlier steps back as far as the first dose, and Now returns', async ({ page }) => {
