@@ -31,8 +31,6 @@ async function completeFirstLaunch(page: Page) {
 test('export, delete all data and restore leaves everything equal', async ({ page }) => {
   await openApp(page, { route: '/settings', sample: 'week' });
   const expected = await readStoredSnapshot(page);
-  // A banner shows until notifications are allowed, and the rows move when it disappears.
-  await page.getByRole('button', { name: 'Set through' }).waitFor();
   await page.getByRole('button', { name: 'No export or backup yet' }).click();
   await expectAccessible(page);
 

@@ -48,14 +48,22 @@ test('with permission denied, logging works and Settings shows a banner', async 
   await openDoseSheet(page);
   await pressButton(page, 'Log');
   await expect(getDoseRow(page)).toContainText('9.75 mg');
+  await expect(page.getByText('Notifications are off')).toBeVisible();
 
   await pressButton(page, 'Settings');
-  await expect(page.getByRole('main').getByText('Notifications are off')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Notifications are off')).toBeInViewport();
   page.once('dialog', (systemSettings) => systemSettings.accept());
   await pressButton(page, 'Open phone settings');
 
   await expect(page.getByText('Set through Mar 8')).toBeVisible();
   await expect(page.getByText('Notifications are off')).toHaveCount(0);
+});
+
+test('a banner that appears after Settings opens is below every row', async ({ page }) => {
+  const route = '/settings?notifications=denied';
+  await openApp(page, { route, snapshot: makeReminderSnapshot() });
+
+  await expect(page.getByRole('main').getByRole('button').last()).toHaveText('Open phone settings');
 });
 
 test('a failed update shows with the last date, and can be retried', async ({ page }) => {

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
 import { useBackupSummary } from '@/hooks/backup/use-backup-summary';
+import { useReminders } from '@/hooks/reminders/use-reminders';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { DataSettingsRow } from '@/providers/data/data-settings-row';
 import { ReminderBanner } from '@/providers/reminders/reminder-banner';
@@ -20,10 +21,13 @@ export default function SettingsRoute(): ReactElement {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const backupSummary = useBackupSummary();
+  const { status, hasFailed } = useReminders();
+  // If the first sync ends after mounting, its banner goes last, where it cannot move a row.
+  const [isBannerFirst] = useState(status !== null || hasFailed);
   return (
     <Screen title="Settings" onBack={() => navigateBack()}>
       <UndoReplacementBanner />
-      <ReminderBanner />
+      {isBannerFirst && <ReminderBanner />}
       <ListGroup>
         <ListRow
           icon="customize"
@@ -65,6 +69,7 @@ export default function SettingsRoute(): ReactElement {
           </ListGroup>
           <DisclaimerCard />
         </Section>
+        {!isBannerFirst && <ReminderBanner />}
       </Deferred>
     </Screen>
   );
