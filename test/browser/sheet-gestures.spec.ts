@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
-import { expect, openApp, test } from './support';
+import { expect, openApp, readStoredSnapshot, test } from './support';
 import { openDoseSheet, pressButton } from './support/dose-sheet';
 
 async function swipeDown(sheet: Locator) {
@@ -53,4 +53,19 @@ test('a sheet opens fully with reduced motion', async ({ page }) => {
   await expect(sheet.getByRole('button', { name: 'Log', exact: true })).toBeInViewport({
     ratio: 1,
   });
+});
+
+test('a closing sheet ignores a tap on Log', async ({ page }) => {
+  const sheet = await openDoseSheet(page);
+  const logButton = sheet.getByRole('button', { name: 'Log', exact: true });
+  await expect(logButton).toBeInViewport({ ratio: 1 });
+  // A paused clock holds the closing animation at its first frame.
+  await page.clock.pauseAt('2027-01-07T09:10Z');
+
+  await pressButton(page, 'Close');
+  await logButton.click({ force: true });
+
+  await page.clock.resume();
+  await expect(sheet).toBeHidden();
+  expect((await readStoredSnapshot(page)).doseLogs).toEqual([]);
 });

@@ -50,7 +50,7 @@ export function HealthEntryEditor({
     schema: (values) => createHealthFormSchema(subject, values),
     onSubmit: saveEntry,
   });
-  // The buttons stay pressable during the closing animation.
+  // A screen reader can still activate the buttons during the closing animation.
   const isFinishedRef = useRef(false);
 
   function finishEditing(): void {

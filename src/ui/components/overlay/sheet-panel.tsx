@@ -8,7 +8,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -105,6 +105,8 @@ export function SheetPanel({ status, content, onClosed }: SheetPanelProps): Reac
           <Slot />
         </BottomSheet>
       </SlotContext>
+      {/* Intercepts touches, so that a cancelled form cannot be submitted while it slides out. */}
+      {status === 'closing' && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
