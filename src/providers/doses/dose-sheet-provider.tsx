@@ -54,6 +54,7 @@ export function DoseSheetProvider({ children }: PropsWithChildren): ReactElement
       {children}
       {preloadedData && (
         <ConnectedDoseSheet
+          key={preloadedData.compound.id}
           data={preloadedData}
           isOpen={false}
           isPreloaded
