@@ -3,7 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 
 import { Sheet } from '@/ui/components/overlay';
 
-jest.mock('@gorhom/bottom-sheet', () => ({ BottomSheetModal: () => null }));
+jest.mock('@gorhom/bottom-sheet', () => ({}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

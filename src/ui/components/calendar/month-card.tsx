@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -41,7 +41,15 @@ const WeekdayHeader = memo(function WeekdayHeader(): ReactElement {
 
 export function MonthCard({ view, onShiftMonth, onDayPress }: MonthCardProps): ReactElement {
   const title = formatMonthYear(view.month);
-  useAnnouncement(title);
+  // The card can mount in a hidden tab, so its first month is not announced.
+  const [hasShifted, setHasShifted] = useState(false);
+  useAnnouncement(hasShifted ? title : null);
+
+  function shiftMonth(monthCount: number): void {
+    setHasShifted(true);
+    onShiftMonth(monthCount);
+  }
+
   // On a narrow phone the card extends into the page margins to keep each day 44 points wide.
   const overflow = useWeekOverflow();
   const swipeGesture = Gesture.Pan()
@@ -50,7 +58,7 @@ export function MonthCard({ view, onShiftMonth, onDayPress }: MonthCardProps): R
     .failOffsetY([-spacing.lg, spacing.lg])
     .onEnd(({ translationX }, isCompleted) => {
       const isSwipe = isCompleted && Math.abs(translationX) >= MIN_SWIPE_DISTANCE;
-      if (isSwipe) onShiftMonth(translationX < 0 ? 1 : -1);
+      if (isSwipe) shiftMonth(translationX < 0 ? 1 : -1);
     });
   return (
     <Card padded={false} style={{ marginHorizontal: -overflow }}>
@@ -68,13 +76,13 @@ export function MonthCard({ view, onShiftMonth, onDayPress }: MonthCardProps): R
           icon="back"
           label="Previous month"
           color="accent"
-          onPress={() => onShiftMonth(-1)}
+          onPress={() => shiftMonth(-1)}
         />
         <IconButton
           icon="forward"
           label="Next month"
           color="accent"
-          onPress={() => onShiftMonth(1)}
+          onPress={() => shiftMonth(1)}
         />
       </View>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">

@@ -5,6 +5,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SheetHostContext, type SheetContent, type SheetHostApi } from './sheet-context';
 import { SheetPanel } from './sheet-panel';
@@ -88,8 +89,17 @@ export function SheetHost({ children }: PropsWithChildren): ReactElement {
   // In one array, the preloaded panel keeps its identity when it opens.
   return (
     <SheetHostContext value={api}>
-      {children}
+      {/* Android has no `accessibilityViewIsModal` to keep TalkBack inside a sheet. */}
+      <View
+        collapsable={false}
+        importantForAccessibility={panels.length > 0 ? 'no-hide-descendants' : 'auto'}
+        style={styles.screens}
+      >
+        {children}
+      </View>
       {[...elements, preloadedElement]}
     </SheetHostContext>
   );
 }
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });
