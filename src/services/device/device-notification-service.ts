@@ -1,5 +1,4 @@
 import { applicationId } from 'expo-application';
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
@@ -148,9 +147,10 @@ export function createDeviceNotificationService(): NotificationService {
     },
     openSystemSettings: () => Linking.openSettings(),
     async openExactAlarmSettings() {
-      // Tree shaking removes this branch, and expo-intent-launcher, from the iOS bundle.
       if (Platform.OS === 'android') {
-        await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+        // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would add it to the iOS bundle.
+        const launcher: typeof import('expo-intent-launcher') = require('expo-intent-launcher');
+        await launcher.startActivityAsync(launcher.ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
           data: `package:${applicationId}`,
         });
       }
