@@ -1,10 +1,17 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 /** Leaves time for the result of the last query to render and start the queries that it needs. */
 const POLL_INTERVAL_MS = 50;
 
-/** Runs `task` once JavaScript is idle and no query is fetching. Returns a function to cancel it. */
-export function runWhenIdle(queryClient: QueryClient, task: () => void): () => void {
+/**
+ * Runs `task` once JavaScript is idle and no query under `queryKey` (by default, none at all) is
+ * fetching. Returns a function to cancel it.
+ */
+export function runWhenIdle(
+  queryClient: QueryClient,
+  task: () => void,
+  queryKey?: QueryKey,
+): () => void {
   let isCancelled = false;
 
   function scheduleAttempt(): void {
@@ -13,7 +20,7 @@ export function runWhenIdle(queryClient: QueryClient, task: () => void): () => v
 
   function attemptTask(): void {
     if (isCancelled) return;
-    if (queryClient.isFetching() > 0) scheduleAttempt();
+    if (queryClient.isFetching({ queryKey }) > 0) scheduleAttempt();
     else task();
   }
 

@@ -5,6 +5,7 @@ import type { DoseSheetData } from '@/models/doses/dose-sheet';
 import { readDoseSheetData } from '@/storage/doses/dose-sheet-repository';
 
 import { readClock } from '../clock';
+import { QUERY_KEYS } from '../query-keys';
 import { runWhenIdle } from '../run-when-idle';
 import { useDatabase } from '../store/use-database';
 import { useProtocol } from '../use-protocol';
@@ -23,7 +24,7 @@ export function usePreloadedDoseData(): DoseSheetData | null {
 
   useEffect(() => {
     if (!compoundId) return;
-    return runWhenIdle(queryClient, () => {
+    const readData = (): void => {
       // If the read fails, opening the sheet repeats it and reports the error.
       database
         .read((reader) => readDoseSheetData(reader, { kind: 'extra', compoundId }, readClock()))
@@ -31,7 +32,9 @@ export function usePreloadedDoseData(): DoseSheetData | null {
           (sheetData) => setData({ ...sheetData, initialAmount: null }),
           () => setData(null),
         );
-    });
+    };
+    // A dose is the likeliest first tap, so this waits for Today's list but not for its streaks.
+    return runWhenIdle(queryClient, readData, QUERY_KEYS.today);
   }, [database, queryClient, compoundId]);
 
   return data;
