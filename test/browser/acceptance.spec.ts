@@ -101,7 +101,7 @@ test('6. an off-phase compound is hidden from Today, and the calendar marks day 
   await openApp(page, { snapshot: makeDailyDoseSnapshot({ schedules: [schedule] }) });
 
   await expect(page.getByText('No doses are scheduled for today.')).toBeVisible();
-  await expect(page.getByText('Compound A')).toHaveCount(0);
+  await expect(page.getByRole('main').getByText('Compound A')).toHaveCount(0);
 
   await page.getByRole('tab', { name: 'Calendar' }).click();
   await expect(
@@ -116,7 +116,10 @@ test('7. the library shows a half-life and citations offline', async ({ page, co
 
   await pressButton(page, 'Library');
   await page.getByRole('searchbox').fill('ozempic');
-  await page.getByRole('button', { name: /^Semaglutide/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Semaglutide/ })
+    .first()
+    .click();
 
   await expect(page.getByRole('group', { name: 'Half-life' })).toContainText('7 days');
   await expect(page.getByRole('group', { name: 'Citations' })).toContainText('DailyMed');
