@@ -108,6 +108,19 @@ test('a reminder of several doses opens Today from a page and from a tab', async
   await expect(todayTab).toBeVisible();
 });
 
+test('a tapped reminder replaces an open "Log all" sheet', async ({ page }) => {
+  await openWithReminders(page, makeMultiReminderSnapshot([{}, { timeOfDay: '09:00' }]));
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Log all: Due today');
+  await expect(page.getByRole('dialog', { name: 'Due today' })).toBeVisible();
+  await advanceClockTo(page, '2027-01-07T08:00Z');
+
+  await getNotification(page).getByText('Compound 1').click();
+
+  await expect(page.getByRole('dialog', { name: 'Compound 1' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+});
+
 test('a reminder that launches the app opens its dose sheet', async ({ page }) => {
   const doses = [{ seriesId: 'schedule-a', dueDate: '2027-01-07' }];
   const entry = {

@@ -15,10 +15,10 @@ export default function MainLayout(): ReactElement {
         <Stack screenOptions={useStackOptions()}>
           <Stack.Screen name="(tabs)" />
         </Stack>
+        <ReminderResponseHandler />
       </LogAllProvider>
       <BackupSync />
       <ReminderPermissionPrompt />
-      <ReminderResponseHandler />
     </DoseSheetProvider>
   );
 }

@@ -12,3 +12,10 @@ export const LogAllContext = createContext<OpenLogAll | null>(null);
 export function useLogAll(): OpenLogAll {
   return useRequiredContext(LogAllContext, 'LogAllContext');
 }
+
+/** Separate from LogAllContext, because its value changes with each opening. */
+export const CloseLogAllContext = createContext<(() => void) | null>(null);
+
+export function useCloseLogAll(): () => void {
+  return useRequiredContext(CloseLogAllContext, 'CloseLogAllContext');
+}

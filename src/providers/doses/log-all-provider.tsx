@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { LogAllContext } from '@/hooks/doses/use-log-all';
+import { CloseLogAllContext, LogAllContext } from '@/hooks/doses/use-log-all';
 import { useOverdrawConfirmation } from '@/hooks/doses/use-overdraw-confirmation';
 import { useSingleCommit } from '@/hooks/store/use-single-commit';
 import { useStoreMutation } from '@/hooks/store/use-store-mutation';
@@ -45,7 +45,7 @@ export function LogAllProvider({ children }: PropsWithChildren): ReactElement {
   const { sheet, openSheet, closeSheet } = useStoreSheet(readSheetData);
   return (
     <LogAllContext value={openSheet}>
-      {children}
+      <CloseLogAllContext value={closeSheet}>{children}</CloseLogAllContext>
       {sheet && (
         <ConnectedLogAllSheet
           key={sheet.openCount}

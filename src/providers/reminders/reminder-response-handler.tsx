@@ -1,6 +1,7 @@
 import { router, useSegments } from 'expo-router';
 
 import { useDoseSheet } from '@/hooks/doses/use-dose-sheet';
+import { useCloseLogAll } from '@/hooks/doses/use-log-all';
 import { useNotificationResponses } from '@/hooks/reminders/use-notification-responses';
 import { useProtocol } from '@/hooks/use-protocol';
 import { useReminders } from '@/hooks/reminders/use-reminders';
@@ -17,9 +18,12 @@ export function ReminderResponseHandler(): null {
   const protocol = useProtocol();
   const { snoozeDoses } = useReminders();
   const { openDoseSheet } = useDoseSheet();
+  const closeLogAll = useCloseLogAll();
   const { showToast } = useToast();
 
   function openReminder({ doses }: NotificationPayload): void {
+    // An open "Log all" sheet would still list the reminder's dose after it is logged.
+    closeLogAll();
     const dose = doses.length === 1 ? findDueDose(protocol, doses[0]!) : undefined;
     if (dose) openDoseSheet({ kind: 'due', dose });
     else if (segments.includes('(tabs)')) router.navigate('/today');
