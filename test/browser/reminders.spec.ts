@@ -121,6 +121,21 @@ test('a tapped reminder replaces an open "Log all" sheet', async ({ page }) => {
   await expect(page.getByRole('dialog')).toHaveCount(1);
 });
 
+test('a tapped reminder asks before it replaces a sheet with typed text', async ({ page }) => {
+  await openWithReminders(page, makeMultiReminderSnapshot([{}, { timeOfDay: '09:00' }]));
+  await pressButton(page, 'Back');
+  const noteField = (await openDoseSheet(page, 'Compound 2')).getByRole('textbox', {
+    name: 'Note',
+  });
+  await noteField.fill('With food');
+  await advanceClockTo(page, '2027-01-07T08:00Z');
+
+  await getNotification(page).getByText('Compound 1').click();
+  await pressButton(page, 'Keep editing');
+
+  await expect(noteField).toHaveValue('With food');
+});
+
 test('a reminder that launches the app opens its dose sheet', async ({ page }) => {
   const doses = [{ seriesId: 'schedule-a', dueDate: '2027-01-07' }];
   const entry = {

@@ -1,4 +1,4 @@
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type PropsWithChildren, type ReactElement } from 'react';
 
 import { useGuardedClose } from '@/hooks/forms/use-guarded-close';
 import { useDoseForm } from '@/hooks/doses/use-dose-form';
@@ -16,6 +16,7 @@ type ConnectedDoseSheetProps = {
   isOpen: boolean;
   isPreloaded?: boolean;
   onClose: () => void;
+  onDraftChange?: (hasDraft: boolean) => void;
 };
 
 function ConnectedDoseSheet({
@@ -23,11 +24,14 @@ function ConnectedDoseSheet({
   isOpen,
   isPreloaded,
   onClose,
+  onDraftChange,
 }: ConnectedDoseSheetProps): ReactElement {
   const today = useToday();
   const requestClose = useGuardedClose();
   const { saveDose, secondaryAction, errorMessage } = useDoseSheetActions(data, onClose);
   const { form, hasTypedText, submitForm } = useDoseForm(data, saveDose);
+  const hasDraft = isOpen && hasTypedText;
+  useEffect(() => onDraftChange?.(hasDraft), [hasDraft, onDraftChange]);
 
   return (
     <DoseSheet
@@ -47,7 +51,20 @@ function ConnectedDoseSheet({
 export function DoseSheetProvider({ children }: PropsWithChildren): ReactElement {
   const { sheet, openSheet, closeSheet } = useStoreSheet(readDoseSheetData);
   const preloadedData = usePreloadedDoseData();
-  const api = useMemo<DoseSheetApi>(() => ({ openDoseSheet: openSheet }), [openSheet]);
+  const requestClose = useGuardedClose();
+  const hasDraftRef = useRef(false);
+
+  // A tapped reminder can open a dose while another one's sheet is open.
+  const api = useMemo<DoseSheetApi>(
+    () => ({
+      openDoseSheet: (request) => requestClose(hasDraftRef.current, () => openSheet(request)),
+    }),
+    [openSheet, requestClose],
+  );
+
+  function handleDraftChange(hasDraft: boolean): void {
+    hasDraftRef.current = hasDraft;
+  }
 
   return (
     <DoseSheetContext value={api}>
@@ -67,6 +84,7 @@ export function DoseSheetProvider({ children }: PropsWithChildren): ReactElement
           data={sheet.data}
           isOpen={sheet.isOpen}
           onClose={closeSheet}
+          onDraftChange={handleDraftChange}
         />
       )}
     </DoseSheetContext>
