@@ -1,3 +1,4 @@
+import { sortBy } from '@/models/collections';
 import type { DateRange } from '@/models/time/local-date';
 
 import type { Partition } from './partition';
@@ -40,25 +41,13 @@ export function parseManifest(entries: unknown[]): Partition[] {
   );
 }
 
-/** Returns the index that `name` has, or would have. Commits mostly change the last partition. */
-function findSortedIndex(manifest: readonly Partition[], name: string): number {
-  let index = manifest.length;
-  while (index > 0 && manifest[index - 1]!.name >= name) index -= 1;
-  return index;
-}
-
 export function findPartition(manifest: readonly Partition[], name: string): Partition | undefined {
-  const partition = manifest[findSortedIndex(manifest, name)];
-  return partition?.name === name ? partition : undefined;
+  return manifest.find((partition) => partition.name === name);
 }
 
 /** Returns `manifest` with `partition` inserted in name order, replacing an entry of that name. */
 export function putPartition(manifest: readonly Partition[], partition: Partition): Partition[] {
-  const index = findSortedIndex(manifest, partition.name);
-  const replacedCount = manifest[index]?.name === partition.name ? 1 : 0;
-  const partitions = [...manifest];
-  partitions.splice(index, replacedCount, partition);
-  return partitions;
+  return sortBy([...removePartition(manifest, partition.name), partition], ({ name }) => name);
 }
 
 export function removePartition(manifest: readonly Partition[], name: string): Partition[] {
