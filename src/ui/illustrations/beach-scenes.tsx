@@ -1,5 +1,3 @@
-'use no memo'; // These drawings are static, so memoizing their elements only adds bytecode.
-
 import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 

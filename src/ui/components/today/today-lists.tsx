@@ -57,7 +57,6 @@ const NotDueRow = memo(function NotDueRow({
   const { id, name, color, route } = item.compound;
   return (
     <ListRow
-      key={id}
       leading={<CompoundMark color={color} route={route} />}
       title={name}
       subtitle={[formatNextDose(item), caption].filter(Boolean).join('\n')}
