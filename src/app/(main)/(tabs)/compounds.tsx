@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList } from 'react-native';
 
 import { getCompoundRoute } from '@/hooks/compounds/compound-routes';
 import { useCompoundListView } from '@/hooks/compounds/use-compound-queries';
@@ -16,11 +16,10 @@ import {
   listContentStyle,
   ListGroupItem,
   Screen,
-  SectionHeader,
+  ListSectionHeader,
 } from '@/ui/components/base';
 import { CompoundRow } from '@/ui/components/compounds/compound-row';
 import { EntryTiles } from '@/ui/components/compounds/entry-tiles';
-import { spacing } from '@/ui/tokens';
 
 const ADD_ACTION = {
   label: 'Add compound',
@@ -51,9 +50,7 @@ function CompoundList({ protocol, currentVials }: CompoundListView): ReactElemen
         />
       }
       renderSectionHeader={({ section }) => (
-        <View style={styles.sectionHeader}>
-          <SectionHeader title={section.title} detail={String(section.data.length)} />
-        </View>
+        <ListSectionHeader title={section.title} detail={String(section.data.length)} />
       )}
       renderItem={({ item, index, section }) => (
         <ListGroupItem index={index} count={section.data.length}>
@@ -83,7 +80,3 @@ export default function CompoundsRoute(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sectionHeader: { paddingTop: spacing.xl, paddingBottom: spacing.md },
-});

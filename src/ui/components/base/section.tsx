@@ -42,6 +42,15 @@ export function SectionHeader({
   );
 }
 
+/** A SectionHeader with the spacing of a Section, for `renderSectionHeader` of a SectionList. */
+export function ListSectionHeader(props: SectionHeaderProps): ReactElement {
+  return (
+    <View style={styles.listHeader}>
+      <SectionHeader {...props} />
+    </View>
+  );
+}
+
 export function Section({
   children,
   ...headerProps
@@ -56,6 +65,7 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
+  listHeader: { paddingTop: spacing.xl, paddingBottom: spacing.md },
   header: { gap: spacing.xxs },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1 },

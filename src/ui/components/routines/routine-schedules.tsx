@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList } from 'react-native';
 
 import { NO_ROUTINE_NAME, type Routine } from '@/models/protocol/routine';
 import type { CurrentSchedule } from '@/models/routines/current-schedules';
@@ -10,10 +10,9 @@ import {
   ListGroupItem,
   ListRow,
   RadioRow,
-  SectionHeader,
+  ListSectionHeader,
 } from '@/ui/components/base';
 import { Sheet } from '@/ui/components/overlay';
-import { spacing } from '@/ui/tokens';
 
 import { getScheduleRowProps } from './schedule-row-props';
 
@@ -81,11 +80,7 @@ export function RoutineSchedules({
         stickySectionHeadersEnabled={false}
         contentContainerStyle={listContentStyle}
         ListHeaderComponent={header}
-        renderSectionHeader={({ section }) => (
-          <View style={styles.sectionHeader}>
-            <SectionHeader title={section.title} />
-          </View>
-        )}
+        renderSectionHeader={({ section }) => <ListSectionHeader title={section.title} />}
         renderItem={({ item, index, section }) => (
           <ListGroupItem index={index} count={section.data.length}>
             <ScheduleRow schedule={item} onPress={openSheet} />
@@ -117,7 +112,3 @@ export function RoutineSchedules({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  sectionHeader: { paddingTop: spacing.xl, paddingBottom: spacing.md },
-});
