@@ -1,14 +1,17 @@
 import type { Locator } from '@playwright/test';
 
+import { PHONE_CONTEXT_OPTIONS } from '../../dev/preview/chromium';
 import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
 import { expect, openApp, readStoredSnapshot, test } from './support';
 import { openDoseSheet, pressButton } from './support/dose-sheet';
 
-async function swipeDown(sheet: Locator) {
+const VIEWPORT_HEIGHT = PHONE_CONTEXT_OPTIONS.viewport.height;
+
+async function swipeDown(sheet: Locator, endY = VIEWPORT_HEIGHT - 10) {
   const { mouse } = sheet.page();
   await sheet.getByRole('heading').hover();
   await mouse.down();
-  await mouse.move(195, 830, { steps: 10 });
+  await mouse.move(195, endY, { steps: 10 });
   await mouse.up();
 }
 
@@ -18,6 +21,14 @@ test('a swipe down closes a sheet', async ({ page }) => {
   const sheet = await openDoseSheet(page);
 
   await swipeDown(sheet);
+
+  await expect(sheet).toBeHidden();
+});
+
+test('a swipe that ends below the window closes a sheet', async ({ page }) => {
+  const sheet = await openDoseSheet(page);
+
+  await swipeDown(sheet, VIEWPORT_HEIGHT * 2);
 
   await expect(sheet).toBeHidden();
 });

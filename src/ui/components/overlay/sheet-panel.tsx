@@ -1,4 +1,7 @@
-import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  type BottomSheetProps,
+} from '@gorhom/bottom-sheet';
 import {
   Activity,
   useEffect,
@@ -20,6 +23,7 @@ import { SheetBackdrop } from './sheet-backdrop';
 import type { SheetContent } from './sheet-context';
 import { SheetLayout } from './sheet-layout';
 import { Slot, SlotContext } from './slot';
+import { useSheetGestureHandlers } from './use-sheet-gesture-handlers';
 
 type SheetPanelProps = {
   /** Only ever advances, in this order. */
@@ -30,6 +34,14 @@ type SheetPanelProps = {
 };
 
 const ANIMATION_CONFIG = { duration: motion.standard, easing: Easing.out(Easing.cubic) };
+
+// React Compiler skips a component that passes a hook as a value, so these are declared outside it.
+const GESTURE_PROPS: Partial<BottomSheetProps> = {
+  enablePanDownToClose: true,
+  enableOverDrag: false,
+  overDragResistanceFactor: 0,
+  gestureEventsHandlersHook: useSheetGestureHandlers,
+};
 
 export function SheetPanel({ status, content, onClosed }: SheetPanelProps): ReactElement {
   const styles = useStyles();
@@ -82,14 +94,12 @@ export function SheetPanel({ status, content, onClosed }: SheetPanelProps): Reac
       <SheetBackdrop animatedIndex={animatedIndex} onPress={requestClose} />
       <SlotContext value={layout}>
         <BottomSheet
+          {...GESTURE_PROPS}
           ref={sheetRef}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
           enableDynamicSizing={!snapPoints}
-          enablePanDownToClose
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
           snapPoints={snapPoints}
           topInset={topInset}
           animatedIndex={animatedIndex}
