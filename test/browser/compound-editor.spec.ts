@@ -8,6 +8,7 @@ import {
   getTextbox,
   saveForm,
 } from './support/compound-editor';
+import { simulateFullStore } from './support/simulate-full-store';
 
 const ENTRY = { name: 'Compound A', vialAmount: '10', schedules: [{ dose: '0.25' }] };
 
@@ -87,11 +88,7 @@ test.describe('in the editor', () => {
 
   test('a failed write keeps the form', async ({ page }) => {
     await fillCompoundEditor(page, ENTRY);
-    await page.evaluate(() => {
-      IDBObjectStore.prototype.put = () => {
-        throw new DOMException('The store is full.', 'QuotaExceededError');
-      };
-    });
+    await simulateFullStore(page);
     await getButton(page, 'Save').click();
     await expect(page.getByText('Not saved', { exact: true })).toBeInViewport();
     await expect(getTextbox(page, 'Dose')).toHaveValue('0.25');

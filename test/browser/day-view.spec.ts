@@ -11,6 +11,7 @@ import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
 import { makeEntrySeries, makeLogSeries, repeatValues } from '../support/health-series';
 import { expect, expectAccessible, openApp, readStoredSnapshot, test } from './support';
 import { getDoseRow, openDoseSheet, pressButton } from './support/dose-sheet';
+import { simulateFullStore } from './support/simulate-full-store';
 
 const ROUTE = '/day/2027-01-07';
 
@@ -75,6 +76,21 @@ test('an entry is validated, edited with a recent type and deleted', async ({ pa
 
   await expect(page.getByRole('button', { name: 'Workout, No entry' })).toBeVisible();
 });
+
+for (const action of ['Save', 'Delete']) {
+  test(`an entry's sheet shows a failed ${action} and keeps its text`, async ({ page }) => {
+    const healthEntries = [makeHealthEntry({ kind: 'workout', value: 30, text: 'Run' })];
+    await openApp(page, { route: ROUTE, snapshot: makeSnapshot({ healthEntries }) });
+    await pressButton(page, 'Edit workout, Run · 30 min');
+    await page.getByRole('textbox', { name: 'Minutes' }).fill('45');
+    await simulateFullStore(page);
+
+    await pressButton(page, action);
+
+    await expect(page.getByRole('dialog').getByRole('alert')).toContainText('This wasn’t saved.');
+    await expect(page.getByRole('textbox', { name: 'Minutes' })).toHaveValue('45');
+  });
+}
 
 test('a missed dose on the previous day is logged on that day', async ({ page }) => {
   await openApp(page, { snapshot: makeDailyDoseSnapshot() });

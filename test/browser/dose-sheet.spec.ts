@@ -2,6 +2,7 @@ import { makeSchedule, makeVial } from '../support/builders';
 import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
 import { expect, expectAccessible, openApp, readStoredSnapshot, test } from './support';
 import { getDoseRow, openDoseSheet, pressButton } from './support/dose-sheet';
+import { simulateFullStore } from './support/simulate-full-store';
 
 test.describe('a due dose', () => {
   test.beforeEach(async ({ page }) => {
@@ -106,11 +107,7 @@ test.describe('a due dose', () => {
 
   test('keeps the form when the write fails', async ({ page }) => {
     await page.getByRole('textbox', { name: 'Note' }).fill('Keep me');
-    await page.evaluate(() => {
-      IDBObjectStore.prototype.put = () => {
-        throw new DOMException('The quota is exceeded.', 'QuotaExceededError');
-      };
-    });
+    await simulateFullStore(page);
     await pressButton(page, 'Log');
     await expect(page.getByRole('alert')).toContainText('This wasn’t saved.');
     await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Keep me');

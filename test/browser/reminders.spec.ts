@@ -136,6 +136,32 @@ test('a tapped reminder asks before it replaces a sheet with typed text', async 
   await expect(noteField).toHaveValue('With food');
 });
 
+test.describe('with a typed health entry and a tapped reminder of several doses', () => {
+  test.beforeEach(async ({ page }) => {
+    await openWithReminders(page, makeMultiReminderSnapshot([{}, {}]));
+    await pressButton(page, 'Back');
+    await page.getByRole('tab', { name: 'Calendar' }).click();
+    await page.getByRole('button', { name: /January 7\b/ }).click();
+    await pressButton(page, 'Add weight');
+    await page.getByRole('textbox', { name: 'Weight' }).fill('80');
+    await advanceClockTo(page, '2027-01-07T08:00Z');
+    await getNotification(page).getByText('Compound 1, Compound 2').click();
+  });
+
+  test('"Keep editing" keeps the entry', async ({ page }) => {
+    await pressButton(page, 'Keep editing');
+
+    await expect(page.getByRole('textbox', { name: 'Weight' })).toHaveValue('80');
+  });
+
+  test('"Discard" opens Today', async ({ page }) => {
+    await pressButton(page, 'Discard');
+
+    await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+});
+
 test('a reminder that launches the app opens its dose sheet', async ({ page }) => {
   const doses = [{ seriesId: 'schedule-a', dueDate: '2027-01-07' }];
   const entry = {

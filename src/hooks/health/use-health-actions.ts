@@ -32,6 +32,7 @@ export function useEditHealthEntry(): UseMutationResult<void, Error, HealthEntry
 
 export function useDeleteHealthEntry(): UseMutationResult<void, Error, HealthEntry> {
   return useStoreMutation(deleteHealthEntry, {
+    errorDisplay: 'caller',
     getSuccessMessage: ({ kind }) => `${HEALTH_KIND_LABELS[kind]} entry deleted`,
   });
 }

@@ -1,5 +1,6 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { useDiscardGuard } from '@/hooks/forms/use-discard-guard';
 import { useGuardedClose } from '@/hooks/forms/use-guarded-close';
 import {
   useAddHealthEntry,
@@ -8,6 +9,7 @@ import {
 } from '@/hooks/health/use-health-actions';
 import { useRecentHealthTexts } from '@/hooks/health/use-health-queries';
 import { useSchemaForm } from '@/hooks/forms/use-schema-form';
+import { useSingleCommit } from '@/hooks/store/use-single-commit';
 import { useSettings } from '@/hooks/use-settings';
 import { useToday } from '@/hooks/use-today';
 import type { HealthEntry, HealthKind } from '@/models/health/health-entry';
@@ -44,30 +46,22 @@ export function HealthEntryEditor({
   const addMutation = useAddHealthEntry('caller');
   const editMutation = useEditHealthEntry();
   const deleteMutation = useDeleteHealthEntry();
+  const { runOnce, errorMessage } = useSingleCommit(onClose);
   const subject = { kind, entry, units };
   const form = useSchemaForm({
     initialValues: createHealthFormValues(subject),
     schema: (values) => createHealthFormSchema(subject, values),
     onSubmit: saveEntry,
   });
-  // A screen reader can still activate the buttons during the closing animation.
-  const isFinishedRef = useRef(false);
+  // A tapped reminder can navigate away from the screen that holds this draft.
+  useDiscardGuard(isOpen && form.hasChanges);
 
-  function finishEditing(): void {
-    isFinishedRef.current = true;
-    onClose();
-  }
-
-  async function saveEntry(details: HealthDetails): Promise<void> {
-    if (isFinishedRef.current) return;
-    if (entry) await editMutation.mutateAsync({ ...entry, ...details });
-    else await addMutation.mutateAsync({ date, kind, ...details });
-    finishEditing();
-  }
-
-  function deleteEntry(): void {
-    if (!entry || isFinishedRef.current || deleteMutation.isPending) return;
-    deleteMutation.mutate(entry, { onSuccess: finishEditing });
+  function saveEntry(details: HealthDetails): Promise<void> {
+    return runOnce(() =>
+      entry
+        ? editMutation.mutateAsync({ ...entry, ...details })
+        : addMutation.mutateAsync({ date, kind, ...details }),
+    );
   }
 
   return (
@@ -78,8 +72,9 @@ export function HealthEntryEditor({
       units={units}
       form={form}
       recentTexts={recentTexts}
-      onDelete={entry ? deleteEntry : undefined}
-      onClose={() => requestClose(form.hasChanges, finishEditing)}
+      errorMessage={errorMessage}
+      onDelete={entry ? () => runOnce(() => deleteMutation.mutateAsync(entry)) : undefined}
+      onClose={() => requestClose(form.hasChanges, onClose)}
     />
   );
 }

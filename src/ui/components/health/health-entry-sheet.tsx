@@ -11,6 +11,7 @@ import { HealthEntryFields, type HealthEntryFieldsProps } from './health-entry-f
 type HealthEntrySheetProps = HealthEntryFieldsProps & {
   isOpen: boolean;
   subtitle: string;
+  errorMessage: string | null;
   onDelete?: () => void;
   onClose: () => void;
 };
@@ -18,6 +19,7 @@ type HealthEntrySheetProps = HealthEntryFieldsProps & {
 export function HealthEntrySheet({
   isOpen,
   subtitle,
+  errorMessage,
   onDelete,
   onClose,
   ...fieldProps
@@ -37,7 +39,7 @@ export function HealthEntrySheet({
         </View>
       }
     >
-      {form.submitError && <Banner tone="danger" message={form.submitError} />}
+      {errorMessage && <Banner tone="danger" message={errorMessage} />}
       <HealthEntryFields {...fieldProps} />
     </Sheet>
   );
