@@ -4,9 +4,10 @@ import type { KeyValueStore } from '@/services/key-value-store';
 import { StorageReadError } from './errors';
 import { createManifestKey } from './keys';
 import { parseManifest } from './manifest';
+import { getParseOptions } from './parse-options';
 import { listChunkKeys, type Partition, type PartitionLocation } from './partition';
 import type { ManifestRevisions } from './root';
-import { PARSE_OPTIONS, TABLES, type TableName, type TableRecords } from './tables';
+import { TABLES, type TableName, type TableRecords } from './tables';
 
 const MAX_CACHED_MANIFESTS = 32;
 const MAX_CACHED_PARTITIONS = 40;
@@ -36,6 +37,7 @@ class ReadCache {
 export class PartLoader {
   private readonly manifests = new ReadCache(MAX_CACHED_MANIFESTS);
   private readonly partitions = new ReadCache(MAX_CACHED_PARTITIONS);
+  private readRecordCount = 0;
 
   constructor(private readonly store: KeyValueStore) {}
 
@@ -68,10 +70,9 @@ export class PartLoader {
     tableName: Name,
     location: PartitionLocation,
   ): Promise<TableRecords[Name][]> {
-    return TABLES[tableName].schema.parse(
-      await this.readArrays(listChunkKeys(tableName, location)),
-      PARSE_OPTIONS,
-    );
+    const records = await this.readArrays(listChunkKeys(tableName, location));
+    this.readRecordCount += records.length;
+    return TABLES[tableName].schema.parse(records, getParseOptions(this.readRecordCount));
   }
 
   /** Caches a manifest that was just written, which saves reading it back. */

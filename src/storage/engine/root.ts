@@ -6,7 +6,8 @@ import type { KeyValueStore } from '@/services/key-value-store';
 
 import { NewerStoreError, StorageReadError } from './errors';
 import { ROOT_KEYS } from './keys';
-import { PARSE_OPTIONS, TABLE_NAMES } from './tables';
+import { getParseOptions } from './parse-options';
+import { TABLE_NAMES } from './tables';
 
 export const STORE_VERSION = 1;
 
@@ -63,7 +64,7 @@ async function readRoot(store: KeyValueStore, key: string): Promise<Root | null>
   if (text === null) return null;
   const value: unknown = JSON.parse(text);
   if (versionSchema.parse(value).version > STORE_VERSION) throw new NewerStoreError();
-  return rootSchema.parse(value, PARSE_OPTIONS);
+  return rootSchema.parse(value, getParseOptions(1));
 }
 
 /** @throws NewerStoreError if either root has a version above `STORE_VERSION`. */

@@ -36,12 +36,6 @@ export type TableDefinition<StoredRecord> = {
   getNoteDate?: (record: StoredRecord) => LocalDate;
 };
 
-/**
- * By default, zod compiles a parser for each object schema with `new Function`. That costs more
- * than it saves on the few records that a launch or a commit validates.
- */
-export const PARSE_OPTIONS = { jitless: true };
-
 /** Holds the vials in use and the spares. Finished vials are partitioned by the month opened. */
 export const CURRENT_VIALS_PARTITION = 'current';
 

@@ -6,12 +6,13 @@ import { getEarlierDate, getLaterDate, type LocalDate } from '@/models/time/loca
 
 import { createManifestKey } from './keys';
 import { findPartition, putPartition, removePartition } from './manifest';
+import { getParseOptions } from './parse-options';
 import type { PartLoader } from './part-loader';
 import { encodePartition, type Partition } from './partition';
 import { applyChanges, type RecordChanges } from './record-changes';
 import type { Root, UndoPoint } from './root';
 import { StoreReader } from './store-reader';
-import { PARSE_OPTIONS, TABLES, type TableName, type TableRecords } from './tables';
+import { TABLES, type TableName, type TableRecords } from './tables';
 
 type StagedPartition = { records: readonly unknown[]; entries: [string, string][] };
 
@@ -60,7 +61,7 @@ export class Transaction extends StoreReader {
   ): Promise<void> {
     const { schema, getId, getPartitionName, getNoteDate } = TABLES[tableName];
     const removals = groupBy(remove, getPartitionName);
-    const puts = groupBy(schema.parse(put, PARSE_OPTIONS), getPartitionName);
+    const puts = groupBy(schema.parse(put, getParseOptions(put.length)), getPartitionName);
     for (const name of new Set([...removals.keys(), ...puts.keys()])) {
       const manifest = await this.listPartitions(tableName);
       const partition = findPartition(manifest, name);
@@ -87,7 +88,10 @@ export class Transaction extends StoreReader {
   }
 
   updateDeviceState(changes: Partial<DeviceState>): void {
-    const deviceState = deviceStateSchema.parse({ ...this.deviceState, ...changes }, PARSE_OPTIONS);
+    const deviceState = deviceStateSchema.parse(
+      { ...this.deviceState, ...changes },
+      getParseOptions(1),
+    );
     this.root = { ...this.root, deviceState };
   }
 
