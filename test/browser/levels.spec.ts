@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import type { WindowSize } from '@/models/levels/level-window';
+
 import { makeCompound, makeDoseLog } from '../support/builders';
 import { makeDailyDoseSnapshot } from '../support/daily-dose-snapshot';
 import { expect, expectAccessible, openApp, readStoredSnapshot, test } from './support';
@@ -19,6 +21,13 @@ const SNAPSHOT = makeDailyDoseSnapshot({
 
 function getCard(page: Page, name = 'Compound A') {
   return page.getByRole('group', { name, exact: true });
+}
+
+/** The app shows a selected range at once, but commits it only when JavaScript is idle. */
+async function waitForStoredRange(page: Page, expectedSize: WindowSize) {
+  await expect
+    .poll(async () => (await readStoredSnapshot(page)).settings.levelsWindow)
+    .toBe(expectedSize);
 }
 
 /** Moves a finger by `distance` to the centre of `target`, and returns a function that lifts it. */
@@ -79,7 +88,7 @@ test('the range, hidden compounds and scheduled doses are remembered', async ({ 
   await page.getByRole('switch', { name: 'Show scheduled doses' }).click();
   await page.getByRole('checkbox', { name: 'Compound B' }).click();
   await expect(getCard(page, 'Compound B')).toBeHidden();
-  await expect.poll(async () => (await readStoredSnapshot(page)).settings.levelsWindow).toBe('1m');
+  await waitForStoredRange(page, '1m');
   await page.goto('/levels');
 
   await expect(page.getByRole('group', { name: 'Peak estimate: 8 mg, Dec 28' })).toBeVisible();
@@ -91,6 +100,7 @@ test('a restored range replaces the selected one', async ({ page }) => {
   const backup = { ...SNAPSHOT, settings: { ...SNAPSHOT.settings, levelsWindow: '1d' } };
   await openApp(page, { route: '/levels', snapshot: SNAPSHOT });
   await page.getByRole('radio', { name: /^1m/ }).click();
+  await waitForStoredRange(page, '1m');
 
   await page.getByRole('tab', { name: 'Today' }).click();
   await pressButton(page, 'Settings');
