@@ -25,6 +25,7 @@ test('opening a form hides the toast', async ({ page }) => {
   await addCompound(page, { name: 'Compound A' });
   await expect(page.getByText('Compound A added')).toBeVisible();
   await getButton(page, 'Add compound').click();
+  await expect(getTextbox(page, 'Name')).toBeVisible();
   // The timeout is shorter than the toast's own.
   await expect(page.getByText('Compound A added')).toBeHidden({ timeout: 3000 });
 });
