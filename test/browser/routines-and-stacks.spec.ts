@@ -13,6 +13,7 @@ import { reopenOnDate } from './support/clock';
 import {
   addCompound,
   chooseOption,
+  fillCompoundEditor,
   getButton,
   getTextbox,
   saveForm,
@@ -88,6 +89,17 @@ test('a routine is reordered, given a schedule, edited and deleted', async ({ pa
   await getButton(page, 'Delete').click();
   await expect(page.getByRole('heading', { name: 'Other' })).toBeVisible();
   await expect(getButton(page, /^Move Compound A/)).toContainText('Every 3 days');
+});
+
+test('the stack editor offers to add the first compound', async ({ page }) => {
+  await openApp(page, { route: '/stacks/edit', snapshot: makeSnapshot() });
+
+  await getButton(page, 'Add compound').click();
+  await expect(getTextbox(page, 'Half-life')).toBeVisible();
+  await fillCompoundEditor(page, { name: 'Compound A' });
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('checkbox', { name: 'Compound A' })).toBeVisible();
 });
 
 test('a stack switched off for a week leaves no missed days', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/hooks/navigation';
@@ -30,7 +31,11 @@ function StackEditor({ stack }: { stack: Stack | undefined }): ReactElement {
 
   return (
     <FormScreen title={stack ? 'Edit stack' : 'New stack'} form={form} onBack={closeForm}>
-      <StackFields fields={form} compounds={compounds} />
+      <StackFields
+        fields={form}
+        compounds={compounds}
+        onAddCompound={() => router.push('/compound/new')}
+      />
       {stack && (
         <DeleteRow
           title="Delete stack"

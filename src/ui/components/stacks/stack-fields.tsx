@@ -7,6 +7,7 @@ import {
   Banner,
   CheckboxRow,
   CompoundMark,
+  EmptyState,
   ListGroup,
   Section,
   toggleValue,
@@ -19,7 +20,11 @@ import {
   type FormFields,
 } from '@/ui/components/form';
 
-type StackFieldsProps = { fields: FormFields<StackFormValues>; compounds: readonly Compound[] };
+type StackFieldsProps = {
+  fields: FormFields<StackFormValues>;
+  compounds: readonly Compound[];
+  onAddCompound: () => void;
+};
 
 type MemberRowProps = { compound: Compound; value: boolean; onChange: () => void };
 
@@ -37,7 +42,7 @@ const MemberRow = memoizeField(function MemberRow({
   );
 });
 
-export function StackFields({ fields, compounds }: StackFieldsProps): ReactElement {
+export function StackFields({ fields, compounds, onAddCompound }: StackFieldsProps): ReactElement {
   const { compoundIds } = fields.values;
   const membersError = fields.getError('compoundIds');
   const options = groupCompounds(compounds).flatMap((group) => group.data);
@@ -48,18 +53,27 @@ export function StackFields({ fields, compounds }: StackFieldsProps): ReactEleme
       </FormCard>
       <Section title="Compounds" detail={`${compoundIds.length} chosen`}>
         {membersError && <Banner tone="danger" message={membersError} />}
-        <ListGroup>
-          {options.map((compound) => (
-            <MemberRow
-              key={compound.id}
-              compound={compound}
-              value={compoundIds.includes(compound.id)}
-              onChange={() =>
-                fields.setValues({ compoundIds: toggleValue(compoundIds, compound.id) })
-              }
-            />
-          ))}
-        </ListGroup>
+        {options.length === 0 ? (
+          <EmptyState
+            compact
+            illustration="stacks"
+            message="No compounds to choose from yet."
+            action={{ label: 'Add compound', icon: 'add', onPress: onAddCompound }}
+          />
+        ) : (
+          <ListGroup>
+            {options.map((compound) => (
+              <MemberRow
+                key={compound.id}
+                compound={compound}
+                value={compoundIds.includes(compound.id)}
+                onChange={() =>
+                  fields.setValues({ compoundIds: toggleValue(compoundIds, compound.id) })
+                }
+              />
+            ))}
+          </ListGroup>
+        )}
       </Section>
     </>
   );
