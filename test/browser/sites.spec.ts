@@ -92,6 +92,8 @@ test('the dose sheet has 16 targets of 44 points at a width of 320 points', asyn
   await openApp(page, { snapshot: makeDailyDoseSnapshot() });
   const sheet = await openDoseSheet(page);
   await sheet.getByRole('button', { name: /^Site:/ }).click();
+  // The sheet scrolls to the map. Playwright would undo that if it had to retry a click meanwhile.
+  await expect(sheet.getByRole('radio', { name: /^Upper left abdomen/ })).toBeInViewport();
 
   for (const [side, siteCount] of [
     ['Front', 10],
