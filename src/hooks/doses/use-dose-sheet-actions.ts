@@ -11,7 +11,7 @@ import {
 } from '@/storage/doses/dose-log-repository';
 
 import { useOverdrawConfirmation } from './use-overdraw-confirmation';
-import { useSingleCommit } from '../store/use-single-commit';
+import { useSingleCommit, type SheetControls } from '../store/use-single-commit';
 import { useStoreCommit, type StoreChange } from '../store/use-store-commit';
 
 type SecondaryAction = { label: string; onPress: () => void };
@@ -23,10 +23,10 @@ export type DoseSheetActions = {
   errorMessage: string | null;
 };
 
-export function useDoseSheetActions(data: DoseSheetData, onDone: () => void): DoseSheetActions {
+export function useDoseSheetActions(data: DoseSheetData, sheet: SheetControls): DoseSheetActions {
   const { compound, dueDose, log, skip } = data;
   const saveWithConfirmation = useOverdrawConfirmation();
-  const { runOnce, errorMessage } = useSingleCommit(onDone);
+  const { runOnce, errorMessage } = useSingleCommit(sheet);
   const commitChange = useStoreCommit();
 
   function commitWithMessage<Input>(

@@ -28,7 +28,10 @@ function ConnectedDoseSheet({
 }: ConnectedDoseSheetProps): ReactElement {
   const today = useToday();
   const requestClose = useGuardedClose();
-  const { saveDose, secondaryAction, errorMessage } = useDoseSheetActions(data, onClose);
+  const { saveDose, secondaryAction, errorMessage } = useDoseSheetActions(data, {
+    isOpen,
+    onClose,
+  });
   const { form, hasTypedText, submitForm } = useDoseForm(data, saveDose);
   const hasDraft = isOpen && hasTypedText;
   useEffect(() => onDraftChange?.(hasDraft), [hasDraft, onDraftChange]);

@@ -26,7 +26,7 @@ function ConnectedLogAllSheet(
   props: SheetData & { isOpen: boolean; onClose: () => void },
 ): ReactElement {
   const saveWithConfirmation = useOverdrawConfirmation();
-  const { runOnce, errorMessage } = useSingleCommit(props.onClose);
+  const { runOnce, errorMessage } = useSingleCommit(props);
   const mutation = useStoreMutation(logAllEntries, {
     errorDisplay: 'caller',
     getSuccessMessage: ({ entries }) => `Logged ${formatCount(entries.length, 'dose')}`,

@@ -46,7 +46,7 @@ export function HealthEntryEditor({
   const addMutation = useAddHealthEntry('caller');
   const editMutation = useEditHealthEntry();
   const deleteMutation = useDeleteHealthEntry();
-  const { runOnce, errorMessage } = useSingleCommit(onClose);
+  const { runOnce, errorMessage } = useSingleCommit({ isOpen, onClose });
   const subject = { kind, entry, units };
   const form = useSchemaForm({
     initialValues: createHealthFormValues(subject),
