@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ADD_COMPOUND_ACTION } from '@/hooks/compounds/compound-routes';
 import { useProtocol } from '@/hooks/use-protocol';
 import { EmptyState } from '@/ui/components/base';
 
@@ -15,7 +16,7 @@ export function EmptyLevels(): ReactElement {
       action={
         hasCompounds
           ? { label: 'Go to Today', onPress: () => router.navigate('/today') }
-          : { label: 'Add compound', icon: 'add', onPress: () => router.push('/compound/new') }
+          : ADD_COMPOUND_ACTION
       }
     />
   );

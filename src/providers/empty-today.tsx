@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ADD_COMPOUND_ACTION } from '@/hooks/compounds/compound-routes';
 import { useDialog } from '@/hooks/use-dialog';
 import { useServices } from '@/hooks/use-services';
 import { useRestoreFromFile } from '@/hooks/data/use-snapshot-file';
@@ -37,7 +38,7 @@ export function EmptyToday(): ReactElement {
         illustration="emptyToday"
         title="Nothing here yet"
         message="Add what you take, and it shows up here on the days it’s due."
-        action={{ label: 'Add compound', icon: 'add', onPress: () => router.push('/compound/new') }}
+        action={ADD_COMPOUND_ACTION}
         secondaryAction={{
           label: 'Restore or import',
           loading: restore.isPending,

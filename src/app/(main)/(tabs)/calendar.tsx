@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getCompoundRoute } from '@/hooks/compounds/compound-routes';
+import { ADD_COMPOUND_ACTION, getCompoundRoute } from '@/hooks/compounds/compound-routes';
 import { useCalendarMonth } from '@/hooks/calendar/use-calendar-month';
 import { useCompoundFilter } from '@/hooks/calendar/use-compound-filter';
 import { useProtocol } from '@/hooks/use-protocol';
@@ -81,7 +81,7 @@ export default function CalendarRoute(): ReactElement {
         illustration="calendar"
         title="Nothing planned yet"
         message="Add a compound to see its doses and phases across the month."
-        action={{ label: 'Add compound', icon: 'add', onPress: () => router.push('/compound/new') }}
+        action={ADD_COMPOUND_ACTION}
         secondaryAction={{ label: 'Log weight, sleep or mood', onPress: () => openDay(today) }}
       />
     </Screen>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SectionList } from 'react-native';
 
-import { getCompoundRoute } from '@/hooks/compounds/compound-routes';
+import { ADD_COMPOUND_ACTION, getCompoundRoute } from '@/hooks/compounds/compound-routes';
 import { useCompoundListView } from '@/hooks/compounds/use-compound-queries';
 import { useProtocol } from '@/hooks/use-protocol';
 import { useToday } from '@/hooks/use-today';
@@ -20,12 +20,6 @@ import {
 } from '@/ui/components/base';
 import { CompoundRow } from '@/ui/components/compounds/compound-row';
 import { EntryTiles } from '@/ui/components/compounds/entry-tiles';
-
-const ADD_ACTION = {
-  label: 'Add compound',
-  icon: 'add',
-  onPress: () => router.push('/compound/new'),
-} as const;
 
 const TILES = [
   { label: 'Routines', icon: 'routine', onPress: () => router.push('/routines') },
@@ -46,7 +40,7 @@ function CompoundList({ protocol, currentVials }: CompoundListView): ReactElemen
           illustration="compounds"
           title="No compounds yet"
           message="Add what you take, with its schedule and what you have left."
-          action={ADD_ACTION}
+          action={ADD_COMPOUND_ACTION}
         />
       }
       renderSectionHeader={({ section }) => (
@@ -74,7 +68,7 @@ export default function CompoundsRoute(): ReactElement {
     <Screen
       title="Compounds"
       scroll={false}
-      actions={hasCompounds && <IconButton variant="primary" {...ADD_ACTION} />}
+      actions={hasCompounds && <IconButton variant="primary" {...ADD_COMPOUND_ACTION} />}
     >
       <QueryBoundary query={query}>{(view) => <CompoundList {...view} />}</QueryBoundary>
     </Screen>

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ADD_COMPOUND_ACTION } from '@/hooks/compounds/compound-routes';
 import { navigateBack } from '@/hooks/navigation';
 import { useProtocol } from '@/hooks/use-protocol';
 import { useRouteRecord } from '@/hooks/use-route-record';
@@ -31,11 +31,7 @@ function StackEditor({ stack }: { stack: Stack | undefined }): ReactElement {
 
   return (
     <FormScreen title={stack ? 'Edit stack' : 'New stack'} form={form} onBack={closeForm}>
-      <StackFields
-        fields={form}
-        compounds={compounds}
-        onAddCompound={() => router.push('/compound/new')}
-      />
+      <StackFields fields={form} compounds={compounds} emptyAction={ADD_COMPOUND_ACTION} />
       {stack && (
         <DeleteRow
           title="Delete stack"

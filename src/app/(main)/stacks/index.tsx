@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { ADD_COMPOUND_ACTION } from '@/hooks/compounds/compound-routes';
 import { navigateBack } from '@/hooks/navigation';
 import { useProtocol } from '@/hooks/use-protocol';
 import { useStackActions } from '@/hooks/compounds/use-stack-actions';
@@ -14,12 +15,6 @@ const ADD_STACK_ACTION = {
   label: 'Add stack',
   icon: 'add',
   onPress: () => router.push('/stacks/edit'),
-} as const;
-
-const ADD_COMPOUND_ACTION = {
-  label: 'Add compound',
-  icon: 'add',
-  onPress: () => router.push('/compound/new'),
 } as const;
 
 export default function StacksRoute(): ReactElement {

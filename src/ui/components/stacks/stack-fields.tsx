@@ -11,6 +11,7 @@ import {
   ListGroup,
   Section,
   toggleValue,
+  type ButtonAction,
 } from '@/ui/components/base';
 import {
   bindField,
@@ -23,7 +24,8 @@ import {
 type StackFieldsProps = {
   fields: FormFields<StackFormValues>;
   compounds: readonly Compound[];
-  onAddCompound: () => void;
+  /** Offered when there is no compound to choose. */
+  emptyAction: ButtonAction;
 };
 
 type MemberRowProps = { compound: Compound; value: boolean; onChange: () => void };
@@ -42,7 +44,7 @@ const MemberRow = memoizeField(function MemberRow({
   );
 });
 
-export function StackFields({ fields, compounds, onAddCompound }: StackFieldsProps): ReactElement {
+export function StackFields({ fields, compounds, emptyAction }: StackFieldsProps): ReactElement {
   const { compoundIds } = fields.values;
   const membersError = fields.getError('compoundIds');
   const options = groupCompounds(compounds).flatMap((group) => group.data);
@@ -58,7 +60,7 @@ export function StackFields({ fields, compounds, onAddCompound }: StackFieldsPro
             compact
             illustration="stacks"
             message="No compounds to choose from yet."
-            action={{ label: 'Add compound', icon: 'add', onPress: onAddCompound }}
+            action={emptyAction}
           />
         ) : (
           <ListGroup>
